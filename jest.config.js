@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   'is-network-error',
   'kdbush',
+  'node-pg-migrate',
   'p-retry',
   'react-native',
   'sql-template-tag',
