@@ -19,7 +19,7 @@ texts:
     description: 園芸学者のハン・サンギョン教授が、韓国の美を表す庭を夢見て1996年に祝霊山の麓に開きました。名前は朝の静けさを意味し、韓国が静かな朝の国と呼ばれたことにちなみます。約20のテーマ庭園は、直線ではなく山の起伏に沿う小道で結ばれています。朝鮮半島の形をした花壇を見下ろしたら、東屋が映る池のほとりでひと休みしてください。周囲のチョウセンゴヨウの森は一年中緑で、冬には花に代わって色とりどりの光が庭を彩ります。
   zh-Hans:
     name: 晨静树木园
-    description: 一位园艺学教授韩相庆梦想打造一座体现韩国之美的庭园，于1996年在祝灵山脚下创办了这里。园名来自韩国的旧称“晨静之国”。约二十个主题花园由小径相连，路不取直，而是顺着山势起伏。请先俯瞰做成朝鲜半岛形状的花坛，再到倒映着亭子的池塘边歇脚。四周的红松林四季常青，到了冬天，彩灯会代替鲜花装点夜晚的庭园。
+    description: 一位园艺学教授梦想打造一座体现韩国之美的庭园，于1996年在祝灵山脚下创办了这里。园名来自韩国的旧称“晨静之国”。约二十个主题花园由小径相连，路不取直，而是顺着山势起伏。请先俯瞰做成朝鲜半岛形状的花坛，再到倒映着亭子的池塘边歇脚。四周的红松林四季常青，到了冬天，彩灯会代替鲜花装点夜晚的庭园。
   es:
     name: Jardín de la Calma Matutina
     description: El profesor de horticultura Han Sang-kyung soñaba con un jardín que expresara la belleza coreana y abrió este en 1996, al pie del Chungnyeongsan. Su nombre evoca un viejo apodo de Corea, el país de la calma matutina. Una veintena de jardines temáticos se enlazan por senderos que siguen las curvas del monte y evitan la línea recta. Contemple desde arriba los parterres con forma de península coreana y descanse junto al estanque que refleja un pabellón. Los pinos del entorno siempre están verdes, y en invierno luces de colores sustituyen a las flores.
