@@ -1,0 +1,18 @@
+type Emitter<Value> = Readonly<{
+  emit(value: Value): void;
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe(listener: (value: Value) => void): () => void;
+}>;
+
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
