@@ -1,0 +1,17 @@
+import { createContext, use } from 'react';
+
+import type { Services } from '@/services/services';
+
+import type { Runtime } from './runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext ancestor');
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
