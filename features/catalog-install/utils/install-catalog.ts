@@ -1,0 +1,102 @@
+import {
+  CATALOG_ARCHIVE_FILE,
+  CATALOG_DATABASE_FILE,
+  MAX_ARCHIVE_BYTES,
+  type ArchiveMetadata,
+} from '@/core/catalog/catalog-release';
+import { getContentMeta, setActiveVersion } from '@/core/user-data/content-meta';
+import type { FileService } from '@/services/files/file-service';
+import type { Runtime } from '@/services/runtime/runtime';
+import type { Services } from '@/services/services';
+
+import { deleteInactiveFiles, getCatalogDirectory, getCatalogPath, STAGING_DIRECTORY } from './catalog-files';
+import { CatalogInstallError } from './catalog-install-error';
+import { verifyArchive } from './verify-archive';
+import { verifyDatabase } from './verify-database';
+
+const STAGED_ARCHIVE_PATH = `${STAGING_DIRECTORY}/${CATALOG_ARCHIVE_FILE}`;
+const STAGED_DATABASE_PATH = `${STAGING_DIRECTORY}/${CATALOG_DATABASE_FILE}`;
+
+/** Left free, so that favourites and visits can still be written after an install. */
+export const RESERVED_BYTES = 10_000_000;
+
+type InstallRequest = Readonly<{
+  metadata: ArchiveMetadata;
+  /** Copies or downloads the archive to `targetPath`. */
+  writeArchive: (targetPath: string) => Promise<void>;
+  /** Receives a fraction from 0 to 1. */
+  onUnzipProgress: (fraction: number) => void;
+}>;
+
+async function checkFreeSpace(files: FileService, fileBytes: number): Promise<void> {
+  const requiredBytes = fileBytes + RESERVED_BYTES;
+  const freeBytes = await files.getFreeSpaceBytes();
+  if (freeBytes < requiredBytes) {
+    throw new CatalogInstallError('disk_full', `required ${requiredBytes} free bytes, found ${freeBytes}`);
+  }
+}
+
+async function stageCatalog({ files, sqlite }: Services, request: InstallRequest): Promise<void> {
+  const { metadata } = request;
+  if (metadata.size > MAX_ARCHIVE_BYTES) {
+    throw new CatalogInstallError('too_large', `archive size ${metadata.size} exceeds ${MAX_ARCHIVE_BYTES}`);
+  }
+  await files.deleteDirectory(STAGING_DIRECTORY);
+  await checkFreeSpace(files, metadata.size);
+  await files.createDirectory(STAGING_DIRECTORY);
+  try {
+    await request.writeArchive(STAGED_ARCHIVE_PATH);
+    const entry = await verifyArchive(files, STAGED_ARCHIVE_PATH, metadata);
+    await checkFreeSpace(files, entry.size);
+    await files.unzipArchive(STAGED_ARCHIVE_PATH, STAGING_DIRECTORY, request.onUnzipProgress);
+  } catch (error) {
+    // The native modules report a disk that fills during a write as a generic failure.
+    await checkFreeSpace(files, 0);
+    throw error;
+  }
+  await verifyDatabase(sqlite, STAGED_DATABASE_PATH, metadata.version);
+}
+
+async function activateStagedCatalog(
+  { services, catalog, userDatabase }: Runtime,
+  version: number,
+): Promise<void> {
+  const { files, sqlite, clock } = services;
+  await files.deleteDirectory(getCatalogDirectory(version));
+  await files.createDirectory(getCatalogDirectory(version));
+  await files.moveFile(STAGED_DATABASE_PATH, getCatalogPath(version));
+
+  const database = await sqlite.openDatabase(getCatalogPath(version));
+  try {
+    // The commit point: a launch before it opens the previous catalog, and a launch after it this one.
+    await userDatabase.write((userData) => setActiveVersion(userData, version, clock.getNow()));
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  await catalog.replace({ database, version });
+  userDatabase.notifyChange();
+}
+
+/**
+ * Installs the bundled archive or a downloaded one and makes it the active catalog. After a failure, or a
+ * kill at any step, `content_meta` names one complete catalog.
+ */
+export function installCatalog(runtime: Runtime, request: InstallRequest): Promise<void> {
+  const { services, catalog, userDatabase } = runtime;
+  const { version } = request.metadata;
+
+  return catalog.fileMutex.runExclusive(async () => {
+    const openVersion = catalog.store.getState().version;
+    if (openVersion !== null && version <= openVersion) {
+      throw new CatalogInstallError('not_newer', `version ${version} is not newer than ${openVersion}`);
+    }
+    try {
+      await stageCatalog(services, request);
+      await activateStagedCatalog(runtime, version);
+    } finally {
+      const contentMeta = await userDatabase.read(getContentMeta);
+      await deleteInactiveFiles(services.files, contentMeta.version);
+    }
+  });
+}

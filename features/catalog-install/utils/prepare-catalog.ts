@@ -1,0 +1,41 @@
+import type { Runtime } from '@/services/runtime/runtime';
+
+import { deleteInactiveFiles, STAGING_DIRECTORY } from './catalog-files';
+import { installCatalog } from './install-catalog';
+import { openInstalledCatalog } from './open-installed-catalog';
+
+export type SetupProgress = Readonly<{
+  fraction: number;
+  /** Whether an earlier install was killed part-way. */
+  wasInterrupted: boolean;
+}>;
+
+function discardCatalog({ catalog, services }: Runtime): Promise<void> {
+  return catalog.fileMutex.runExclusive(async () => {
+    await catalog.replace(null);
+    await deleteInactiveFiles(services.files, null);
+  });
+}
+
+/**
+ * Opens the newest usable catalog. It installs the bundled one when the installed one is missing, damaged
+ * or older; only then is `onProgress` called.
+ */
+export async function prepareCatalog(
+  runtime: Runtime,
+  onProgress?: (progress: SetupProgress) => void,
+): Promise<void> {
+  const { bundledCatalog, files } = runtime.services;
+  const wasInterrupted = (await files.listDirectory(STAGING_DIRECTORY)).length > 0;
+  if (runtime.catalog.store.getState().isCorrupt) await discardCatalog(runtime);
+
+  const installedVersion = await openInstalledCatalog(runtime);
+  if (installedVersion !== null && installedVersion >= bundledCatalog.manifest.version) return;
+
+  onProgress?.({ fraction: 0, wasInterrupted });
+  await installCatalog(runtime, {
+    metadata: bundledCatalog.manifest,
+    writeArchive: (targetPath) => bundledCatalog.copyArchive(targetPath),
+    onUnzipProgress: (fraction) => onProgress?.({ fraction, wasInterrupted }),
+  });
+}
