@@ -1,0 +1,15 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import { ICON_SIZE, type ColorName } from '@/core/theme/tokens';
+import { useTheme } from '@/core/theme/use-theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type IconProps = Readonly<{ name: IconName; size?: keyof typeof ICON_SIZE; color?: ColorName }>;
+
+/** Decorative: the control around an icon carries the label. */
+export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={ICON_SIZE[size]} color={colors[color]} />;
+}
