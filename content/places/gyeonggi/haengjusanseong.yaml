@@ -19,7 +19,7 @@ texts:
     description: 漢江沿いのこの低い山は、文禄の役で朝鮮側が大勝した場所の一つです。1593年、権慄将軍は僧兵や義兵を含む約2300人で、3万の日本軍を退けました。火矢を一斉に放つ火車が活躍し、女性たちが前掛けで石を運んだとも伝えられます。高い石垣はありません。林の道沿いに続く土の高まりが、戦いの何百年も前に築かれた城壁です。戦勝碑の立つ山頂からは、川と崖が背後を守っていたことがよく分かります。
   zh-Hans:
     name: 幸州山城
-    description: 汉江边的这座小山，见证了壬辰倭乱中的一场大捷。1593年，权栗将军率领包括僧兵和义兵在内的约2300人，击退了三万日军。能齐射火箭的火车发挥了威力，相传妇女们还用围裙搬运石块。这里没有高大的石墙，林间小路旁的土垄就是城墙，早在那场战斗的数百年前便已筑成。站在立有大捷碑的山顶，就能看出江水与峭壁如何护住了守军的后方。
+    description: 汉江边的这座小山，见证了壬辰倭乱中的一场大捷。1593年，权栗将军率领包括僧兵和义兵在内的约2300人，击退了三万日军。能齐射火箭的战车发挥了威力，相传妇女们还用围裙搬运石块。这里没有高大的石墙，林间小路旁的土垄就是城墙，早在那场战斗的数百年前便已筑成。站在立有大捷碑的山顶，就能看出江水与峭壁如何护住了守军的后方。
   es:
     name: Fortaleza Haengjusanseong
     description: 'Esta colina junto al río Han vio una de las grandes victorias coreanas contra la invasión japonesa. En 1593, el general Gwon Yul y unos 2300 defensores, entre ellos monjes y voluntarios, rechazaron a treinta mil atacantes. Unos carros disparaban salvas de flechas cohete, y se dice que las mujeres acarreaban piedras en sus delantales. No espere altos muros: el terraplén que acompaña el sendero es la muralla, ya centenaria entonces. Desde el monumento de la cima, observe cómo el río y los acantilados protegían la retaguardia.'
