@@ -1,0 +1,61 @@
+# Korean forms of characters, which OpenCC does not know, and their standard Traditional forms.
+hanjaVariants:
+  靑: 青
+  淸: 清
+  敎: 教
+  鄕: 鄉
+  眞: 真
+  鎭: 鎮
+  硏: 研
+  旣: 既
+  槪: 概
+  卽: 即
+  尙: 尚
+  愼: 慎
+  屛: 屏
+  甁: 瓶
+  倂: 併
+  竝: 並
+  奬: 獎
+  飮: 飲
+  絶: 絕
+  戱: 戲
+  緖: 緒
+  顚: 顛
+  塡: 填
+  郞: 郎
+  稧: 契
+  窰: 窯
+  菴: 庵
+  畵: 畫
+  毘: 毗
+
+# Applied after Simplified Chinese is converted to Traditional, longest match first. OpenCC reads some
+# Korean names as ordinary words. An entry that maps to itself shields a word from a shorter entry.
+traditionalCorrections:
+  樸: 朴
+  樸素: 樸素
+  樸實: 樸實
+  樸拙: 樸拙
+  質樸: 質樸
+  古樸: 古樸
+  簡樸: 簡樸
+  淳樸: 淳樸
+  純樸: 純樸
+  儉樸: 儉樸
+  素樸: 素樸
+  拙樸: 拙樸
+  穀城: 谷城
+  鍾路: 鐘路
+  幹鳳寺: 乾鳳寺
+  鹹安: 咸安
+  鹹平: 咸平
+  鹹鏡: 咸鏡
+  鹹興: 咸興
+  鹹德: 咸德
+
+# Applied after Hanja is converted to Japanese forms, which names do not always use.
+japaneseCorrections:
+  竜: 龍
+  巌: 岩
+  ·: ・

@@ -1,0 +1,675 @@
+# Words that end a name and tell the type of the place, with their English form.
+# A leading ~ keeps the Korean word in the romanized name: 공산성 is "Gongsanseong Fortress".
+artifact:
+  간찰: Letters
+  감로도: Nectar Ritual Painting
+  감로왕도: Nectar Ritual Painting
+  경판: Printing Woodblocks
+  고문서: Documents
+  고서: Books
+  괘불: Hanging Painting
+  괘불도: Hanging Painting
+  괘불탱: Hanging Painting
+  교서: Royal Edict
+  교지: Royal Edict
+  금강경: Diamond Sutra
+  금강반야바라밀경: Diamond Sutra
+  금관: Gold Crown
+  녹권: Certificate
+  대방광불화엄경: Avatamsaka Sutra
+  독성도: Hermit Sage Painting
+  동종: Bronze Bell
+  매병: Prunus Vase
+  목판: Printing Woodblocks
+  묘법연화경: Lotus Sutra
+  묘지석: Epitaph Tablet
+  문서: Documents
+  문집: Collected Works
+  방목: Examination Roster
+  범종: Bronze Bell
+  법화경: Lotus Sutra
+  병풍: Folding Screen
+  복식: Clothes
+  복장물: Enshrined Relics
+  복장유물: Enshrined Relics
+  불감: Portable Shrine
+  불화: Buddhist Painting
+  사리장엄구: Reliquaries
+  산신도: Mountain Spirit Painting
+  산신탱: Mountain Spirit Painting
+  서적: Books
+  서첩: Album
+  시왕도: Ten Kings Painting
+  신중도: Guardian Deities Painting
+  신중탱: Guardian Deities Painting
+  어진: Royal Portrait
+  언해: Korean Translation
+  영산회상도: Vulture Peak Assembly Painting
+  영정: Portrait
+  완문: Official Letter
+  왕지: Royal Edict
+  원고: Manuscript
+  유묵: Calligraphy
+  유물: Relics
+  유품: Belongings
+  의복: Clothes
+  일괄: Collection
+  일기: Diary
+  전적: Books
+  전적류: Books
+  족보: Genealogy
+  지석: Epitaph Tablet
+  진영: Portrait
+  책판: Printing Woodblocks
+  초상: Portrait
+  초상화: Portrait
+  칠성도: Seven Stars Painting
+  태극기: Taegeukgi Flag
+  탱: Buddhist Painting
+  탱화: Buddhist Painting
+  판목: Printing Woodblocks
+  편액: Signboard
+  편지: Letters
+  필적: Calligraphy
+  항아리: Jar
+  향로: Incense Burner
+  향완: Incense Burner
+  현왕도: Underworld King Painting
+  현판: Signboard
+  화첩: Album
+  회도: Assembly Painting
+  회상도: Assembly Painting
+  후불도: Altar Painting
+  후불탱: Altar Painting
+beach:
+  비치: Beach
+  해변: Beach
+  해수욕장: Beach
+cave:
+  동굴: Cave
+  석굴: Grotto
+church:
+  공소: Mission Chapel
+  교회: Church
+  대성당: Cathedral
+  성당: Catholic Church
+  수도원: Monastery
+  순교성지: Martyrs' Shrine
+  순교지: Martyrs' Shrine
+  예배당: Church
+  주교좌성당: Cathedral
+coast:
+  방파제: Breakwater
+  부두: Wharf
+  사구: Sand Dune
+  선착장: Wharf
+  포구: Port
+  해안: Coast
+confucian-school:
+  대성전: Daeseongjeon Hall
+  명륜당: Myeongnyundang Hall
+  문묘: Confucian Shrine
+  서당: Seodang Village School
+  서원: Seowon Confucian Academy
+  향교: Hyanggyo Confucian School
+experience:
+  공방: Workshop
+  교육관: Education Center
+  교육원: Education Center
+  농원: Farm
+  농장: Farm
+  다원: Tea Garden
+  레일바이크: Rail Bike
+  모노레일: Monorail
+  목장: Ranch
+  브루어리: Brewery
+  세트장: Filming Location
+  양조장: Brewery
+  열차: Train
+  염전: Salt Farm
+  와이너리: Winery
+  유람선: Cruise
+  잠수함: Submarine
+  전수관: Training Center
+  체험: Experience
+  체험관: Experience Center
+  체험센터: Experience Center
+  체험장: Experience Center
+  체험학습장: Experience Center
+  촬영장: Filming Location
+  촬영지: Filming Location
+  케이블카: Cable Car
+  크루즈: Cruise
+  팜: Farm
+  학습관: Experience Center
+  학습원: Experience Center
+  학습장: Experience Center
+forest:
+  군락: Grove
+  군락지: Grove
+  나무군: Grove
+  대숲: Bamboo Forest
+  방풍림: Windbreak Forest
+  산림욕장: Forest Park
+  삼림욕장: Forest Park
+  상록수림: Evergreen Forest
+  솔밭: Pine Forest
+  솔숲: Pine Forest
+  송림: Pine Forest
+  수림: Forest
+  숲: Forest
+  자생북한지: Northernmost Habitat
+  자생지: Natural Habitat
+  자연휴양림: Recreational Forest
+  치유의숲: Healing Forest
+  포레스트: Forest
+  휴양림: Recreational Forest
+fortress:
+  도성: ~ City Wall
+  돈대: Dondae Fort
+  보루: Fort
+  산성: ~ Fortress
+  산성지: ~ Fortress Site
+  산성터: ~ Fortress Site
+  성곽: Fortress Wall
+  성벽: Fortress Wall
+  성터: ~ Fortress Site
+  왜성: Japanese Fortress
+  읍성: Eupseong Walled Town
+  읍성지: ~ Fortress Site
+  진성: ~ Fortress
+  진성지: ~ Fortress Site
+  토성: Earthen Fortress
+  포대: Battery
+  환해장성: Hwanhaejangseong Coastal Wall
+gallery:
+  갤러리: Gallery
+  공예관: Craft Gallery
+  미술관: Art Museum
+  아트뮤지엄: Art Museum
+  아트스페이스: Art Space
+  예술관: Art Hall
+  화랑: Gallery
+garden:
+  가든: Garden
+  꽃단지: Flower Field
+  꽃밭: Flower Field
+  녹차밭: Tea Field
+  수목원: Arboretum
+  식물원: Botanical Garden
+  원림: Garden
+  정원: Garden
+  차밭: Tea Field
+historic-house:
+  가옥: House
+  고가: Historic House
+  고가옥: Historic House
+  고택: Historic House
+  관사: Residence
+  까치구멍집: Kkachigumeongjip House
+  너와집: Shingle-roofed House
+  댁: House
+  별장: Villa
+  사택: Residence
+  생가: Birthplace
+  생가지: Birthplace Site
+  생가터: Birthplace Site
+  옛집: Historic House
+  정사: Jeongsa Study Hall
+  종가: Head House
+  종가집: Head House
+  종택: Head House
+  주택: House
+  초가: Thatched House
+  초가집: Thatched House
+  초당: Cottage
+  한옥: Hanok
+historic-site:
+  가마터: Kiln Site
+  감영: Provincial Office
+  강당: Lecture Hall
+  객사: Gaeksa Guesthouse
+  격전지: Battlefield
+  관아: Government Office
+  관아지: Government Office Site
+  궁지: ~ Palace Site
+  급수탑: Water Tower
+  남문: South Gate
+  담장: Walls
+  도요지: Kiln Site
+  돌다리: Stone Bridge
+  동문: East Gate
+  동헌: Dongheon Magistrate's Office
+  봉수: Beacon
+  봉수대: Beacon
+  봉수대지: Beacon Site
+  봉수지: Beacon Site
+  봉화대: Beacon
+  북문: North Gate
+  사적지: Historic Site
+  사지: ~ Temple Site
+  서문: West Gate
+  서원지: Confucian Academy Site
+  석교: Stone Bridge
+  석빙고: Stone Ice House
+  성지: Seongji Site
+  수용소: Prison Camp
+  연대: Beacon
+  요지: Kiln Site
+  요지군: Kiln Sites
+  우물: Well
+  유배지: Exile Site
+  유적: Historic Site
+  유적지: Historic Site
+  유허: Historic Site
+  유허지: Historic Site
+  일주문: Iljumun Gate
+  전승지: Battlefield
+  전적지: Battlefield
+  절터: Temple Site
+  주거지: Dwelling Site
+  집터: Dwelling Site
+  천왕문: Cheonwangmun Gate
+  터: Site
+  패총: Shell Mound
+  향교지: Confucian School Site
+  형무소: Prison
+  홍교: Arch Bridge
+  홍예교: Arch Bridge
+hot-spring:
+  스파: Spa
+  온천: Hot Springs
+  온천지구: Hot Spring Area
+island:
+  군도: Islands
+  섬: ~ Island
+lake:
+  방죽: Pond
+  연못: Pond
+  저수지: Reservoir
+  호수: Lake
+landmark:
+  광장: Square
+  교량: Bridge
+  구름다리: Suspension Bridge
+  다리: Bridge
+  대교: ~ Bridge
+  댐: Dam
+  등대: Lighthouse
+  발전소: Power Plant
+  방조제: Seawall
+  본관: Main Building
+  분수: Fountain
+  분수대: Fountain
+  브리지: Bridge
+  브릿지: Bridge
+  빌딩: Building
+  철교: Railway Bridge
+  청사: Government Building
+  출렁다리: Suspension Bridge
+  타워: Tower
+  터널: Tunnel
+  폐역: Former Station
+  풍력발전단지: Wind Farm
+  현수교: Suspension Bridge
+  흔들다리: Suspension Bridge
+market:
+  마켓: Market
+  상가: Arcade
+  시장: Market
+  야시장: Night Market
+  약령시: Herbal Medicine Market
+  어시장: Fish Market
+  오일장: Five-day Market
+  장터: Market
+monument:
+  각석: Rock Inscription
+  각자: Rock Inscription
+  공덕비: Commemorative Stele
+  금표: Stone Marker
+  기념비: Monument
+  기념탑: Monument
+  기적비: Monument
+  노래비: Song Monument
+  당간: Flagpole
+  당간지주: Flagpole Supports
+  대첩비: Battle Monument
+  매향비: Incense Burial Stele
+  묘갈: Tombstone
+  묘비: Tombstone
+  묘표: Tombstone
+  방사탑: Bangsatap Cairn
+  불망비: Commemorative Stele
+  비각: Stele Pavilion
+  비군: Steles
+  비석: Stele
+  비석군: Steles
+  사적비: Stele
+  삼강문: Commemorative Gate
+  석각: Rock Inscription
+  석등: Stone Lantern
+  석비: Stele
+  석표: Stone Marker
+  선돌: Standing Stone
+  선정비: Commemorative Stele
+  송덕비: Commemorative Stele
+  순절비: Memorial
+  승전비: Battle Monument
+  시비: Poetry Stele
+  신도비: Memorial Stele
+  암각문: Rock Inscription
+  암각화: Petroglyphs
+  열녀각: Faithful Wife Monument
+  열녀문: Faithful Wife Monument
+  열녀비: Faithful Wife Monument
+  위령비: Memorial
+  위령탑: Memorial
+  유허비: Monument
+  입석: Standing Stone
+  전승비: Battle Monument
+  전적비: Battle Monument
+  정려: Commemorative Gate
+  정려각: Commemorative Gate
+  정려문: Commemorative Gate
+  정려비: Commemorative Stele
+  정문: Commemorative Gate
+  정효각: Filial Piety Monument
+  조형물: Sculpture
+  참전비: War Memorial
+  척화비: Anti-appeasement Stele
+  추모비: Monument
+  충렬탑: Memorial
+  충혼비: Memorial
+  충혼탑: Memorial
+  탑비: Stele
+  표석: Stone Marker
+  하마비: Dismounting Stele
+  현충탑: Memorial
+  효부각: Filial Piety Monument
+  효열각: Filial Piety Monument
+  효열비: Filial Piety Monument
+  효자각: Filial Piety Monument
+  효자문: Filial Piety Monument
+  효자비: Filial Piety Monument
+mountain:
+  고개: Pass
+  분화구: Crater
+  오름: Oreum Volcanic Cone
+museum:
+  과학관: Science Museum
+  기념관: Memorial Hall
+  기록관: Archives
+  문학관: Literature Museum
+  문화관: Culture Center
+  뮤지엄: Museum
+  뮤지움: Museum
+  민속관: Folk Museum
+  박물관: Museum
+  사료관: Heritage Museum
+  생태관: Ecology Center
+  역사관: History Museum
+  유물관: Heritage Museum
+  자료관: Archives
+  전시관: Exhibition Hall
+  전시실: Exhibition Hall
+  전시장: Exhibition Hall
+  천문대: Astronomical Observatory
+  홍보관: Information Hall
+pagoda:
+  국사탑: Monk's Stupa
+  대사탑: Monk's Stupa
+  돌탑: Stone Cairn
+  모전석탑: Stone Brick Pagoda
+  부도: Stupa
+  부도군: Stupas
+  부도탑: Stupa
+  사리탑: Stupa
+  석탑: Stone Pagoda
+  선사탑: Monk's Stupa
+  승탑: Stupa
+  승탑군: Stupas
+  전탑: Brick Pagoda
+palace:
+  궁궐: Palace
+  행궁: Haenggung Palace
+park:
+  공원: Park
+  근린공원: Neighborhood Park
+  놀이터: Playground
+  동산: Hill Park
+  생태원: Ecology Park
+  쉼터: Rest Area
+  유원지: Recreation Area
+pavilion:
+  누각: Pavilion
+  문루: Gate Pavilion
+  정자: Pavilion
+  종각: Bell Pavilion
+  팔각정: Octagonal Pavilion
+river:
+  강변: Riverside
+  나루: Ferry Landing
+  나루터: Ferry Landing
+shrine:
+  관왕묘: Gwanwangmyo Shrine
+  단군성전: Dangun Shrine
+  단군전: Dangun Shrine
+  묘각: Shrine
+  별묘: Shrine
+  본향당: Village Shrine
+  부군당: Village Shrine
+  부조묘: Ancestral Shrine
+  불천위사당: Ancestral Shrine
+  사당: Shrine
+  사우: Shrine
+  사직단: Sajikdan Altar
+  산신각: Mountain Spirit Shrine
+  산신당: Mountain Spirit Shrine
+  산제당: Mountain Spirit Shrine
+  서낭당: Village Shrine
+  성황당: Village Shrine
+  신당: Shrine
+  영당: Portrait Shrine
+  재각: Ritual House
+  재사: Ritual House
+  재실: Ritual House
+  제각: Ritual House
+  제단: Altar
+  제당: Shrine
+sight:
+  바위: ~ Rock
+  번식지: Breeding Ground
+  서식지: Habitat
+  약수: Mineral Spring
+  약수터: Mineral Spring
+  주상절리: Columnar Joints
+  주상절리대: Columnar Joints
+  천연보호구역: Nature Reserve
+  화석산지: Fossil Site
+statue:
+  돌장승: Stone Guardian Post
+  돌하르방: Dol Hareubang
+  동상: Statue
+  마애불: Rock-carved Buddha
+  마애불상: Rock-carved Buddha
+  마애석불: Rock-carved Buddha
+  미륵: Maitreya
+  미륵불: Maitreya Buddha
+  반가사유상: Pensive Statue
+  반가상: Pensive Statue
+  벅수: Stone Guardian Post
+  보살상: Bodhisattva Statue
+  불상: Buddha Statue
+  불상군: Buddha Statues
+  불입상: Standing Buddha
+  불좌상: Seated Buddha
+  사천왕상: Four Guardian Kings
+  삼존불: Buddha Triad
+  삼존불상: Buddha Triad
+  삼존상: Triad
+  석불: Stone Buddha
+  석불상: Stone Buddha
+  석불입상: Stone Standing Buddha
+  석불좌상: Stone Seated Buddha
+  석상: Stone Statue
+  석인상: Stone Statue
+  석장승: Stone Guardian Post
+  석조여래입상: Stone Standing Buddha
+  석조여래좌상: Stone Seated Buddha
+  소녀상: Girl Statue
+  여래상: Buddha Statue
+  여래입상: Standing Buddha
+  여래좌상: Seated Buddha
+  입상: Standing Statue
+  장승: Guardian Post
+  좌상: Seated Statue
+street:
+  거리: Street
+  골목: Alley
+  골목길: Alley
+  관광특구: Special Tourist Zone
+  길: ~ Walk
+  도로: Road
+  돌담길: Stone Wall Road
+  둘레길: Trail
+  로드: Road
+  벚꽃길: Cherry Blossom Road
+  산책로: Trail
+  숲길: Forest Trail
+  스트리트: Street
+  옛길: Old Trail
+  올레길: Olle Trail
+  코스: Course
+  탐방로: Trail
+  트레일: Trail
+temple:
+  관음전: Gwaneumjeon Hall
+  극락보전: Geungnakbojeon Hall
+  극락전: Geungnakjeon Hall
+  나한전: Nahanjeon Hall
+  대광전: Daegwangjeon Hall
+  대웅보전: Daeungbojeon Hall
+  대웅전: Daeungjeon Hall
+  대적광전: Daejeokgwangjeon Hall
+  명부전: Myeongbujeon Hall
+  미륵전: Mireukjeon Hall
+  보광전: Bogwangjeon Hall
+  사찰: Temple
+  선원: Seon Center
+  약사전: Yaksajeon Hall
+  영산전: Yeongsanjeon Hall
+  원통전: Wontongjeon Hall
+  응진전: Eungjinjeon Hall
+  팔상전: Palsangjeon Hall
+theater:
+  공연장: Performance Hall
+  국악당: Gugak Center
+  국악원: Gugak Center
+  극장: Theater
+  문예회관: Arts Center
+  소극장: Little Theater
+  시어터: Theater
+  씨어터: Theater
+  아트센터: Arts Center
+  아트홀: Art Hall
+  예술의전당: Arts Center
+  예술회관: Arts Center
+  음악당: Concert Hall
+  콘서트홀: Concert Hall
+theme-park:
+  놀이공원: Amusement Park
+  놀이동산: Amusement Park
+  동물원: Zoo
+  랜드: Land
+  수족관: Aquarium
+  아쿠아리움: Aquarium
+  워터파크: Water Park
+  월드: World
+  테마파크: Theme Park
+tomb:
+  고분: Ancient Tomb
+  고분군: Ancient Tombs
+  고인돌: Dolmen
+  고인돌군: Dolmens
+  묘: Tomb
+  묘군: Tombs
+  묘소: Tomb
+  묘역: Tombs
+  묘원: Cemetery
+  묘지: Cemetery
+  무덤: Tomb
+  분묘: Tomb
+  석실묘: Stone Chamber Tomb
+  석실분: Stone Chamber Tomb
+  왕릉: Royal Tomb
+  왕릉원: Royal Tombs
+  의묘: Tomb
+  의총: Patriots' Tomb
+  지석묘: Dolmen
+  지석묘군: Dolmens
+  태실: Placenta Chamber
+  현충원: National Cemetery
+  호국원: National Cemetery
+tree:
+  갈참나무: Oak Tree
+  감나무: Persimmon Tree
+  곰솔: Black Pine
+  굴참나무: Oak Tree
+  나무: Tree
+  노거수: Old Tree
+  느티나무: Zelkova Tree
+  당산나무: Guardian Tree
+  당산목: Guardian Tree
+  대나무: Bamboo
+  동백나무: Camellia
+  모과나무: Quince Tree
+  반송: Multi-stem Pine
+  배롱나무: Crape Myrtle
+  백송: Lacebark Pine
+  버드나무: Willow
+  벚나무: Cherry Tree
+  보호수: Old Tree
+  비자나무: Nutmeg Yew
+  뽕나무: Mulberry Tree
+  상수리나무: Oak Tree
+  소나무: Pine Tree
+  왕버들: Willow
+  왕벚나무: Cherry Tree
+  은행나무: Ginkgo Tree
+  이팝나무: Fringe Tree
+  자작나무: Birch
+  잣나무: Korean Pine
+  전나무: Fir
+  측백나무: Arborvitae
+  탱자나무: Trifoliate Orange Tree
+  팽나무: Hackberry Tree
+  편백나무: Cypress
+  향나무: Juniper Tree
+  회화나무: Pagoda Tree
+  후박나무: Machilus Tree
+valley:
+  계곡: Valley
+  구곡: Gugok Valley
+  협곡: Gorge
+viewpoint:
+  스카이워크: Skywalk
+  언덕: Hill
+  전망대: Observatory
+  전망타워: Observation Tower
+village:
+  마을: Village
+  문학촌: Literature Village
+  문화촌: Culture Village
+  민속촌: Folk Village
+  빌리지: Village
+  슬로시티: Slow City
+  예술촌: Art Village
+  한옥촌: Hanok Village
+waterfall:
+  폭포: Falls
+wetland:
+  갈대밭: Reed Field
+  갯벌: Tidal Flat
+  늪: ~ Wetland
+  도래지: Sanctuary
+  습지: Wetland
