@@ -1,0 +1,57 @@
+import type { Coordinates } from '@/core/geo/coordinates';
+import { parseCoordinates } from '@/pipeline/fields/parse-coordinates';
+import { parseTitle } from '@/pipeline/fields/parse-title';
+import { readCsvTable } from '@/pipeline/input/read-csv-table';
+import type { SourceRecord } from '@/pipeline/place-record';
+
+export type Top100Entry = Readonly<{ edition: string; region: string; name: string }>;
+
+export type VisitorRank = Readonly<{
+  name: string;
+  isMarket: boolean;
+  /** Among non-local visitors to the district; 1 is the most visited. */
+  rank: number;
+  coordinates?: Coordinates;
+}>;
+
+const MAX_MARKET_RANK = 20;
+const MARKET_NAME_PATTERN = /(?<!도매|가축|청과|농산물|자동차|매매)(?:시장|장터|[5오]일장)$/;
+
+/** Returns the UNESCO id of each listed `ccbaCpno`. */
+export function readWorldHeritageIds(filePath: string): [string, number][] {
+  return readCsvTable(filePath, ['unesco_id', 'ccbaCpno']).map((row) => [
+    row.ccbaCpno,
+    Number(row.unesco_id),
+  ]);
+}
+
+export function readTop100Entries(filePath: string): Top100Entry[] {
+  return readCsvTable(filePath, ['edition', 'region', 'name']);
+}
+
+export function readVisitorRanks(filePath: string): VisitorRank[] {
+  return readCsvTable(filePath, ['name', 'type', 'rank_in_district', 'latitude', 'longitude'])
+    .map((row) => ({
+      name: parseTitle(row.name).name,
+      isMarket: row.type === '시장',
+      rank: Number(row.rank_in_district),
+      coordinates: parseCoordinates(row.latitude, row.longitude),
+    }))
+    .filter(({ rank }) => rank >= 1);
+}
+
+/** No place file covers markets, so the most visited ones come from the ranking itself. */
+export function listMarketRecords(visitorRanks: readonly VisitorRank[]): SourceRecord[] {
+  return visitorRanks
+    .filter(
+      ({ isMarket, rank, name }) => isMarket && rank <= MAX_MARKET_RANK && MARKET_NAME_PATTERN.test(name),
+    )
+    .map(({ name, coordinates }) => ({
+      source: 'market',
+      name,
+      qualifiers: [],
+      address: '',
+      coordinates,
+      typeHint: 'market',
+    }));
+}
