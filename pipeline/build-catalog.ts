@@ -1,0 +1,42 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { assembleCatalog } from './assemble-catalog';
+import { createBuildReport, REPORT_FILE, type BuildReport } from './build-report';
+import type { CatalogContent } from './catalog-content';
+import { readEditorialContent } from './editorial/read-editorial-content';
+import { readGlossary } from './glossary/read-glossary';
+import { assertReplaceable, replaceDirectory } from './output/replace-directory';
+import { writeCatalogFiles } from './output/write-catalog-files';
+import { readSources } from './sources/read-sources';
+
+type BuildOptions = Readonly<{
+  contentDirectory: string;
+  /** A directory that does not exist gives the editorial catalog. */
+  sourceDirectory: string;
+  outputDirectory: string;
+  contentVersion: number;
+}>;
+
+/** Builds the catalog files and `report.json`. Throws an `InputError` for a faulty input. */
+export function buildCatalog({
+  contentDirectory,
+  sourceDirectory,
+  outputDirectory,
+  contentVersion,
+}: BuildOptions): BuildReport {
+  assertReplaceable(outputDirectory);
+  const { tables, rejections, findings } = assembleCatalog({
+    glossary: readGlossary(contentDirectory),
+    editorial: readEditorialContent(contentDirectory),
+    sources: readSources(sourceDirectory),
+  });
+  const content: CatalogContent = { ...tables, contentVersion };
+  const report = createBuildReport(content, rejections, findings);
+
+  replaceDirectory(outputDirectory, (directory) => {
+    writeCatalogFiles(content, directory);
+    writeFileSync(path.join(directory, REPORT_FILE), `${JSON.stringify(report, null, 2)}\n`);
+  });
+  return report;
+}
