@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify',
   'expo',
+  'iconv-lite',
   'is-network-error',
   'kdbush',
   'node-pg-migrate',
