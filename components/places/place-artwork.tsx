@@ -10,7 +10,7 @@ import { PLACE_TYPE_GLYPHS } from './place-glyphs';
 
 /** The scene is 160 by 84 units around the 48-unit glyph. A square frame shows its middle. */
 const VIEW_BOX = '-56 -22 160 84';
-const FAR_RIDGE = 'M-56 30Q-44 8 -34 12T-16 22T6 16T34 24T62 12T84 20T104 14V62H-56Z';
+const FAR_RIDGE = 'M-56 26Q-44 8 -34 14T-14 22T8 20T34 24T60 18T80 17T104 12V62H-56Z';
 const NEAR_RIDGE = 'M-56 36Q-36 26 -18 36T24 41T66 37T104 34V62H-56Z';
 
 type PlaceArtworkProps = Readonly<{ category: Category; placeType: PlaceType }>;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { applyOpacity, type ColorName } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
@@ -16,7 +15,6 @@ type ProgressBarProps = Readonly<{
 
 export function ProgressBar({ fraction, label, color = 'accent', height = 6 }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
   return (
     <View
       accessible
@@ -28,7 +26,7 @@ export function ProgressBar({ fraction, label, color = 'accent', height = 6 }: P
     >
       <Bar
         progress={fraction}
-        animated={!isMotionReduced}
+        animated={false}
         width={null}
         height={height}
         borderWidth={0}

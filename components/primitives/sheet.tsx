@@ -51,6 +51,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;

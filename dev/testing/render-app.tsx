@@ -1,0 +1,36 @@
+import { DapsaApp } from '@/app/app';
+import { registerBackgroundTasks } from '@/app/register-background-tasks';
+import { createRuntime, type Runtime } from '@/services/runtime/runtime';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createTestServices, type TestDeviceOptions, type TestServices } from './test-runtime';
+
+type RenderedApp = { services: TestServices; runtime: Runtime };
+
+/** Starts the app as the entry point does. A second call on the same `services` simulates a restart. */
+export function launchApp(services: TestServices): RenderedApp {
+  const runtime = createRuntime(services);
+  registerBackgroundTasks(runtime);
+  render(<DapsaApp runtime={runtime} />, { wrapper: SafeAreaProvider });
+  return { services, runtime };
+}
+
+/** Starts the app on a new test device and waits for the tabs. */
+export async function renderApp(options?: TestDeviceOptions): Promise<RenderedApp> {
+  const app = launchApp(createTestServices(options));
+  await screen.findByTestId('tab-bar');
+  return app;
+}
+
+export async function pressControl(
+  role: 'button' | 'tab' | 'checkbox' | 'radio' | 'link',
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** The names on the visible place rows and cards, in order. */
+export function listPlaceNames(): string[] {
+  return screen.queryAllByTestId('place-name').map((element) => element.props.children);
+}
