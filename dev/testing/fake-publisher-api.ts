@@ -1,13 +1,17 @@
 import { createServer } from 'node:http';
 
-import type { SourceRecord } from '@/pipeline/fetch/dataset';
+import type { PublisherRecord } from '@/pipeline/fetch/dataset';
 import { closeServer, startListening } from '@/server/http/http-server';
 import express, { type RequestHandler } from 'express';
 
 export const FAKE_SERVICE_KEY = 'fake+service/key==';
 
 /** What the list, detail and introduction endpoints return for one record. */
-export type PublisherEntry = { item: SourceRecord; details?: SourceRecord; introduction?: SourceRecord };
+export type PublisherEntry = {
+  item: PublisherRecord;
+  details?: PublisherRecord;
+  introduction?: PublisherRecord;
+};
 
 export type FakePublisherApi = Awaited<ReturnType<typeof startFakePublisherApi>>;
 
@@ -17,7 +21,7 @@ export function formatGatewayError(code: number, message: string): string {
     </cmmMsgHeader></OpenAPI_ServiceResponse>`;
 }
 
-function formatKhsDocument(header: string, items: readonly SourceRecord[]): string {
+function formatKhsDocument(header: string, items: readonly PublisherRecord[]): string {
   const elements = items.map((item) => {
     const fields = Object.entries(item).map(([name, value]) => `<${name}>\n <![CDATA[${value}]]></${name}>`);
     return `<item>${fields.join('\n')}</item>`;
@@ -36,8 +40,8 @@ export async function startFakePublisherApi() {
     /** By service name, such as `KorService2`. */
     tourEntries: {} as Record<string, PublisherEntry[]>,
     heritageEntries: [] as PublisherEntry[],
-    petPolicies: [] as SourceRecord[],
-    categoryCodes: [] as SourceRecord[],
+    petPolicies: [] as PublisherRecord[],
+    categoryCodes: [] as PublisherRecord[],
     maxPageSize: 2,
     remainingQuota: Infinity,
     requestUrls: [] as URL[],
@@ -46,12 +50,20 @@ export async function startFakePublisherApi() {
     close: () => closeServer(server, 0),
   };
 
-  function selectPage(items: SourceRecord[], pageNumber: unknown, requestedSize: unknown): SourceRecord[] {
+  function selectPage(
+    items: PublisherRecord[],
+    pageNumber: unknown,
+    requestedSize: unknown,
+  ): PublisherRecord[] {
     const pageSize = Math.min(Number(requestedSize), api.maxPageSize);
     return items.slice((Number(pageNumber) - 1) * pageSize, Number(pageNumber) * pageSize);
   }
 
-  function listTourItems(service: string, operation: string, query: Record<string, unknown>): SourceRecord[] {
+  function listTourItems(
+    service: string,
+    operation: string,
+    query: Record<string, unknown>,
+  ): PublisherRecord[] {
     const entries = (api.tourEntries[service] ?? [])
       .filter(({ item }) => !query.contentId || item.contentid === query.contentId)
       .filter(({ item }) => !query.contentTypeId || item.contenttypeid === query.contentTypeId);

@@ -4,6 +4,7 @@ import { Presets, SingleBar } from 'cli-progress';
 import { z } from 'zod';
 
 import { getKoreaDate } from '@/core/calendar/korea-date';
+import { DEFAULT_SOURCE_DIRECTORY } from '@/pipeline/default-directories';
 import { fetchSources, type IncompleteFile } from '@/pipeline/fetch/fetch-sources';
 import { DEFAULT_RETRY_POLICY } from '@/pipeline/fetch/fetch-with-retries';
 
@@ -23,10 +24,7 @@ function reportIncompleteFiles(incompleteFiles: readonly IncompleteFile[]): void
 async function runFetch(): Promise<void> {
   const { values } = parseArgs({
     options: {
-      'source-directory': {
-        type: 'string',
-        default: process.env.CONTENT_SOURCE_DIRECTORY || '../shared/sources',
-      },
+      'source-directory': { type: 'string', default: DEFAULT_SOURCE_DIRECTORY },
       'tour-api-url': { type: 'string', default: 'https://apis.data.go.kr/B551011' },
       'khs-api-url': { type: 'string', default: 'https://www.khs.go.kr/cha' },
     },

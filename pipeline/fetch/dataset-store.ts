@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { pick } from 'es-toolkit';
 
-import type { Dataset, SourceRecord } from './dataset';
+import type { Dataset, PublisherRecord } from './dataset';
 import { readRecordFile, writeRecordFile } from './record-file';
 import { removePersonalData } from './remove-personal-data';
 
@@ -11,9 +11,9 @@ const STATE_DIRECTORY = '.fetch-state';
 
 /** One source file and its fetch state, in memory until `saveFiles`. */
 export interface DatasetStore {
-  getRecord(id: string): SourceRecord | undefined;
+  getRecord(id: string): PublisherRecord | undefined;
   /** Sets the dataset's fields that `item` has, and keeps every other stored field. */
-  mergeRecord(id: string, item: SourceRecord): void;
+  mergeRecord(id: string, item: PublisherRecord): void;
   deleteRecord(id: string): void;
   getRevision(id: string): string | undefined;
   setRevision(id: string, revision: string): void;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 /** One row of a source file or of an API response, under the publisher's field names. */
-export type SourceRecord = Record<string, string>;
+export type PublisherRecord = Record<string, string>;
 
 /** Parses an API item. Empty fields are omitted, so merging it never erases a stored value. */
-export const apiItemSchema = z.record(z.string(), z.unknown()).transform((item): SourceRecord => {
+export const apiItemSchema = z.record(z.string(), z.unknown()).transform((item): PublisherRecord => {
   const fields = Object.entries(item)
     .filter(([, value]) => typeof value === 'string' || typeof value === 'number')
     .map(([name, value]) => [name, String(value).trim()]);
@@ -13,7 +13,7 @@ export const apiItemSchema = z.record(z.string(), z.unknown()).transform((item):
 
 export const PAGE_SIZE = 1_000;
 
-export type Page = Readonly<{ items: SourceRecord[]; totalCount: number }>;
+export type Page = Readonly<{ items: PublisherRecord[]; totalCount: number }>;
 
 /** `pageNumber` starts at 1. */
 export type PageFetcher = (pageNumber: number) => Promise<Page>;
@@ -22,19 +22,21 @@ export type PageFetcher = (pageNumber: number) => Promise<Page>;
 export type DetailSource = Readonly<{
   descriptionField: string;
   /** Details are fetched again when this value changes. A later revision sorts higher. */
-  getRevision: (item: SourceRecord) => string;
-  fetchDetails: (item: SourceRecord) => Promise<SourceRecord>;
+  getRevision: (item: PublisherRecord) => string;
+  fetchDetails: (item: PublisherRecord) => Promise<PublisherRecord>;
 }>;
 
 /** One JSON Lines file of the source directory, and the requests that fill it. */
 export type Dataset = Readonly<{
   fileName: string;
   idField: string;
+  /** `content:build` requires this field, so an item without it is never added. */
+  nameField?: string;
   /** Only these fields of a response are stored. */
   fields: readonly string[];
   lists: readonly PageFetcher[];
   /** Whether a listed item is left out of the file, and removed if it is there. */
-  isExcluded?: (item: SourceRecord) => boolean;
+  isExcluded?: (item: PublisherRecord) => boolean;
   detailSource?: DetailSource;
 }>;
 

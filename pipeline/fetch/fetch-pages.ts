@@ -1,11 +1,11 @@
-import type { PageFetcher, SourceRecord } from './dataset';
+import type { PageFetcher, PublisherRecord } from './dataset';
 
 /** Fetches a whole list. It counts the items received, since a server can cap the page size. */
 export async function fetchAllPages(
   fetchPage: PageFetcher,
   onProgress?: (itemCount: number, totalCount: number) => void,
-): Promise<SourceRecord[]> {
-  const items: SourceRecord[] = [];
+): Promise<PublisherRecord[]> {
+  const items: PublisherRecord[] = [];
   let totalCount = 0;
   let pageNumber = 0;
   do {

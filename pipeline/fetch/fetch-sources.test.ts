@@ -10,8 +10,9 @@ import {
   type PublisherEntry,
 } from '@/dev/testing/fake-publisher-api';
 import { createTemporaryDirectory } from '@/dev/testing/temporary-directory';
+import { readSources } from '@/pipeline/sources/read-sources';
 
-import type { SourceRecord } from './dataset';
+import type { PublisherRecord } from './dataset';
 import { fetchSources, type FetchOptions } from './fetch-sources';
 import { replaceFile } from './record-file';
 
@@ -31,7 +32,7 @@ afterEach(async () => {
   await api.close();
 });
 
-function createSight(id: number, fields: SourceRecord = {}): PublisherEntry {
+function createSight(id: number, fields: PublisherRecord = {}): PublisherEntry {
   return {
     item: {
       contentid: `${id}`,
@@ -44,10 +45,18 @@ function createSight(id: number, fields: SourceRecord = {}): PublisherEntry {
   };
 }
 
-function createHeritageItem(id: number, fields: SourceRecord = {}): PublisherEntry {
+function createHeritageItem(id: number, fields: PublisherRecord = {}): PublisherEntry {
   const codes = { ccbaCpno: `${id}`, ccbaKdcd: '13', ccbaCtcd: '11', ccbaAsno: `000${id}0000` };
   return {
-    item: { ...codes, ccmaName: '사적', longitude: '127.10', latitude: '37.5', ccbaCncl: 'N', ...fields },
+    item: {
+      ...codes,
+      ccmaName: '사적',
+      ccbaMnm1: '옛 성문',
+      longitude: '127.10',
+      latitude: '37.5',
+      ccbaCncl: 'N',
+      ...fields,
+    },
     details: { content: `해설 ${id}`, ccbaPoss: '홍길동' },
   };
 }
@@ -70,14 +79,14 @@ function readText(fileName: string) {
   return readFileSync(path.join(sourceDirectory, fileName), 'utf8');
 }
 
-function readRecords(fileName: string): SourceRecord[] {
+function readRecords(fileName: string): PublisherRecord[] {
   return readText(fileName)
     .split('\n')
     .filter(Boolean)
     .map((line) => JSON.parse(line));
 }
 
-function writeRecords(fileName: string, records: SourceRecord[]) {
+function writeRecords(fileName: string, records: PublisherRecord[]) {
   return replaceFile(
     path.join(sourceDirectory, fileName),
     records.map((record) => JSON.stringify(record)).join('\n'),
@@ -165,11 +174,21 @@ describe('an empty source directory', () => {
         ccbaCpno: '1',
         ccbaKdcd: '13',
         ccmaName: '사적',
+        ccbaMnm1: '옛 성문',
         longitude: '127.10',
         latitude: '37.5',
         content: '해설 1',
       },
     ]);
+  });
+
+  it('is readable by the build, even when a list has an item without a name', async () => {
+    api.tourEntries.KorService2 = [createSight(1), createSight(2, { title: '' })];
+    api.heritageEntries = [createHeritageItem(3), createHeritageItem(4, { ccbaMnm1: '' })];
+
+    await runFetch();
+
+    expect(readSources(sourceDirectory).records.map((record) => record.id)).toEqual(['tour-1', 'khs-3']);
   });
 
   it('stores pet policies', async () => {

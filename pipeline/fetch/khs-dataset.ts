@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { parseIsoDate, type IsoDate } from '@/core/calendar/korea-date';
 
-import { apiItemSchema, PAGE_SIZE, type Dataset, type SourceRecord } from './dataset';
+import { apiItemSchema, PAGE_SIZE, type Dataset, type PublisherRecord } from './dataset';
 import { assertSuccessStatus, fetchWithRetries, type RetryPolicy } from './fetch-with-retries';
-import { parseDocument } from './parse-document';
+import { parseResponseBody } from './parse-response-body';
 
 /** Omits `ccbaPoss` and `ccbaAdmin`, which can name a private owner. */
 const HERITAGE_FIELDS = [
@@ -29,7 +29,7 @@ const HERITAGE_FIELDS = [
 const INTANGIBLE_DESIGNATION_PATTERN = /무형/;
 
 /** KHS reports an unknown position as 0, which must not replace a stored coordinate. */
-function omitUnknownPosition(item: SourceRecord): SourceRecord {
+function omitUnknownPosition(item: PublisherRecord): PublisherRecord {
   return Number(item.longitude) && Number(item.latitude) ? item : omit(item, ['longitude', 'latitude']);
 }
 
@@ -41,7 +41,7 @@ const detailSchema = z.object({ result: z.object({ item: itemsSchema }) });
 
 function parseResponse<Document>(schema: z.ZodType<Document>, body: string, status: number): Document {
   assertSuccessStatus(status);
-  const document = schema.safeParse(parseDocument(body));
+  const document = schema.safeParse(parseResponseBody(body));
   if (!document.success) throw new Error('expected a complete KHS <result> document');
   return document.data;
 }
@@ -59,6 +59,7 @@ export function createKhsDataset(baseUrl: string, today: IsoDate, retryPolicy: R
   return {
     fileName: 'khs/heritage.jsonl',
     idField: 'ccbaCpno',
+    nameField: 'ccbaMnm1',
     fields: HERITAGE_FIELDS,
     lists: [
       async (pageNumber) => {

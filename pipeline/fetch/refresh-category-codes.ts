@@ -1,6 +1,9 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+
+import { z } from 'zod';
+
+import { readJsonFile } from '@/pipeline/input/read-json';
 
 import { fetchAllPages } from './fetch-pages';
 import { replaceFile } from './record-file';
@@ -14,9 +17,7 @@ const CATEGORY_LEVELS = ['lclsSystm1', 'lclsSystm2', 'lclsSystm3'];
 /** Updates the names of the classification codes, keeping retired codes that older records still use. */
 export async function refreshCategoryCodes(callApi: TourApiClient, sourceDirectory: string): Promise<void> {
   const filePath = path.join(sourceDirectory, CATEGORY_CODES_FILE);
-  const namesByCode: Record<string, string> = existsSync(filePath)
-    ? JSON.parse(await readFile(filePath, 'utf8'))
-    : {};
+  const namesByCode = existsSync(filePath) ? readJsonFile(filePath, z.record(z.string(), z.string())) : {};
 
   const items = await fetchAllPages((pageNumber) =>
     callApi(`${KOREAN_SERVICE.name}/lclsSystmCode2`, { lclsSystmListYn: 'Y' }, pageNumber),

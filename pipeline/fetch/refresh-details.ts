@@ -1,6 +1,6 @@
 import { chunk, orderBy } from 'es-toolkit';
 
-import type { DetailSource, SourceRecord } from './dataset';
+import type { DetailSource, PublisherRecord } from './dataset';
 import type { DatasetStore } from './dataset-store';
 import { QuotaExceededError } from './fetch-with-retries';
 
@@ -8,7 +8,7 @@ const BATCH_SIZE = 4;
 const CHECKPOINT_INTERVAL_MS = 30_000;
 const FAILED_REVISION = 'failed';
 
-type DetailTask = Readonly<{ id: string; item: SourceRecord; revision: string }>;
+type DetailTask = Readonly<{ id: string; item: PublisherRecord; revision: string }>;
 
 /**
  * Spends a limited quota on records without a description first, then on the latest changes. Records that
@@ -17,7 +17,7 @@ type DetailTask = Readonly<{ id: string; item: SourceRecord; revision: string }>
 function listDetailTasks(
   source: DetailSource,
   store: DatasetStore,
-  itemsById: ReadonlyMap<string, SourceRecord>,
+  itemsById: ReadonlyMap<string, PublisherRecord>,
 ): DetailTask[] {
   const tasks = Array.from(itemsById, ([id, item]) => ({ id, item, revision: source.getRevision(item) }));
   return orderBy(
@@ -38,7 +38,7 @@ function listDetailTasks(
 export async function refreshDetails(
   source: DetailSource,
   store: DatasetStore,
-  itemsById: ReadonlyMap<string, SourceRecord>,
+  itemsById: ReadonlyMap<string, PublisherRecord>,
   onProgress: (completedCount: number, totalCount: number) => void,
 ): Promise<void> {
   const tasks = listDetailTasks(source, store, itemsById);

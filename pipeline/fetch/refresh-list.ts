@@ -1,4 +1,4 @@
-import type { Dataset, ProgressListener, SourceRecord } from './dataset';
+import type { Dataset, ProgressListener, PublisherRecord } from './dataset';
 import type { DatasetStore } from './dataset-store';
 import { fetchAllPages } from './fetch-pages';
 
@@ -7,8 +7,8 @@ export async function refreshList(
   dataset: Dataset,
   store: DatasetStore,
   onProgress: ProgressListener,
-): Promise<Map<string, SourceRecord>> {
-  const itemsById = new Map<string, SourceRecord>();
+): Promise<Map<string, PublisherRecord>> {
+  const itemsById = new Map<string, PublisherRecord>();
   const excludedIds: string[] = [];
   for (const fetchPage of dataset.lists) {
     const items = await fetchAllPages(fetchPage, (itemCount, totalCount) =>
@@ -17,8 +17,10 @@ export async function refreshList(
     for (const item of items) {
       const id = item[dataset.idField];
       if (id === undefined) throw new Error(`expected ${dataset.idField} in every list item`);
+
+      const hasName = dataset.nameField === undefined || dataset.nameField in item;
       if (dataset.isExcluded?.(item)) excludedIds.push(id);
-      else itemsById.set(id, item);
+      else if (hasName || store.getRecord(id)) itemsById.set(id, item);
     }
   }
 

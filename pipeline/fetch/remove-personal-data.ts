@@ -1,6 +1,6 @@
 import { mapValues, pickBy } from 'es-toolkit';
 
-import type { SourceRecord } from './dataset';
+import type { PublisherRecord } from './dataset';
 
 /** Ids and URLs are exempt, because their digits can look like a phone number. */
 const EXEMPT_FIELDS = ['contentid', 'ccbaCpno', 'firstimage', 'imageUrl', 'homepage'];
@@ -25,6 +25,6 @@ function cleanValue(value: string, fieldName: string): string {
 }
 
 /** Removes mobile numbers, e-mail addresses and the sentences about the owner of a heritage item. */
-export function removePersonalData(record: SourceRecord): SourceRecord {
-  return pickBy(mapValues(record, cleanValue), (value) => value !== '') as SourceRecord;
+export function removePersonalData(record: PublisherRecord): PublisherRecord {
+  return pickBy(mapValues(record, cleanValue), (value) => value !== '') as PublisherRecord;
 }

@@ -10,7 +10,7 @@ import {
   QuotaExceededError,
   type RetryPolicy,
 } from './fetch-with-retries';
-import { parseDocument } from './parse-document';
+import { parseResponseBody } from './parse-response-body';
 
 const SUCCESS_CODE = 0;
 const NO_DATA_CODE = 3;
@@ -51,7 +51,7 @@ function redactKey(text: string, serviceKey: string): string {
 }
 
 function parsePage(body: string, status: number, serviceKey: string): Page {
-  const document = parseDocument(body);
+  const document = parseResponseBody(body);
   const result = responseResultSchema.safeParse(document).data;
   if (result?.resultCode === NO_DATA_CODE) return { items: [], totalCount: 0 };
   if (result && result.resultCode !== SUCCESS_CODE) {

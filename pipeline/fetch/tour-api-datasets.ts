@@ -3,7 +3,7 @@ import { mapKeys } from 'es-toolkit';
 import { addDays, type IsoDate } from '@/core/calendar/korea-date';
 import type { Language } from '@/core/i18n/languages';
 
-import type { Dataset, DetailSource, SourceRecord } from './dataset';
+import type { Dataset, DetailSource, PublisherRecord } from './dataset';
 import type { TourApiClient } from './tour-api-client';
 
 type TourService = Readonly<{
@@ -58,7 +58,7 @@ const FESTIVAL_FIELDS = [
 const PET_POLICY_FIELDS = ['contentid', 'acmpyTypeCd', 'acmpyPsblCpam', 'acmpyNeedMtr', 'etcAcmpyInfo'];
 
 /** Cultural facilities report `usetime` as `usetimeculture`, and so on. The file uses the short names. */
-function removeCultureSuffixes(item: SourceRecord): SourceRecord {
+function removeCultureSuffixes(item: PublisherRecord): PublisherRecord {
   return mapKeys(item, (_value, fieldName) => fieldName.replace(/culture$/, ''));
 }
 
@@ -84,6 +84,7 @@ function listServiceDatasets(callApi: TourApiClient, service: TourService, today
     {
       fileName: `tourapi/festivals.${service.language}.jsonl`,
       idField: 'contentid',
+      nameField: 'title',
       fields: [...COMMON_FIELDS, ...FESTIVAL_FIELDS],
       lists: [(pageNumber) => callApi(`${service.name}/searchFestival2`, { eventStartDate }, pageNumber)],
       detailSource,
@@ -91,6 +92,7 @@ function listServiceDatasets(callApi: TourApiClient, service: TourService, today
     {
       fileName: `tourapi/places.${service.language}.jsonl`,
       idField: 'contentid',
+      nameField: 'title',
       fields: [...COMMON_FIELDS, ...CATEGORY_FIELDS, ...VISITOR_FIELDS, 'modifiedtime'],
       // Unlike areaBasedList2, the sync list also reports withdrawn places.
       lists: service.placeTypeIds.map(

@@ -4,7 +4,7 @@ import { XMLParser } from 'fast-xml-parser';
 const xmlParser = new XMLParser({ parseTagValue: false, isArray: (tagName) => tagName === 'item' });
 
 /** Parses XML or JSON. Returns null for a malformed or truncated `body`, since parser errors quote it. */
-export function parseDocument(body: string): unknown {
+export function parseResponseBody(body: string): unknown {
   const text = body.trim();
   try {
     return text.startsWith('<') ? xmlParser.parse(text, true) : JSON.parse(text);
