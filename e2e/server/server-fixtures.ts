@@ -12,6 +12,7 @@ import { writeSyntheticRelease } from '@/bench/server/synthetic-release';
 import { startDatabaseProxy } from './database-proxy';
 
 type ServerFixtures = {
+  adminDatabaseUrl: string;
   databaseUrl: string;
   database: Client;
   databaseProxy: Awaited<ReturnType<typeof startDatabaseProxy>>;
@@ -21,9 +22,11 @@ type ServerFixtures = {
 
 /** Each test gets a scratch database, so the role in `DATABASE_URL` needs the CREATEDB privilege. */
 export const test = baseTest.extend<ServerFixtures>({
-  databaseUrl: async ({}, provide) => {
-    const url = new URL(process.env.DATABASE_URL!);
-    const adminClient = new Client(url.href);
+  adminDatabaseUrl: process.env.DATABASE_URL ?? '',
+
+  databaseUrl: async ({ adminDatabaseUrl }, provide) => {
+    const url = new URL(adminDatabaseUrl);
+    const adminClient = new Client(adminDatabaseUrl);
     const databaseName = `dapsa_test_${randomUUID().replaceAll('-', '')}`;
     url.pathname = databaseName;
     await adminClient.connect();
