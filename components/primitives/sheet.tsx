@@ -1,12 +1,13 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
@@ -15,6 +16,8 @@ import { useTheme } from '@/core/theme/use-theme';
 
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 /** The library's own labels are English only, and the Close button serves screen readers. */
 const WITHOUT_DEFAULT_ACCESSIBILITY = {
@@ -35,20 +38,35 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-type SheetProps = Readonly<PropsWithChildren<{ title: string; onClose: () => void }>>;
+type SheetProps = Readonly<{
+  title: string;
+  onClose: () => void;
+  /** For a sheet that starts with a text field: the field stays above the keyboard as the content changes. */
+  isFullHeight?: boolean;
+}>;
 
-/** A modal sheet, open while it is mounted. It takes the height of its content and scrolls past the screen's. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+/**
+ * A modal sheet, open while it is mounted. It takes the height of its content and scrolls past the screen's.
+ * `children` render in a portal, so the state of a text field belongs inside them.
+ */
+export function Sheet({
+  title,
+  onClose,
+  isFullHeight = false,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const modalRef = useRef<BottomSheetModal>(null);
+  const isFocused = useIsFocused();
 
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // A link or a notification can navigate away while the sheet is open.
   useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -60,36 +78,45 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   }, [onClose]);
 
   return (
-    <BottomSheetModal
-      {...WITHOUT_DEFAULT_ACCESSIBILITY}
-      ref={modalRef}
-      detached
-      topInset={top + SPACING.sm}
-      bottomInset={bottomInset + SPACING.xs}
-      backdropComponent={Backdrop}
-      backgroundComponent={null}
-      handleComponent={null}
-      onDismiss={onClose}
-      style={[styles.sheet, { backgroundColor: colors.surface }]}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={styles.content}
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          {...WITHOUT_DEFAULT_ACCESSIBILITY}
+          detached
+          enablePanDownToClose
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          topInset={top + SPACING.sm}
+          bottomInset={bottomInset + SPACING.xs}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          onClose={onClose}
+          style={[styles.sheet, { backgroundColor: colors.surface }]}
         >
-          <View style={styles.header}>
-            <Typography role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Typography>
-            <IconButton icon="close" label={t('common.close')} color="secondaryText" onPress={onClose} />
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.header}>
+              <Typography role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Typography>
+              <IconButton icon="close" label={t('common.close')} color="secondaryText" onPress={onClose} />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
   );
 }
 
