@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
 import { Linking, Platform } from 'react-native';
 
+import { createAudioFocus } from './expo-audio-focus';
 import { listInstalledVoices } from './expo-voice-list';
 import { selectVoiceId, VOICE_LOCALES } from './select-voice';
 import type { SpeechService, Utterance, UtteranceListener, UtteranceOutcome } from './speech-service';
@@ -31,22 +32,28 @@ function createSpeechOptions({ voice, rate }: Utterance): Speech.SpeechOptions {
 }
 
 export function createExpoSpeechService(): SpeechService {
+  const audioFocus = createAudioFocus(() => endUtterance('interrupted'));
   let activeRequest: { listener: UtteranceListener } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function stop(): void {
-    if (!activeRequest) return;
+  function clearRequest(): void {
     activeRequest = null;
     clearTimeout(timer);
+  }
+
+  function cancelUtterance(): void {
+    if (!activeRequest) return;
+    clearRequest();
     void Speech.stop();
   }
 
   function endUtterance(outcome: UtteranceOutcome): void {
     const listener = activeRequest?.listener;
-    if (outcome !== 'completed') stop();
-    activeRequest = null;
-    clearTimeout(timer);
+    if (outcome === 'completed') clearRequest();
+    else cancelUtterance();
     listener?.onEnd(outcome);
+    // If `onEnd` spoke again, the focus is kept: Android 15 refuses a new request from the background.
+    if (!activeRequest) audioFocus.release();
   }
 
   function scheduleEnd(outcome: UtteranceOutcome, timeoutMs: number): void {
@@ -55,9 +62,10 @@ export function createExpoSpeechService(): SpeechService {
   }
 
   function speak(utterance: Utterance, listener: UtteranceListener): void {
-    stop();
+    cancelUtterance();
     const request = { listener };
     activeRequest = request;
+    if (!audioFocus.acquire()) return endUtterance('failed');
 
     function handleRange({ charIndex, charLength }: { charIndex: number; charLength: number }): void {
       if (request !== activeRequest) return;
@@ -87,7 +95,10 @@ export function createExpoSpeechService(): SpeechService {
       return id === null ? null : { id, language };
     },
     speak,
-    stop,
+    stop() {
+      cancelUtterance();
+      audioFocus.release();
+    },
     openVoiceSettings: () => Linking.sendIntent('com.android.settings.TTS_SETTINGS'),
   };
 }
