@@ -1,13 +1,15 @@
 import type { Language } from '@/core/i18n/languages';
 
 /** The length limit keeps an unclosed bracket from pairing with one in a later sentence. */
-const INNERMOST_BRACKETS = /([(（[〔【])([^()（）[\]〔〕【】\n]{0,120})([)）\]〕】])/g;
+const INNERMOST_BRACKETS = /([(（[［〔【])([^()（）[\]［］〔〕【】\n]{0,120})([)）\]］〕】])/g;
 const SPACED_BRACKETS = new RegExp(`( ?)${INNERMOST_BRACKETS.source}`, 'g');
 const OUTER_SEPARATORS = /^[\s,，、:：;/·ㆍ-]+|[\s,，、:：;/·ㆍ-]+$/g;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 const HANJA = /\p{Script=Han}/gu;
 const HANGUL = /\p{Script=Hangul}/gu;
+/** Some sources omit the brackets: `송기수宋騏壽가`. */
+const UNBRACKETED_GLOSS = /([가-힣])\p{Script=Han}+/gu;
 const HAN_SCRIPT_LANGUAGES: readonly Language[] = ['ja', 'zh-Hans', 'zh-Hant'];
 
 export function isSpeakable(text: string): boolean {
@@ -25,11 +27,7 @@ function removeForeignScripts(text: string, language: Language): string {
   return language === 'ko' ? textWithoutHanja : textWithoutHanja.replace(HANGUL, '');
 }
 
-/**
- * Removes bracketed Hanja and Hangul that respell the preceding word, unless `language` is written in that
- * script. Other bracketed text stays: `세종(世宗, 1397~1450)` becomes `세종(1397~1450)`.
- */
-export function removeGlosses(text: string, language: Language): string {
+function removeBracketedGlosses(text: string, language: Language): string {
   const spokenText = text.replace(
     SPACED_BRACKETS,
     (match, space: string, opening: string, content: string, closing: string) => {
@@ -39,5 +37,13 @@ export function removeGlosses(text: string, language: Language): string {
       return isSpeakable(trimmedContent) ? space + opening + trimmedContent + closing : '';
     },
   );
-  return spokenText === text ? text : removeGlosses(spokenText, language);
+  return spokenText === text ? text : removeBracketedGlosses(spokenText, language);
+}
+
+/**
+ * Removes bracketed Hanja and Hangul that respell the preceding word, unless `language` is written in that
+ * script. Other bracketed text stays: `세종(世宗, 1397~1450)` becomes `세종(1397~1450)`.
+ */
+export function removeGlosses(text: string, language: Language): string {
+  return removeBracketedGlosses(language === 'ko' ? text.replace(UNBRACKETED_GLOSS, '$1') : text, language);
 }

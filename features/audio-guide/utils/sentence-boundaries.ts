@@ -16,7 +16,7 @@ const TERMINATOR = new RegExp(
 /** Abbreviations that usually precede a capitalized word or a number. */
 const ABBREVIATIONS = new Set(
   Object.values({
-    en: 'approx ave ca dr ft gen jr mr mrs ms mt no nos prof rev st ven vol vs',
+    en: 'approx ave ca dr fr ft gen jr mr mrs ms mt no nos prof rev st ven vol vols vs',
     enMonths: 'jan feb apr aug sep sept oct nov dec',
     esAndPt: 'aprox av avda dra gral núm nº pág séc sr sra sta sto',
     vi: 'gs tp ts tt',
@@ -27,12 +27,13 @@ const ABBREVIATIONS = new Set(
 /** `J`, `U.S`, `d.C`. A lowercase letter is more often a unit, as in `6.5 m.` */
 const INITIALS = /^([A-Z]|([A-Za-z]\.)+[A-Za-z])$/;
 const LAST_WORD = /[^\s"“‘«(]*$/;
+const LIST_NUMBER = /(^|\D[.:。]\s*)\d{1,2}$/;
 const LOWERCASE_START = /^\p{Ll}/u;
 /** The number of characters examined on each side of a terminator. */
 const CONTEXT_LENGTH = 12;
 
-/** A space between Thai words, except before the repetition and abbreviation marks. */
-const THAI_SPACE = /[ก-๎]\s+(?=[ก-ฮเ-ไ])/g;
+/** A space between Thai words, except before a repetition mark or an abbreviation such as `ค.ศ.` */
+const THAI_SPACE = /\p{Script=Thai}\s+(?=[ก-ฮเ-ไ])(?!\S{1,3}\.)/gu;
 /** Thai also puts spaces around names and list items, which are too short to speak separately. */
 const MIN_THAI_SENTENCE_LENGTH = 40;
 
@@ -40,9 +41,8 @@ function isNonFinalPeriod(precedingText: string, followingText: string, language
   const word = LAST_WORD.exec(precedingText)?.[0] ?? '';
   const precedesNumber = /^\d/.test(followingText);
   if (/^\d+$/.test(word)) {
-    const isListMarker = word === precedingText;
     // Korean writes dates as `1962. 12. 20.`
-    return isListMarker || precedesNumber || language === 'ko';
+    return LIST_NUMBER.test(precedingText) || precedesNumber || language === 'ko';
   }
   // `c. 1400`, `r. 1418`, `s. XIV`, `d. C.`
   if (/^[a-z]$/.test(word)) return precedesNumber || /^[IVXC]+\b/.test(followingText);
@@ -50,9 +50,10 @@ function isNonFinalPeriod(precedingText: string, followingText: string, language
 }
 
 function isSentenceEnd(text: string, match: RegExpExecArray, language: Language): boolean {
-  if (CJK_TERMINATOR.test(match[0])) return true;
   const precedingText = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
   const followingText = text.slice(getMatchEnd(match), getMatchEnd(match) + CONTEXT_LENGTH).trimStart();
+  // A Japanese quotation continues with the particle と.
+  if (CJK_TERMINATOR.test(match[0])) return !(match[0].endsWith('」') && followingText.startsWith('と'));
   if (LOWERCASE_START.test(followingText)) return false;
   return match[0] !== '.' || !isNonFinalPeriod(precedingText, followingText, language);
 }
