@@ -5,7 +5,7 @@
   placeIds: [tour-2763965]
   source:
     dataset: kowiki-article
-    reference: 칠천량 해전
+    reference: 남원 전투
   texts:
     ko:
       title: 칠천량 해전
