@@ -1,7 +1,7 @@
 - id: 1951-seo-jae-pil-dies
   year: 1951
   calendar: gregorian
-  placeIds: [tour-126521]
+  placeIds: [tour-126521, tour-127425]
   source:
     dataset: kowiki-article
     reference: 서재필

@@ -1,7 +1,7 @@
 - id: 1987-park-jong-chul-dies
   year: 1987
   calendar: gregorian
-  placeIds: [tour-126804]
+  placeIds: [tour-2775505, tour-126804]
   source:
     dataset: kowiki-article
     reference: 박종철 고문치사 사건
