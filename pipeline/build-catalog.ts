@@ -2,10 +2,12 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { assembleCatalog } from './assemble-catalog';
+import { buildBaseMap } from './base-map/build-base-map';
 import { createBuildReport, REPORT_FILE, type BuildReport } from './build-report';
 import type { CatalogContent } from './catalog-content';
 import { readEditorialContent } from './editorial/read-editorial-content';
 import { readGlossary } from './glossary/read-glossary';
+import { createHanConverter } from './languages/han-converter';
 import { assertReplaceable, replaceDirectory } from './output/replace-directory';
 import { writeCatalogFiles } from './output/write-catalog-files';
 import { readSources } from './sources/read-sources';
@@ -26,12 +28,14 @@ export function buildCatalog({
   contentVersion,
 }: BuildOptions): BuildReport {
   assertReplaceable(outputDirectory);
+  const glossary = readGlossary(contentDirectory);
   const { tables, rejections, findings } = assembleCatalog({
-    glossary: readGlossary(contentDirectory),
+    glossary,
     editorial: readEditorialContent(contentDirectory),
     sources: readSources(sourceDirectory),
   });
-  const content: CatalogContent = { ...tables, contentVersion };
+  const baseMap = buildBaseMap(sourceDirectory, createHanConverter(glossary));
+  const content: CatalogContent = { ...tables, baseMap, contentVersion };
   const report = createBuildReport(content, rejections, findings);
 
   replaceDirectory(outputDirectory, (directory) => {

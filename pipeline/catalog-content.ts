@@ -11,8 +11,10 @@ import type {
   PlaceType,
   Publisher,
 } from '@/core/catalog/place-attributes';
+import type { SubwayLineRecord, SubwayNames } from '@/core/catalog/subway-stations';
 import type { Region } from '@/core/geo/regions';
 import type { Language } from '@/core/i18n/languages';
+import type { BaseMapShape } from '@/core/map/base-map';
 
 export type PlaceText = {
   name?: string;
@@ -90,6 +92,10 @@ export type CatalogHistoryEvent = {
   texts: Record<Language, { title: string; summary: string }>;
 };
 
+export type CatalogStation = { lat: number; lng: number; names: SubwayNames; lines: SubwayLineRecord[] };
+
+export type CatalogBaseMap = { shapes: BaseMapShape[]; stations: CatalogStation[] };
+
 /** Everything that one catalog holds. */
 export type CatalogContent = {
   contentVersion: number;
@@ -98,4 +104,5 @@ export type CatalogContent = {
   worldHeritageProperties: WorldHeritageProperty[];
   /** Within one day, the most notable event comes first. */
   historyEvents: CatalogHistoryEvent[];
+  baseMap?: CatalogBaseMap;
 };

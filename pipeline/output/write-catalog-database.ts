@@ -3,8 +3,12 @@ import { Database } from 'node-sqlite3-wasm';
 import { CATALOG_SCHEMA, CATALOG_SCHEMA_VERSION } from '@/core/catalog/catalog-schema';
 import { LANGUAGES } from '@/core/i18n/languages';
 import type { CatalogContent, CatalogDistrict, WorldHeritageProperty } from '@/pipeline/catalog-content';
+import { writeListIndex } from '@/pipeline/indexes/write-list-index';
+import { writeMapIndex } from '@/pipeline/indexes/write-map-index';
+import { writeSearchIndex } from '@/pipeline/indexes/write-search-index';
 
 import { insertRows } from './insert-rows';
+import { writeBaseMap } from './write-base-map';
 import { writeHistoryEvents } from './write-history-events';
 import { numberPlaces, writePlaces } from './write-places';
 
@@ -36,6 +40,10 @@ export function writeCatalogDatabase(content: CatalogContent, filePath: string):
     writeDistricts(database, content.districts);
     writeWorldHeritageNames(database, content.worldHeritageProperties);
     writeHistoryEvents(database, content.historyEvents);
+    writeBaseMap(database, content.baseMap);
+    writeMapIndex(database);
+    writeListIndex(database, places);
+    writeSearchIndex(database, places);
     database.exec('COMMIT; ANALYZE; VACUUM');
   } finally {
     database.close();

@@ -1,0 +1,38 @@
+import type { Bounds } from '@/core/geo/coordinates';
+
+import type { MapViewport } from './camera';
+import { TILE_SIZE_PX } from './projection';
+
+export const MAX_MARKER_COUNT = 400;
+
+const CELL_SIZE_PX = 48;
+
+/** The cosine of Korea's latitude, which makes a cell square on screen. */
+const LATITUDE_RATIO = 0.8;
+
+/** A block of cells, by inclusive column and row. Each cell holds four cells of the next zoom level. */
+export type CellGrid = Readonly<{ zoom: number; minX: number; maxX: number; minY: number; maxY: number }>;
+
+export function getCellSizeDegrees(zoom: number): Readonly<{ width: number; height: number }> {
+  const width = (360 * CELL_SIZE_PX) / (TILE_SIZE_PX * 2 ** zoom);
+  return { width, height: width * LATITUDE_RATIO };
+}
+
+/** The cells that cover `viewport`. A large view gets larger cells, so that each can have a marker. */
+export function getCellGrid({ bounds, zoom: fractionalZoom }: MapViewport): CellGrid {
+  const zoom = Math.floor(fractionalZoom);
+  const { width, height } = getCellSizeDegrees(zoom);
+  const minX = Math.floor(bounds.west / width);
+  const maxX = Math.floor(bounds.east / width);
+  const minY = Math.floor(bounds.south / height);
+  const maxY = Math.floor(bounds.north / height);
+  const cellCount = (maxX - minX + 1) * (maxY - minY + 1);
+  return cellCount > MAX_MARKER_COUNT
+    ? getCellGrid({ bounds, zoom: zoom - 1 })
+    : { zoom, minX, maxX, minY, maxY };
+}
+
+export function getGridBounds({ zoom, minX, maxX, minY, maxY }: CellGrid): Bounds {
+  const { width, height } = getCellSizeDegrees(zoom);
+  return { south: minY * height, west: minX * width, north: (maxY + 1) * height, east: (maxX + 1) * width };
+}
