@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/testing/**'];
+const TEST_FILES = ['**/*.{test,check}.{ts,tsx}', 'e2e/**', 'dev/testing/**'];
 
 /** The directories that each directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
@@ -30,6 +30,7 @@ function restrictImports(regex, message) {
 module.exports = defineConfig([
   globalIgnores(['android/', 'ios/', 'build/', '**/.expo/']),
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -43,8 +44,9 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal', position: 'after' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
         },

@@ -5,6 +5,9 @@ export const CATALOG_DATABASE_FILE = 'catalog.db';
 export const CATALOG_ARCHIVE_FILE = 'catalog.zip';
 export const CATALOG_MANIFEST_FILE = 'manifest.json';
 
+/** A store release needs more places than this. */
+export const RELEASE_PLACE_THRESHOLD = 15_000;
+
 export const MAX_ARCHIVE_BYTES = 200_000_000;
 export const MAX_DATABASE_BYTES = 1_000_000_000;
 
