@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutateFunction } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '@/components/primitives/toast-store';
@@ -7,7 +7,7 @@ import { useRuntime } from '@/services/runtime/runtime-context';
 import { useUserDataMutation } from '@/services/runtime/use-user-data';
 
 /** Returns a function that deletes a visit and offers Undo. */
-export function useRemoveVisit(): (visit: Visit, options?: { onError: () => void }) => void {
+export function useRemoveVisit(): UseMutateFunction<void, Error, Visit> {
   const { t } = useTranslation();
   const { userDatabase } = useRuntime();
   const showToast = useShowToast();

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceRow } from '@/components/places/place-row';
+import { DateColumn } from '@/components/primitives/date-column';
+import { EmptyState } from '@/components/primitives/status-views';
+import { Typography } from '@/components/primitives/typography';
+import { getKoreaDate } from '@/core/calendar/korea-date';
+import { formatDate } from '@/core/i18n/format-date';
+import { useLanguage } from '@/core/i18n/use-language';
+import { useOpenPlace } from '@/core/navigation/use-stack-navigation';
+import { useRemoveVisit } from '@/features/saved/hooks/use-remove-visit';
+import type { SavedRow } from '@/features/saved/hooks/use-saved-rows';
+import type { VisitEntry } from '@/features/saved/utils/saved-visits';
+
+import { RemovableRow } from './removable-row';
+import { SavedList } from './saved-list';
+
+type VisitListProps = Readonly<{ entries: readonly VisitEntry[]; header: ReactNode }>;
+
+export function VisitList({ entries, header }: VisitListProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openPlace = useOpenPlace();
+  const removeVisit = useRemoveVisit();
+
+  function renderRow({ key, visit, place }: SavedRow<VisitEntry>): ReactElement {
+    const date = getKoreaDate(visit.visitedAt);
+    return (
+      <RemovableRow
+        entryKey={key}
+        label={t('saved.visits.remove')}
+        onRemove={(callbacks) => removeVisit(visit, callbacks)}
+      >
+        {(actionProps) => (
+          <PlaceRow place={place} onPress={openPlace} leading={<DateColumn date={date} />} {...actionProps}>
+            <Typography variant="caption" color="secondaryText">
+              {t(`saved.visits.source.${visit.source}`, { date: formatDate(date, language) })}
+            </Typography>
+          </PlaceRow>
+        )}
+      </RemovableRow>
+    );
+  }
+
+  return (
+    <SavedList
+      entries={entries}
+      header={header}
+      emptyState={
+        <EmptyState
+          icon="footsteps-outline"
+          title={t('saved.visits.emptyTitle')}
+          message={t('saved.visits.emptyMessage')}
+        />
+      }
+      renderRow={renderRow}
+    />
+  );
+}
