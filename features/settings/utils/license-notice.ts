@@ -1,0 +1,7 @@
+export type LicenseNotice = Readonly<{
+  name: string;
+  /** An SPDX expression. */
+  license: string;
+  /** Null when the package is published without a licence file. */
+  text: string | null;
+}>;
