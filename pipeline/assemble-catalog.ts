@@ -35,10 +35,11 @@ export function assembleCatalog({ editorial, sources, glossary }: CatalogInputs)
   const records = [...listEditorialRecords(editorial, converter), ...sources.records];
 
   const located = locateRecords(records, glossary, sources.listDistrictsNear);
-  const merged = mergeRecords(located.accepted.map((record) => classifyRecord(record, glossary)));
+  const classified = located.accepted.map((record) => classifyRecord(record, glossary));
+  const merged = mergeRecords(classified, glossary.placeLinks.duplicates);
   const translated = joinTranslations(merged, sources, glossary);
   const filtered = filterPlaces(translated.places);
-  const nested = nestPlaces(filtered.accepted);
+  const nested = nestPlaces(filtered.accepted, glossary.placeLinks.parents);
   const ranked = rankPlaces(assignWorldHeritage(nested.accepted), sources, glossary);
   const places = ranked.places.map((place) => createCatalogPlace(place, { glossary, converter }));
 

@@ -16,7 +16,7 @@ import type { ParsedAddress } from './fields/parse-address';
 import type { DateRange } from './fields/parse-date';
 import type { ParsedTitle } from './fields/parse-title';
 
-/** Ordered from the most trusted source to the least. Each key is also the prefix of the ids of its rows. */
+/** Ordered from the most trusted source to the least. The ids of a source's rows begin with its key. */
 export const PUBLISHER_BY_SOURCE = {
   editorial: 'dapsa',
   tour: 'kto',
@@ -25,7 +25,7 @@ export const PUBLISHER_BY_SOURCE = {
   local: 'local-government',
   festival: 'local-government',
   pet: 'kcisa',
-  market: 'kto',
+  datalab: 'kto',
 } as const satisfies Record<string, Publisher>;
 
 export type SourceName = keyof typeof PUBLISHER_BY_SOURCE;

@@ -1,11 +1,13 @@
 # Words that end a name and tell the type of the place, with their English form.
 # A leading ~ keeps the Korean word in the romanized name: 공산성 is "Gongsanseong Fortress".
 artifact:
+  가사: Monk's Robe
   간찰: Letters
   감로도: Nectar Ritual Painting
   감로왕도: Nectar Ritual Painting
   경판: Printing Woodblocks
   고문서: Documents
+  고문서류: Documents
   고서: Books
   괘불: Hanging Painting
   괘불도: Hanging Painting
@@ -15,7 +17,9 @@ artifact:
   금강경: Diamond Sutra
   금강반야바라밀경: Diamond Sutra
   금관: Gold Crown
+  나한도: Arhat Painting
   녹권: Certificate
+  능엄경: Surangama Sutra
   대방광불화엄경: Avatamsaka Sutra
   독성도: Hermit Sage Painting
   동종: Bronze Bell
@@ -29,21 +33,28 @@ artifact:
   범종: Bronze Bell
   법화경: Lotus Sutra
   병풍: Folding Screen
+  보살도: Bodhisattva Painting
   복식: Clothes
+  복장: Relics
   복장물: Enshrined Relics
   복장유물: Enshrined Relics
   불감: Portable Shrine
   불화: Buddhist Painting
+  불회도: Buddha Assembly Painting
   사리장엄구: Reliquaries
   산신도: Mountain Spirit Painting
   산신탱: Mountain Spirit Painting
   서적: Books
   서첩: Album
+  설법도: Preaching Painting
+  수능엄경: Surangama Sutra
   시왕도: Ten Kings Painting
   신중도: Guardian Deities Painting
   신중탱: Guardian Deities Painting
   어진: Royal Portrait
   언해: Korean Translation
+  여래도: Buddha Painting
+  연적: Water Dropper
   영산회상도: Vulture Peak Assembly Painting
   영정: Portrait
   완문: Official Letter
@@ -51,16 +62,22 @@ artifact:
   원고: Manuscript
   유묵: Calligraphy
   유물: Relics
+  유물일괄: Relics
   유품: Belongings
   의복: Clothes
   일괄: Collection
+  일괄유물: Relics
   일기: Diary
   전적: Books
   전적류: Books
+  접시: Dish
   족보: Genealogy
+  주전자: Ewer
   지석: Epitaph Tablet
+  지장시왕도: Ksitigarbha and Ten Kings Painting
   진영: Portrait
   책판: Printing Woodblocks
+  천룡도: Guardian Deities Painting
   초상: Portrait
   초상화: Portrait
   칠성도: Seven Stars Painting
@@ -89,6 +106,7 @@ cave:
   동굴: Cave
   석굴: Grotto
 church:
+  감리교회: Methodist Church
   공소: Mission Chapel
   교회: Church
   대성당: Cathedral
@@ -99,12 +117,14 @@ church:
   예배당: Church
   주교좌성당: Cathedral
 coast:
+  반도: Peninsula
   방파제: Breakwater
   부두: Wharf
   사구: Sand Dune
   선착장: Wharf
   포구: Port
   해안: Coast
+  해안단구: Marine Terrace
 confucian-school:
   대성전: Daeseongjeon Hall
   명륜당: Myeongnyundang Hall
@@ -116,12 +136,16 @@ experience:
   공방: Workshop
   교육관: Education Center
   교육원: Education Center
+  교육장: Experience Center
+  낚시터: Fishing Site
   농원: Farm
   농장: Farm
+  누리터: Activity Center
   다원: Tea Garden
   레일바이크: Rail Bike
   모노레일: Monorail
   목장: Ranch
+  배움터: Learning Center
   브루어리: Brewery
   세트장: Filming Location
   양조장: Brewery
@@ -131,15 +155,21 @@ experience:
   유람선: Cruise
   잠수함: Submarine
   전수관: Training Center
+  주조장: Brewery
+  창작소: Studio
   체험: Experience
   체험관: Experience Center
   체험센터: Experience Center
+  체험원: Experience Center
   체험장: Experience Center
+  체험촌: Experience Center
   체험학습장: Experience Center
   촬영장: Filming Location
   촬영지: Filming Location
   케이블카: Cable Car
+  코스터: Coaster
   크루즈: Cruise
+  탐방원: Visitor Center
   팜: Farm
   학습관: Experience Center
   학습원: Experience Center
@@ -148,6 +178,7 @@ forest:
   군락: Grove
   군락지: Grove
   나무군: Grove
+  당숲: Sacred Grove
   대숲: Bamboo Forest
   방풍림: Windbreak Forest
   산림욕장: Forest Park
@@ -158,9 +189,12 @@ forest:
   송림: Pine Forest
   수림: Forest
   숲: Forest
+  숲체원: Forest Center
+  의숲: Forest
   자생북한지: Northernmost Habitat
   자생지: Natural Habitat
   자연휴양림: Recreational Forest
+  치유원: Healing Center
   치유의숲: Healing Forest
   포레스트: Forest
   휴양림: Recreational Forest
@@ -185,6 +219,7 @@ fortress:
 gallery:
   갤러리: Gallery
   공예관: Craft Gallery
+  리움미술관: Leeum Museum of Art
   미술관: Art Museum
   아트뮤지엄: Art Museum
   아트스페이스: Art Space
@@ -197,9 +232,16 @@ garden:
   녹차밭: Tea Field
   수목원: Arboretum
   식물원: Botanical Garden
+  야생화단지: Wildflower Garden
+  연꽃단지: Lotus Garden
   원림: Garden
+  유채꽃밭: Canola Field
+  유채밭: Canola Field
+  의정원: Garden
+  장미원: Rose Garden
   정원: Garden
   차밭: Tea Field
+  청보리밭: Barley Field
 historic-house:
   가옥: House
   고가: Historic House
@@ -225,27 +267,36 @@ historic-house:
   초당: Cottage
   한옥: Hanok
 historic-site:
+  가마: Kiln
   가마터: Kiln Site
   감영: Provincial Office
   강당: Lecture Hall
   객사: Gaeksa Guesthouse
+  건물지: Building Site
   격전지: Battlefield
   관아: Government Office
   관아지: Government Office Site
+  교사: School Building
+  군사시설: Military Facility
   궁지: ~ Palace Site
+  금융조합: Financial Cooperative
   급수탑: Water Tower
   남문: South Gate
   담장: Walls
   도요지: Kiln Site
   돌다리: Stone Bridge
+  동굴진지: Military Tunnels
   동문: East Gate
   동헌: Dongheon Magistrate's Office
+  별관: Annex
   봉수: Beacon
   봉수대: Beacon
   봉수대지: Beacon Site
   봉수지: Beacon Site
+  봉수터: Beacon Site
   봉화대: Beacon
   북문: North Gate
+  사무소: Office
   사적지: Historic Site
   사지: ~ Temple Site
   서문: West Gate
@@ -255,6 +306,8 @@ historic-site:
   성지: Seongji Site
   수용소: Prison Camp
   연대: Beacon
+  옹기가마: Kiln
+  와요지: Tile Kiln Site
   요지: Kiln Site
   요지군: Kiln Sites
   우물: Well
@@ -268,6 +321,9 @@ historic-site:
   전적지: Battlefield
   절터: Temple Site
   주거지: Dwelling Site
+  직봉: Beacon
+  진지: Military Tunnels
+  진지동굴: Military Tunnels
   집터: Dwelling Site
   천왕문: Cheonwangmun Gate
   터: Site
@@ -304,6 +360,7 @@ landmark:
   브리지: Bridge
   브릿지: Bridge
   빌딩: Building
+  조형물: Sculpture
   철교: Railway Bridge
   청사: Government Building
   출렁다리: Suspension Bridge
@@ -316,6 +373,7 @@ landmark:
 market:
   마켓: Market
   상가: Arcade
+  수산시장: Fish Market
   시장: Market
   야시장: Night Market
   약령시: Herbal Medicine Market
@@ -326,17 +384,23 @@ monument:
   각석: Rock Inscription
   각자: Rock Inscription
   공덕비: Commemorative Stele
+  공적비: Commemorative Stele
+  귀부: Tortoise Pedestal
   금표: Stone Marker
   기념비: Monument
   기념탑: Monument
   기적비: Monument
+  남근석: Phallic Stone
   노래비: Song Monument
   당간: Flagpole
   당간지주: Flagpole Supports
   대첩비: Battle Monument
+  돌거북: Stone Tortoise
   매향비: Incense Burial Stele
   묘갈: Tombstone
   묘비: Tombstone
+  묘비석: Tombstone
+  묘정비: Commemorative Stele
   묘표: Tombstone
   방사탑: Bangsatap Cairn
   불망비: Commemorative Stele
@@ -358,10 +422,14 @@ monument:
   시비: Poetry Stele
   신도비: Memorial Stele
   암각문: Rock Inscription
+  암각서: Rock Inscription
   암각화: Petroglyphs
   열녀각: Faithful Wife Monument
   열녀문: Faithful Wife Monument
   열녀비: Faithful Wife Monument
+  열부비: Faithful Wife Monument
+  열행비: Faithful Wife Monument
+  영세불망비: Commemorative Stele
   위령비: Memorial
   위령탑: Memorial
   유허비: Monument
@@ -374,28 +442,36 @@ monument:
   정려비: Commemorative Stele
   정문: Commemorative Gate
   정효각: Filial Piety Monument
-  조형물: Sculpture
   참전비: War Memorial
   척화비: Anti-appeasement Stele
   추모비: Monument
   충렬탑: Memorial
+  충신각: Loyal Subject Gate
+  충신문: Loyal Subject Gate
   충혼비: Memorial
   충혼탑: Memorial
   탑비: Stele
+  태실비: Placenta Chamber Stele
   표석: Stone Marker
   하마비: Dismounting Stele
   현충탑: Memorial
   효부각: Filial Piety Monument
+  효부문: Filial Piety Monument
+  효부비: Filial Piety Monument
   효열각: Filial Piety Monument
+  효열문: Filial Piety Monument
   효열비: Filial Piety Monument
   효자각: Filial Piety Monument
   효자문: Filial Piety Monument
   효자비: Filial Piety Monument
+  효행비: Filial Piety Monument
 mountain:
   고개: Pass
   분화구: Crater
   오름: Oreum Volcanic Cone
 museum:
+  곤충관: Insectarium
+  곤충원: Insectarium
   과학관: Science Museum
   기념관: Memorial Hall
   기록관: Archives
@@ -437,9 +513,13 @@ park:
   근린공원: Neighborhood Park
   놀이터: Playground
   동산: Hill Park
+  둔치: Riverside
   생태원: Ecology Park
+  소공원: Park
   쉼터: Rest Area
   유원지: Recreation Area
+  의공원: Park
+  파크: Park
 pavilion:
   누각: Pavilion
   문루: Gate Pavilion
@@ -454,6 +534,7 @@ shrine:
   관왕묘: Gwanwangmyo Shrine
   단군성전: Dangun Shrine
   단군전: Dangun Shrine
+  당산: Guardian Shrine
   묘각: Shrine
   별묘: Shrine
   본향당: Village Shrine
@@ -470,21 +551,36 @@ shrine:
   성황당: Village Shrine
   신당: Shrine
   영당: Portrait Shrine
+  와룡묘: Waryongmyo Shrine
   재각: Ritual House
   재사: Ritual House
   재실: Ritual House
   제각: Ritual House
   제단: Altar
   제당: Shrine
+  착량묘: Changnyangmyo Shrine
 sight:
+  너덜: Scree
   바위: ~ Rock
+  발자국: Footprints
   번식지: Breeding Ground
+  베개용암: Pillow Lava
   서식지: Habitat
+  습곡: Fold
   약수: Mineral Spring
+  약수탕: Mineral Spring
   약수터: Mineral Spring
+  응회암: Tuff
+  적벽: Jeokbyeok Cliff
+  절벽: Cliff
   주상절리: Columnar Joints
   주상절리대: Columnar Joints
   천연보호구역: Nature Reserve
+  퇴적층: Sediments
+  편마암: Gneiss
+  현무암: Basalt
+  화강암: Granite
+  화석: Fossil
   화석산지: Fossil Site
 statue:
   돌장승: Stone Guardian Post
@@ -524,6 +620,7 @@ statue:
   장승: Guardian Post
   좌상: Seated Statue
 street:
+  가로수길: Tree-lined Road
   거리: Street
   골목: Alley
   골목길: Alley
@@ -539,9 +636,13 @@ street:
   스트리트: Street
   옛길: Old Trail
   올레길: Olle Trail
+  의거리: Street
+  의길: Walk
   코스: Course
   탐방로: Trail
   트레일: Trail
+  해안도로: Coastal Road
+  해안로: Coastal Road
 temple:
   관음전: Gwaneumjeon Hall
   극락보전: Geungnakbojeon Hall
@@ -552,15 +653,21 @@ temple:
   대웅전: Daeungjeon Hall
   대적광전: Daejeokgwangjeon Hall
   명부전: Myeongbujeon Hall
+  문수전: Munsujeon Hall
   미륵전: Mireukjeon Hall
   보광전: Bogwangjeon Hall
   사찰: Temple
+  삼성각: Samseonggak Hall
   선원: Seon Center
   약사전: Yaksajeon Hall
   영산전: Yeongsanjeon Hall
   원통전: Wontongjeon Hall
   응진전: Eungjinjeon Hall
+  적광전: Jeokgwangjeon Hall
+  조사당: Josadang Hall
+  칠성각: Chilseonggak Hall
   팔상전: Palsangjeon Hall
+  포교당: Mission Temple
 theater:
   공연장: Performance Hall
   국악당: Gugak Center
@@ -654,9 +761,11 @@ valley:
 viewpoint:
   스카이워크: Skywalk
   언덕: Hill
+  의언덕: Hill
   전망대: Observatory
   전망타워: Observation Tower
 village:
+  도예촌: Pottery Village
   마을: Village
   문학촌: Literature Village
   문화촌: Culture Village

@@ -1,10 +1,12 @@
 # Meanings of the last syllable of a name. The last character of the Hanja name decides; otherwise the
-# publisher's category and the keywords in the description do. Without evidence the name gets no generic word.
+# publisher's category and the keywords in the description do. Without evidence, `defaultFor` says
+# whether a heritage site, or any other place, takes the meaning.
 - suffixes: [사]
   placeType: temple
   english: Temple
   hanja: 寺
   keywords: [사찰, 조계종, 태고종, 대웅전, 창건, 스님, 법당, 불교, 절이, 도량]
+  defaultFor: [other]
 - suffixes: [사]
   placeType: shrine
   english: Shrine
@@ -30,7 +32,7 @@
   english: Pavilion
   hanja: 亭樓
   keywords: [정자, 누각, 누정, 팔작지붕]
-  isHeritageDefault: true
+  defaultFor: [heritage, other]
 - suffixes: [정]
   placeType: historic-site
   english: Well
@@ -41,7 +43,7 @@
   english: Pavilion
   hanja: 閣
   keywords: [누각, 정자, 팔작지붕, 맞배지붕, 비각]
-  isHeritageDefault: true
+  defaultFor: [heritage]
 - suffixes: [재]
   placeType: shrine
   english: Ritual House
@@ -51,7 +53,7 @@
   english: House
   hanja: 齋
   keywords: [서재, 학문, 강학, 후학, 가옥, 서당, 건물]
-  isHeritageDefault: true
+  defaultFor: [heritage]
 - suffixes: [재, 령, 치]
   placeType: mountain
   english: Pass
@@ -86,7 +88,7 @@
   english: Fortress
   hanja: 城
   keywords: [성벽, 산성, 성곽, 축성, 토성, 쌓은]
-  isHeritageDefault: true
+  defaultFor: [heritage]
 - suffixes: [진]
   placeType: fortress
   english: Fort
@@ -97,7 +99,7 @@
   english: Royal Tomb
   hanja: 陵
   keywords: [왕릉, 능이, 무덤]
-  isHeritageDefault: true
+  defaultFor: [heritage]
 - suffixes: [총, 원]
   placeType: tomb
   english: Tomb
@@ -108,13 +110,13 @@
   english: Stele
   hanja: 碑
   keywords: [비석, 비문, 비신, 비이다, 비로, 세운]
-  isHeritageDefault: true
+  defaultFor: [heritage]
 - suffixes: [탑]
   placeType: pagoda
   english: Pagoda
   hanja: 塔
   keywords: [석탑, 기단, 사리]
-  isHeritageDefault: true
+  defaultFor: [heritage]
 - suffixes: [탑]
   placeType: monument
   english: Monument
@@ -124,31 +126,37 @@
   english: Bridge
   hanja: 橋
   keywords: [다리, 교량]
+  defaultFor: [other]
 - suffixes: [역]
   placeType: landmark
   english: Station
   hanja: 驛
   keywords: [철도, 열차, 간이역, 기차]
+  defaultFor: [other]
 - suffixes: [산, 악]
   placeType: mountain
   english: Mountain
   hanja: 山
   keywords: [해발, 정상, 등산, 산행, 능선, 산이다]
+  defaultFor: [other]
 - suffixes: [봉]
   placeType: mountain
   english: Peak
   hanja: 峰峯
   keywords: [봉우리, 정상, 오름, 해발]
+  defaultFor: [other]
 - suffixes: [도]
   placeType: island
   english: Island
   hanja: 島
   keywords: [섬이, 섬으로, 섬의, 섬은, 섬에, 여객선, 무인도]
+  defaultFor: [other]
 - suffixes: [호]
   placeType: lake
   english: Lake
   hanja: 湖
   keywords: [호수, 저수지, 인공호, 담수호]
+  defaultFor: [other]
 - suffixes: [지, 제, 못]
   placeType: lake
   english: Pond
@@ -159,17 +167,19 @@
   english: Site
   hanja: 址
   keywords: [터이다, 터로, 발굴, 초석]
-  isHeritageDefault: true
+  defaultFor: [heritage]
 - suffixes: [강]
   placeType: river
   english: River
   hanja: 江
   keywords: [강이다, 강변, 발원, 물줄기]
+  defaultFor: [other]
 - suffixes: [천]
   placeType: river
   english: Stream
   hanja: 川
   keywords: [하천, 발원, 물줄기, 천변]
+  defaultFor: [other]
 - suffixes: [골]
   placeType: valley
   english: Valley
@@ -179,6 +189,7 @@
   english: Port
   hanja: 港
   keywords: [항구, 어항, 포구, 어선, 방파제]
+  defaultFor: [other]
 - suffixes: [곶]
   placeType: coast
   english: Cape
@@ -189,6 +200,7 @@
   english: Cave
   hanja: 窟
   keywords: [동굴, 굴이]
+  defaultFor: [other]
 - suffixes: [대]
   placeType: viewpoint
   english: Viewpoint

@@ -10,7 +10,7 @@ const WEEKLY_CLAUSE_PATTERN = new RegExp(`^(?:매주)?${DAY}(?:[~-]${DAY})?(?:�
 /** The rule depends on the season, the week of the month or the part of the site. */
 const CONDITIONAL_PATTERN =
   /[[:]|절기|계절|[성비]수기|상이|매월|매달|째|격주|마지막|무휴|방학|\d월?\s*~\s*\d+월/;
-const HOLIDAY_EXCEPTION_PATTERN = /\([^()]*(?:휴일|연휴|국경일)[^()]*\)|※.*|단,.*/g;
+const HOLIDAY_EXCEPTION_PATTERN = /\([^()]*(?:휴일|연휴|국경일|추석)[^()]*\)|(?:※|단,).*휴일.*/g;
 
 function parseClause(clause: string): number[] {
   const [, firstDay, lastDay = firstDay] = WEEKLY_CLAUSE_PATTERN.exec(clause) ?? [];
@@ -21,10 +21,11 @@ function parseClause(clause: string): number[] {
 }
 
 /** Returns the days on which the whole site closes every week, or none when `closingDays` is unclear. */
-export function parseClosedWeekdays(closingDays: string | undefined): Weekday[] {
-  if (!closingDays || CONDITIONAL_PATTERN.test(closingDays)) return [];
-  const dayIndexes = closingDays
-    .replace(HOLIDAY_EXCEPTION_PATTERN, '')
+export function parseClosedWeekdays(closingDays: string | undefined = ''): Weekday[] {
+  const rule = closingDays.replace(HOLIDAY_EXCEPTION_PATTERN, '');
+  if (CONDITIONAL_PATTERN.test(rule)) return [];
+  const dayIndexes = rule
+    .replace(/※.*/g, '')
     // Any other remark stays attached to its clause and keeps that clause from matching.
     .replace(/\([^()]*\)/g, '()')
     .replaceAll('주말', '토~일')

@@ -32,7 +32,7 @@ export function parseTitle(title: string): ParsedTitle {
     remainder = remainder.replace(match[0], '');
   }
 
-  const name = cleanLine(remainder.replace(/[([].*|[)\]]|㈜|^주식회사/g, ''));
+  const name = cleanLine(remainder.replace(/[([].*|[)\]]|㈜|^주식회사| \/ 휴관$| (?=,)/g, ''));
   return {
     name: name || cleanLine(normalizedTitle.replace(/[()[\]]/g, ' ')),
     qualifiers: bracketContents.filter((content) => content.length > 1 && !HANJA_PATTERN.test(content)),
@@ -63,5 +63,5 @@ const EDITION_PATTERN =
 
 /** Removes the year and the edition number, so that a festival keeps one name across editions. */
 export function removeEdition(festivalName: string): string {
-  return cleanLine(festivalName.replace(EDITION_PATTERN, ' ')) || festivalName;
+  return cleanLine(festivalName.replaceAll('_', ' ').replace(EDITION_PATTERN, ' ')) || festivalName;
 }

@@ -21,7 +21,10 @@ export type District = Readonly<{
 export type Term = Readonly<{
   english: string;
   /** The Korean word stays part of the romanized name, as in "Gongsanseong Fortress". */
-  isRomanized: boolean;
+  isRomanized?: boolean;
+  /** The word is also a common proper name. */
+  isHomonym?: boolean;
+  followsPerson?: boolean;
   /** The type of a place whose name ends with this term. */
   placeType?: PlaceType;
 }>;
@@ -35,8 +38,8 @@ export type SuffixSense = Readonly<{
   hanja: string;
   /** Words of a description that suggest this meaning. */
   keywords: readonly string[];
-  /** Whether a heritage site takes this meaning when nothing suggests another. */
-  isHeritageDefault: boolean;
+  /** The places that take this meaning when nothing suggests another. */
+  defaultFor: readonly ('heritage' | 'other')[];
 }>;
 
 export type Replacements = Readonly<Record<string, string>>;
@@ -46,9 +49,10 @@ export type Glossary = Readonly<{
   districts: readonly District[];
   terms: ReadonlyMap<string, Term>;
   suffixSenses: readonly SuffixSense[];
+  surnames: Replacements;
   hanCharacters: Readonly<
     Record<'hanjaVariants' | 'traditionalCorrections' | 'japaneseCorrections', Replacements>
   >;
-  /** Place ids for the Top 100 entries whose published name matches no place. */
-  top100PlaceIds: Replacements;
+  /** Place ids, by the id of a duplicate row, the id of a nested item, and the name of a Top 100 entry. */
+  placeLinks: Readonly<Record<'duplicates' | 'parents' | 'top100', Replacements>>;
 }>;

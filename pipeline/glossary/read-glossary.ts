@@ -31,15 +31,28 @@ const suffixSensesSchema = z.array(
     english: textSchema,
     hanja: z.string().default(''),
     keywords: z.array(textSchema).default([]),
-    isHeritageDefault: z.boolean().default(false),
+    defaultFor: z.array(z.enum(['heritage', 'other'])).default([]),
   }),
 );
+
+const wordListSchema = z.string().transform((words) => words.split(' '));
+
+const properNamesSchema = z.strictObject({
+  homonyms: wordListSchema,
+  personTerms: wordListSchema,
+  surnames: replacementsSchema,
+});
 
 const hanCharactersSchema = z.strictObject({
   hanjaVariants: replacementsSchema,
   traditionalCorrections: replacementsSchema,
   japaneseCorrections: replacementsSchema,
 });
+
+const placeLinksSchema = z.record(
+  z.enum(['duplicates', 'parents', 'top100']),
+  z.record(textSchema, z.string().refine(isPlaceId, 'expected a place id')),
+);
 
 function listDistricts(regions: z.infer<typeof regionsSchema>): District[] {
   return REGIONS.flatMap((region) =>
@@ -71,16 +84,24 @@ export function readGlossary(contentDirectory: string): Glossary {
 
   const regions = readFile('regions.yaml', regionsSchema);
   const termsByType = readFile('place-terms.yaml', z.partialRecord(z.enum(PLACE_TYPES), termsSchema));
+  const terms = [
+    ...listTerms(readFile('words.yaml', termsSchema)),
+    ...listTerms(readFile('loanwords.yaml', termsSchema)),
+    ...PLACE_TYPES.flatMap((placeType) => listTerms(termsByType[placeType], placeType)),
+  ];
+  const { homonyms, personTerms, surnames } = readFile('proper-names.yaml', properNamesSchema);
   return {
     regions: REGIONS.map((id) => ({ id, ...regions[id] })),
     districts: listDistricts(regions),
-    terms: new Map([
-      ...listTerms(readFile('words.yaml', termsSchema)),
-      ...listTerms(readFile('loanwords.yaml', termsSchema)),
-      ...PLACE_TYPES.flatMap((placeType) => listTerms(termsByType[placeType], placeType)),
-    ]),
+    terms: new Map(
+      terms.map(([korean, term]) => [
+        korean,
+        { ...term, isHomonym: homonyms.includes(korean), followsPerson: personTerms.includes(korean) },
+      ]),
+    ),
+    surnames,
     suffixSenses: readFile('suffixes.yaml', suffixSensesSchema),
     hanCharacters: readFile('han-characters.yaml', hanCharactersSchema),
-    top100PlaceIds: readFile('top-100.yaml', z.record(textSchema, z.string().refine(isPlaceId))),
+    placeLinks: readFile('place-links.yaml', placeLinksSchema),
   };
 }

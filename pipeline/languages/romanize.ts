@@ -4,14 +4,27 @@ import { romanize } from 'koroman';
 import type { ParsedAddress } from '@/pipeline/fields/parse-address';
 import type { District } from '@/pipeline/glossary/glossary';
 
-import type { NameSegment } from './segment-name';
-
 /** In nouns, Revised Romanization keeps the h after ㄱ, ㄷ and ㅂ (Bukhansan), which koroman drops. */
 const ASPIRATION_BOUNDARY_PATTERN = /(?<=[\u11a8\u11ae\u11b8\u11ba])(?=\u1112)/;
+
+/** Before y, koroman inserts the n of native compounds, which Sino-Korean names such as Baegyangsa lack. */
+const FINAL_BEFORE_Y_PATTERN =
+  /([\u11a8\u11ab\u11af\u11b7\u11b8])\u110b(?=[\u1163\u1167\u1168\u116d\u1172])/g;
+const INITIAL_BY_FINAL: Record<string, string> = {
+  '\u11a8': '\u1100',
+  '\u11ab': '\u1102',
+  '\u11af': '\u1105',
+  '\u11b7': '\u1106',
+  '\u11b8': '\u1107',
+};
+
 const LOCALITY_PATTERN = /^(.*?)([\d.·]*)(번길|대로|[시군구읍면동리가로길])$/;
 
 export function romanizeWord(word: string): string {
-  const parts = word.normalize('NFD').split(ASPIRATION_BOUNDARY_PATTERN);
+  const parts = word
+    .normalize('NFD')
+    .replace(FINAL_BEFORE_Y_PATTERN, (match, final: string) => INITIAL_BY_FINAL[final] ?? match)
+    .split(ASPIRATION_BOUNDARY_PATTERN);
   return upperFirst(parts.map((part) => romanize(part.normalize('NFC'))).join(''));
 }
 
@@ -40,34 +53,4 @@ export function romanizeAddress(address: ParsedAddress, regionName: string): str
   return [street, ...largerLocalities, district && romanizeDistrict(district), regionName]
     .filter(Boolean)
     .join(', ');
-}
-
-function isProperName(segment: NameSegment | undefined): segment is NameSegment {
-  return segment !== undefined && !segment.term && /[가-힣]/.test(segment.text);
-}
-
-function isAttached(segment: NameSegment | undefined): segment is NameSegment {
-  return segment?.term?.isRomanized === true && !segment.startsWord;
-}
-
-function translateSegment(segment: NameSegment, index: number, segments: readonly NameSegment[]): string {
-  const { text, term } = segment;
-  if (term) return term.english;
-  if (!isProperName(segment)) return text;
-  const nextSegment = segments[index + 1];
-  return romanizeWord(isAttached(nextSegment) ? text + nextSegment.text : text);
-}
-
-/** Romanizes the proper names, translates the glossary terms and appends `genericName`, such as "Temple". */
-export function composeLatinName(segments: readonly NameSegment[], genericName: string = ''): string {
-  const latinName = [...segments.map(translateSegment), genericName]
-    .join(' ')
-    .replace(/(?<=\d)[·ㆍ‧․・](?=\d)/g, '.')
-    .replace(/[·ㆍ‧․・]/g, ',')
-    .normalize('NFKC')
-    .replace(/[^\p{Script=Latin}\d\s.,:!?&+/#%~-]/gu, ' ')
-    .replace(/\s+/g, ' ')
-    .replace(/ (?=[,:!?])/g, '')
-    .replace(/\b([A-Z][a-z]+) \1$/, '$1');
-  return upperFirst(latinName.trim());
 }

@@ -1,5 +1,7 @@
 import type { Term } from '@/pipeline/glossary/glossary';
 
+import { HANGUL_PATTERN } from './scripts';
+
 /** A piece of a Korean name: a glossary term, or else a proper name, a number or Latin text. */
 export type NameSegment = Readonly<{ text: string; term?: Term; startsWord: boolean }>;
 
@@ -9,23 +11,20 @@ type Segmentation = { cost: number; segments: NameSegment[] };
 
 const TERM_COST = 1;
 
-/** Exceeds the cost of two more syllables less one term, so 봉정사 is not read as 봉 and the term 정사. */
+/** Breaks a tie in favour of the split that ends in a place term: 구리역 공원, not 구리 역공원. */
+const FINAL_TERM_COST = 0.8;
+
+/** High enough that 봉정사 is not read as 봉 and the term 정사. */
 const STRAY_SYLLABLE_COST = 3.5;
 
-function getProperNameCost(text: string, nextSegment: NameSegment | undefined): number {
-  return text.length === 1 && !nextSegment?.term?.isRomanized ? STRAY_SYLLABLE_COST : text.length + 1;
-}
+/** A one-syllable term occurs by chance in many names, so it wins only between other terms. */
+const ONE_SYLLABLE_TERM_COST = 2.5;
 
-/** A one-syllable term occurs by chance in many names: it counts as a whole word, or as a final place term. */
-function findTermAt(
-  word: string,
-  startIndex: number,
-  endIndex: number,
-  findTerm: TermLookup,
-): Term | undefined {
-  const term = findTerm(word.slice(startIndex, endIndex));
-  if (endIndex - startIndex > 1 || word.length === 1) return term;
-  return endIndex === word.length && term?.placeType ? term : undefined;
+function getSegmentCost({ text, term }: NameSegment, nextSegment: NameSegment | undefined): number {
+  if (!term)
+    return text.length === 1 && !nextSegment?.term?.isRomanized ? STRAY_SYLLABLE_COST : text.length + 1;
+  if (term.placeType && !nextSegment) return FINAL_TERM_COST;
+  return text.length === 1 ? ONE_SYLLABLE_TERM_COST : TERM_COST;
 }
 
 /** Finds the split that leaves the fewest syllables outside glossary terms. */
@@ -35,10 +34,12 @@ function segmentWord(word: string, findTerm: TermLookup): NameSegment[] {
     let best: Segmentation = { cost: Infinity, segments: [] };
     for (const [endIndex, rest] of bestByStartIndex) {
       const text = word.slice(startIndex, endIndex);
-      const term = findTermAt(word, startIndex, endIndex, findTerm);
-      const cost = rest.cost + (term ? TERM_COST : getProperNameCost(text, rest.segments[0]));
-      if (cost <= best.cost)
-        best = { cost, segments: [{ text, term, startsWord: startIndex === 0 }, ...rest.segments] };
+      const term = findTerm(text);
+      const startsWord = startIndex === 0;
+      const isLeadingHomonym = term?.isHomonym && startsWord && endIndex < word.length;
+      const segment = { text, term: isLeadingHomonym ? undefined : term, startsWord };
+      const cost = rest.cost + getSegmentCost(segment, rest.segments[0]);
+      if (cost <= best.cost) best = { cost, segments: [segment, ...rest.segments] };
     }
     bestByStartIndex.set(startIndex, best);
   }
@@ -51,13 +52,21 @@ function separateConjunction(match: string, syllable: string, particle: string):
   return hasFinalConsonant === (particle === '과') ? `${syllable} 및` : match;
 }
 
+/** Splits a name into words, after setting off its particles and numerals, and each word into segments. */
 export function segmentName(name: string, findTerm: TermLookup): NameSegment[] {
   const words = name
     .replace(/(?<=[가-힣])([가-힣])([과와])(?= )/g, separateConjunction)
     .replace(/및/g, ' 및 ')
+    .replace(/(?<=[가-힣]{3})의 /g, ' ')
+    .replace(/(\d+)층/g, ' $1-story ')
+    .replace(/5일시?장/, '오일장')
+    .replace(/(?<=\d)[·ㆍ](?=\d)/g, '.')
     .replace(/(?:제 ?)?(\d+)호(?![가-힣])|(?<![가-힣])제(\d+)/g, ' No. $1$2 ')
     .match(/[가-힣]+|[^가-힣\s]+/g);
-  return (words ?? []).flatMap((word) =>
-    /[가-힣]/.test(word) ? segmentWord(word, findTerm) : { text: word, startsWord: true },
-  );
+  return (words ?? []).flatMap((word, wordIndex, { length: wordCount }) => {
+    const isLeadingHomonym = wordIndex === 0 && wordCount > 1 && findTerm(word)?.isHomonym;
+    return HANGUL_PATTERN.test(word) && !isLeadingHomonym
+      ? segmentWord(word, findTerm)
+      : { text: word, startsWord: true };
+  });
 }

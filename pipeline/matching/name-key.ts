@@ -1,5 +1,3 @@
-import { compact } from 'es-toolkit';
-
 import type { ParsedAddress } from '@/pipeline/fields/parse-address';
 import type { Glossary } from '@/pipeline/glossary/glossary';
 
@@ -20,8 +18,10 @@ const SYNONYMS: readonly (readonly [RegExp, string])[] = [
   [/(?<=..)(?:고가|가옥)$/, '고택'],
   [/정려[각문]$/, '정려'],
   [/유적지$/, '유적'],
-  [/(?<=..)(?:일원|(?:국민)?관광지)$/, ''],
-  [/대?축[제전]$|페스티[벌발]$/, '축제'],
+  [/(?<=..)(?:일원|(?:국민)?관광지|유원지|천연보호구역)$/, ''],
+  [/(?<=미술관..)관$/, ''],
+  [/문화제$/, '문화축제'],
+  [/대?축[제전]$|페스티[벌발]$|festival$/, '축제'],
 ];
 
 /** Keeps only the letters and digits of `name`. */
@@ -37,22 +37,25 @@ export function shortenDistrictName(koreanName: string): string {
   return koreanName.length > 2 ? koreanName.slice(0, -1) : koreanName;
 }
 
-function removePrefix(name: string, prefixes: readonly string[]): string {
+/** Keeps a prefix that is the whole proper name, since 영도대교 and 부산대교 are different bridges. */
+function removePrefix(name: string, prefixes: readonly string[], { terms }: Glossary): string {
   const prefix = prefixes.find(
     (candidate) => name.startsWith(candidate) && name.length - candidate.length >= MIN_KEY_LENGTH,
   );
-  return name.slice(prefix?.length);
+  const remainder = name.slice(prefix?.length);
+  return terms.has(remainder) ? name : remainder;
 }
 
 /** Returns a key under which 부산 감천문화마을 and 감천 문화마을, both in Busan, are equal. */
 export function createNameKey(name: string, { region, district }: Area, glossary: Glossary): string {
   const regionPrefixes = glossary.regions.find(({ id }) => id === region)?.prefixes ?? [];
+  const districtPrefixes = district ? [shortenDistrictName(district.koreanName)] : [];
   // 시 and 군 count as part of the prefix only before a space: 경주시민공원 is a park for citizens, 시민.
   const localName = normalizeName(
-    name.replace(/^국립 ?(?=.{3})/, '').replace(`${district?.koreanName} `, ''),
+    name.replace(/^국립 ?(?=.{3})/, '').replace(`${district?.koreanName} `, districtPrefixes.join()),
   );
-  const districtPrefixes = compact([district && shortenDistrictName(district.koreanName)]);
-  const key = removePrefix(removePrefix(localName, regionPrefixes), districtPrefixes);
+
+  const key = removePrefix(removePrefix(localName, regionPrefixes, glossary), districtPrefixes, glossary);
   return SYNONYMS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), key);
 }
 

@@ -19,12 +19,15 @@ export function isSameDistrict(first: ParsedAddress, second: ParsedAddress): boo
   return first.district !== undefined && first.district === second.district;
 }
 
-/** Whether both addresses end in the same village, neighbourhood or road. */
+/** Identifies the village, neighbourhood or road in which an address ends. */
+export function getLocalityKey({ district, localities }: ParsedAddress): string | undefined {
+  const locality = localities.at(-1) ?? '';
+  return district && /[동리가로길]$/.test(locality) ? `${district.id} ${locality}` : undefined;
+}
+
 export function isSameLocality(first: ParsedAddress, second: ParsedAddress): boolean {
-  const locality = first.localities.at(-1) ?? '';
-  return (
-    isSameDistrict(first, second) && /[동리가로길]$/.test(locality) && locality === second.localities.at(-1)
-  );
+  const localityKey = getLocalityKey(first);
+  return localityKey !== undefined && localityKey === getLocalityKey(second);
 }
 
 export function isSameAddress(first: ParsedAddress, second: ParsedAddress): boolean {

@@ -1,3 +1,4 @@
+import type { PlaceType } from '@/core/catalog/place-attributes';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { parseCoordinates } from '@/pipeline/fields/parse-coordinates';
 import { parseTitle } from '@/pipeline/fields/parse-title';
@@ -8,13 +9,14 @@ export type Top100Entry = Readonly<{ edition: string; region: string; name: stri
 
 export type VisitorRank = Readonly<{
   name: string;
-  isMarket: boolean;
+  kind: string;
   /** Among non-local visitors to the district; 1 is the most visited. */
   rank: number;
   coordinates?: Coordinates;
 }>;
 
 const MAX_MARKET_RANK = 20;
+const MAX_TEMPLE_RANK = 10;
 const MARKET_NAME_PATTERN = /(?<!도매|가축|청과|농산물|자동차|매매)(?:시장|장터|[5오]일장)$/;
 
 /** Returns the UNESCO id of each listed `ccbaCpno`. */
@@ -33,25 +35,23 @@ export function readVisitorRanks(filePath: string): VisitorRank[] {
   return readCsvTable(filePath, ['name', 'type', 'rank_in_district', 'latitude', 'longitude'])
     .map((row) => ({
       name: parseTitle(row.name).name,
-      isMarket: row.type === '시장',
+      kind: row.type,
       rank: Number(row.rank_in_district),
       coordinates: parseCoordinates(row.latitude, row.longitude),
     }))
     .filter(({ rank }) => rank >= 1);
 }
 
-/** No place file covers markets, so the most visited ones come from the ranking itself. */
-export function listMarketRecords(visitorRanks: readonly VisitorRank[]): SourceRecord[] {
-  return visitorRanks
-    .filter(
-      ({ isMarket, rank, name }) => isMarket && rank <= MAX_MARKET_RANK && MARKET_NAME_PATTERN.test(name),
-    )
-    .map(({ name, coordinates }) => ({
-      source: 'market',
-      name,
-      qualifiers: [],
-      address: '',
-      coordinates,
-      typeHint: 'market',
-    }));
+function findMissingSightType({ kind, name, rank }: VisitorRank): PlaceType | undefined {
+  if (kind === '시장' && rank <= MAX_MARKET_RANK && MARKET_NAME_PATTERN.test(name)) return 'market';
+  return kind === '종교성지' && rank <= MAX_TEMPLE_RANK && /^..사$/.test(name) ? 'temple' : undefined;
+}
+
+/** The place files lack nearly all markets and a few great temples, so the most visited come from the ranking. */
+export function listRankedRecords(visitorRanks: readonly VisitorRank[]): SourceRecord[] {
+  return visitorRanks.flatMap((visitorRank): SourceRecord[] => {
+    const { name, coordinates } = visitorRank;
+    const typeHint = findMissingSightType(visitorRank);
+    return typeHint ? [{ source: 'datalab', name, qualifiers: [], address: '', coordinates, typeHint }] : [];
+  });
 }

@@ -9,7 +9,7 @@ import type { SourceRecord } from '@/pipeline/place-record';
 import { readDistrictBoundaries, type DistrictLookup } from './district-boundaries';
 import { readKhsHeritage, readLocalHeritage } from './heritage-sources';
 import {
-  listMarketRecords,
+  listRankedRecords,
   readTop100Entries,
   readVisitorRanks,
   readWorldHeritageIds,
@@ -72,7 +72,7 @@ export function readSources(sourceDirectory: string): Sources {
       ...readRows('data-portal/local-heritage.csv', readLocalHeritage),
       ...readRows('data-portal/festivals.csv', readPortalFestivals),
       ...readRows('data-portal/pet-facilities.csv', readPetFacilities),
-      ...listMarketRecords(visitorRanks),
+      ...listRankedRecords(visitorRanks),
     ],
     placeTranslations: readTranslations('places'),
     festivalTranslations: readTranslations('festivals'),

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { createNearbySearch } from '@/pipeline/matching/proximity';
 import type { PositionedPlace } from '@/pipeline/place-record';
 
@@ -9,18 +11,19 @@ const MAX_COMPONENT_DISTANCE_M = 3_000;
  */
 export function assignWorldHeritage(places: readonly PositionedPlace[]): PositionedPlace[] {
   const listedPlaces = places.filter(({ worldHeritageId }) => worldHeritageId);
-  const idByParentId = new Map(
-    listedPlaces.map(({ parentId, worldHeritageId }) => [parentId, worldHeritageId]),
-  );
+  const listedPlacesByParentId = groupBy(listedPlaces, ({ parentId }) => parentId ?? '');
   const listNearbyComponents = createNearbySearch(listedPlaces);
 
   function findWorldHeritageId(place: PositionedPlace): number | undefined {
     if (place.parentId) return undefined;
-    if (place.worldHeritageId || place.placeType === 'museum') return place.worldHeritageId;
+    // An object that is named after another site has only been moved here.
+    const listedPart = listedPlacesByParentId[place.id]?.find(({ nameKey }) =>
+      nameKey.startsWith(place.nameKey),
+    );
     const nearbyComponents = place.hasWorldHeritageTag
       ? listNearbyComponents(place, MAX_COMPONENT_DISTANCE_M)
       : [];
-    return idByParentId.get(place.id) ?? nearbyComponents[0]?.worldHeritageId;
+    return place.worldHeritageId ?? listedPart?.worldHeritageId ?? nearbyComponents[0]?.worldHeritageId;
   }
 
   return places.map((place) => ({ ...place, worldHeritageId: findWorldHeritageId(place) }));

@@ -1,93 +1,90 @@
-import { maxBy } from 'es-toolkit';
+import { compact, takeWhile } from 'es-toolkit';
 
 import type { PlaceType } from '@/core/catalog/place-attributes';
-import type { Glossary, SuffixSense, Term } from '@/pipeline/glossary/glossary';
-import { composeLatinName, romanizeLocality, romanizeWord } from '@/pipeline/languages/romanize';
+import type { Glossary } from '@/pipeline/glossary/glossary';
+import { composeLatinName } from '@/pipeline/languages/compose-latin-name';
 import { segmentName, type NameSegment } from '@/pipeline/languages/segment-name';
-import { createNameKey, shortenDistrictName } from '@/pipeline/matching/name-key';
+import { createTermLookup } from '@/pipeline/languages/term-lookup';
+import { createNameKey } from '@/pipeline/matching/name-key';
 import type { ClassifiedRecord, LocatedRecord } from '@/pipeline/place-record';
 
-const HANJA_EVIDENCE_SCORE = 100;
-const CATEGORY_EVIDENCE_SCORE = 2.5;
-const DEFAULT_SENSE_SCORE = 0.5;
+import { findSuffixSense } from './find-suffix-sense';
 
-/** Longer words that end in a suffix are phrases and loanwords, not Sino-Korean proper names. */
-const MAX_PROPER_NAME_LENGTH = 6;
+/** Words after the one that tells the type: "area", "tourist complex", "group of", a number, a branch name. */
+const TRAILING_WORD_PATTERN = /^(?:[^가-힣].*|일원|일대|(?:국민)?관광지|(?:관광)?단지|지구|군|..+점)$/;
 
-const MOVABLE_OBJECT_PATTERN =
-  /목조|소조|금동|건칠|청동|철조|은제|금제|청자|백자|분청|소장|출토|복장|목불|목각|철불|권 ?\d/;
-const OUTDOOR_TYPES: readonly PlaceType[] = ['statue', 'monument', 'pagoda', 'tomb'];
+const MOVABLE_NAME_PATTERN = /목조|소조|금동|건칠|청동(?!기)|철조|은제|금제|소장|복장|목불|목각|철불|권 ?\d/;
+const MOVABLE_DESCRIPTION_PATTERN = /간행|판본|그린|그림|인쇄|필사|불화|제작|작성|봉안/;
+const BUILDING_DESCRIPTION_PATTERN = /건물|건축|시설|구조물|지어[진졌]|유적/;
+const OUTDOOR_TYPES: readonly PlaceType[] = ['statue', 'monument', 'pagoda'];
 
-/** The names of the record's own region, district and villages, which often begin its name without a space. */
-function listLocalTerms(
-  { region, district, localities }: LocatedRecord,
-  glossary: Glossary,
-): Map<string, Term> {
-  const regionPrefix = glossary.regions.find(({ id }) => id === region)?.prefixes[0] ?? '';
-  const townNames = localities
-    .filter((locality) => /^..+[읍면]$/.test(locality))
-    .map((town) => town.slice(0, -1));
-  const names = [regionPrefix, shortenDistrictName(district?.koreanName ?? ''), ...townNames];
-  const translations: [string, string][] = [
-    ...names.map((name): [string, string] => [name, romanizeWord(name)]),
-    ...localities.map((locality): [string, string] => [locality, romanizeLocality(locality)]),
-  ];
-  if (district) translations.push([district.koreanName, district.latinName]);
-  return new Map(translations.map(([korean, english]) => [korean, { english, isRomanized: false }]));
-}
+/** What a name says about the place: its type, and the English word to add after a proper name. */
+type NameMeaning = Readonly<{ placeType: PlaceType; genericName?: string }>;
 
-function scoreSense(sense: SuffixSense, record: LocatedRecord): number {
-  const lastHanja = record.hanja?.at(-1)?.normalize('NFKC');
-  return (
-    sense.keywords.filter((keyword) => record.description?.includes(keyword)).length +
-    (lastHanja && sense.hanja.includes(lastHanja) ? HANJA_EVIDENCE_SCORE : 0) +
-    (sense.placeType === record.typeHint && record.typeHint !== 'historic-site'
-      ? CATEGORY_EVIDENCE_SCORE
-      : 0) +
-    (sense.isHeritageDefault && record.categoryHint === 'history' ? DEFAULT_SENSE_SCORE : 0)
-  );
-}
-
-function findSuffixSense(
-  lastSegment: NameSegment | undefined,
+function readLastWord(
+  segments: readonly NameSegment[],
   record: LocatedRecord,
   glossary: Glossary,
-): SuffixSense | undefined {
-  if (!lastSegment || lastSegment.term || lastSegment.text.length > MAX_PROPER_NAME_LENGTH) return undefined;
-  if (record.typeHint === 'festival') return undefined;
-  const senses = glossary.suffixSenses.filter(
-    ({ suffixes, placeType }) =>
-      suffixes.includes(lastSegment.text.slice(-1)) &&
-      (record.typeHint !== 'artifact' || OUTDOOR_TYPES.includes(placeType)),
+): NameMeaning | undefined {
+  const lastWord = segments.findLast(({ text }) => !TRAILING_WORD_PATTERN.test(text));
+  if (!lastWord) return undefined;
+  if (lastWord.term) return lastWord.term.placeType && { placeType: lastWord.term.placeType };
+  const sense = findSuffixSense(lastWord.text, record, glossary.suffixSenses);
+  return (
+    sense && {
+      placeType: sense.placeType,
+      genericName: lastWord === segments.at(-1) ? sense.english : undefined,
+    }
   );
-  const bestSense = maxBy(senses, (sense) => scoreSense(sense, record));
-  return bestSense && scoreSense(bestSense, record) > 0 ? bestSense : undefined;
 }
 
 /** The heritage registers file stone Buddhas and steles with books and paintings, and leave many rows unfiled. */
-function selectHeritageType({ name, typeHint }: LocatedRecord, typeByName: PlaceType | undefined): PlaceType {
+function selectHeritageType(
+  { name, typeHint, description = '' }: LocatedRecord,
+  typeByName: PlaceType | undefined,
+): PlaceType {
   if (typeHint && typeHint !== 'artifact') return typeByName ?? typeHint;
-  if (!typeByName || MOVABLE_OBJECT_PATTERN.test(name)) return 'artifact';
-  return typeHint && !OUTDOOR_TYPES.includes(typeByName) ? 'artifact' : typeByName;
+  if (MOVABLE_NAME_PATTERN.test(name)) return 'artifact';
+  if (typeHint) return typeByName && OUTDOOR_TYPES.includes(typeByName) ? typeByName : 'artifact';
+  const isBuilding =
+    BUILDING_DESCRIPTION_PATTERN.test(description) && !MOVABLE_DESCRIPTION_PATTERN.test(description);
+  return typeByName ?? (isBuilding ? 'historic-site' : 'artifact');
 }
 
-function selectPlaceType(record: LocatedRecord, typeByName: PlaceType | undefined): PlaceType {
+function selectPlaceType(
+  record: LocatedRecord,
+  segments: readonly NameSegment[],
+  glossary: Glossary,
+): PlaceType {
   if (record.editorial) return record.editorial.placeType;
   if (record.typeHint === 'festival') return 'festival';
+
+  // "Tomb and stele" is a tomb.
+  const firstConjunct = takeWhile(segments, ({ text }) => text !== '및');
+  const typeByName = (
+    readLastWord(firstConjunct, record, glossary) ?? readLastWord(segments, record, glossary)
+  )?.placeType;
   if (record.designation) return selectHeritageType(record, typeByName);
-  return typeByName ?? record.typeHint ?? 'sight';
+
+  const typeByEarlierWord = segments.findLast(
+    ({ term }) => term?.placeType && term.placeType !== 'artifact' && !term.isHomonym,
+  )?.term?.placeType;
+  return typeByName ?? record.typeHint ?? typeByEarlierWord ?? 'sight';
 }
 
 /** Reads the name of a record to find its place type, its Latin name and the key that merging compares. */
 export function classifyRecord(record: LocatedRecord, glossary: Glossary): ClassifiedRecord {
-  const localTerms = listLocalTerms(record, glossary);
-  const segments = segmentName(record.name, (text) => glossary.terms.get(text) ?? localTerms.get(text));
-  const headSegment = segments.findLast(({ text }) => /^[가-힣]/.test(text) && text !== '일원');
-  const sense = findSuffixSense(headSegment, record, glossary);
+  const segments = segmentName(record.name, createTermLookup(record, glossary));
+  const placeType = selectPlaceType(record, segments, glossary);
+  const isSite = placeType !== 'artifact' && placeType !== 'festival';
+  const genericName = isSite ? readLastWord(segments, record, glossary)?.genericName : undefined;
+  // The glossary's terms of the type `sight` are rocks, springs and habitats.
+  const isNaturalFeature = placeType === 'sight' && segments.some(({ term }) => term?.placeType === 'sight');
   return {
     ...record,
-    placeType: selectPlaceType(record, headSegment?.term?.placeType ?? sense?.placeType),
-    latinName: composeLatinName(segments, headSegment === segments.at(-1) ? sense?.english : undefined),
+    placeType,
+    categoryHint: isNaturalFeature ? 'nature' : record.categoryHint,
+    latinName: compact([composeLatinName(segments, glossary.surnames), genericName]).join(' '),
     nameKey: createNameKey(record.name, record, glossary),
   };
 }

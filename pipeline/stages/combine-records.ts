@@ -1,7 +1,7 @@
-import { compact, isUndefined, omitBy } from 'es-toolkit';
+import { compact, isUndefined, minBy, omitBy } from 'es-toolkit';
 
 import { countDaysBetween } from '@/core/calendar/korea-date';
-import { DESIGNATIONS } from '@/core/catalog/place-attributes';
+import { DESIGNATIONS, type PlaceType } from '@/core/catalog/place-attributes';
 import { LANGUAGES } from '@/core/i18n/languages';
 import type { ClassifiedRecord, MergedPlace, PetRules, PlaceTexts } from '@/pipeline/place-record';
 
@@ -10,6 +10,9 @@ export type RecordGroup = [ClassifiedRecord, ...ClassifiedRecord[]];
 
 /** Start dates closer than this are two announcements of one edition, of which the more trusted is right. */
 const MIN_EDITION_GAP_DAYS = 60;
+
+/** The types given for want of a better one, from the most telling to the least. */
+const FALLBACK_TYPES: readonly PlaceType[] = ['historic-site', 'artifact', 'sight'];
 
 /** Takes each field from the first object that has it. */
 function combineFields<Fields extends object>(objects: readonly (Fields | undefined)[]): Fields {
@@ -45,21 +48,29 @@ function combinePetRules(records: RecordGroup): PetRules | undefined {
   );
 }
 
+/** A row without a description is often just a `sight`, while another row shows the place to be a shrine. */
+function findBestTypedRecord(records: RecordGroup): ClassifiedRecord {
+  const [primary] = records;
+  return primary.editorial ? primary : minBy(records, ({ placeType }) => FALLBACK_TYPES.indexOf(placeType));
+}
+
 export function combineRecords(records: RecordGroup): MergedPlace {
   const [primary] = records;
   if (records.length === 1) return { ...primary, records };
 
   const latestEdition = findLatestEdition(records);
+  // The portal lists each edition of a festival, and the name and the venue change over the years.
+  const leadRecord = (primary.source === 'festival' && latestEdition) || primary;
+  const typedRecord = findBestTypedRecord(records);
   return {
-    ...combineFields(records),
-    number: primary.number,
+    ...combineFields([leadRecord, ...records]),
+    id: primary.id,
+    number: leadRecord.number,
+    latinName: (typedRecord.name === leadRecord.name ? typedRecord : leadRecord).latinName,
     designation:
       (primary.editorial && primary.designation) ??
       DESIGNATIONS.find((designation) => records.some((record) => record.designation === designation)),
-    placeType: (primary.editorial
-      ? primary
-      : (records.find(({ placeType }) => placeType !== 'sight') ?? primary)
-    ).placeType,
+    placeType: typedRecord.placeType,
     petRules: combinePetRules(records),
     festivalDates: latestEdition?.festivalDates,
     visitorInformation: combineFields(records.map(({ visitorInformation }) => visitorInformation)),

@@ -1,10 +1,13 @@
+import { maxBy } from 'es-toolkit';
+
 import type { PlaceType } from '@/core/catalog/place-attributes';
 import { normalizeName } from '@/pipeline/matching/name-key';
 import { getSeparationM, isSameAddress } from '@/pipeline/matching/proximity';
 import type { MergedPlace } from '@/pipeline/place-record';
 
-export const MAX_PART_DISTANCE_M = 1_000;
-const MAX_UNNAMED_PART_DISTANCE_M = 80;
+const MAX_CAMPUS_DISTANCE_M = 250;
+const MAX_TEMPLE_YARD_DISTANCE_M = 100;
+const MAX_BUILDING_DISTANCE_M = 40;
 const MIN_CONTAINED_KEY_LENGTH = 3;
 
 const OBJECT_TYPES: readonly PlaceType[] = ['artifact', 'statue', 'pagoda', 'monument'];
@@ -16,21 +19,30 @@ const STRUCTURE_TYPES: readonly PlaceType[] = [
   'historic-house',
   'tree',
 ];
+const PRECINCT_TYPES: readonly PlaceType[] = [
+  ...STRUCTURE_TYPES,
+  'garden',
+  'lake',
+  'cave',
+  'viewpoint',
+  'landmark',
+  'sight',
+];
 
 /** What each type of place can hold. A valley or a street that is named after a temple stays a place of its own. */
 const PART_TYPES: Partial<Record<PlaceType, readonly PlaceType[]>> = {
-  palace: [...STRUCTURE_TYPES, 'garden', 'landmark', 'sight'],
-  temple: [...STRUCTURE_TYPES, 'temple', 'landmark'],
-  'confucian-school': [...STRUCTURE_TYPES, 'confucian-school'],
+  palace: [...PRECINCT_TYPES, 'palace'],
+  temple: [...PRECINCT_TYPES, 'temple', 'museum'],
+  'confucian-school': [...PRECINCT_TYPES, 'confucian-school', 'tomb'],
+  fortress: [...PRECINCT_TYPES, 'fortress'],
   shrine: STRUCTURE_TYPES,
-  fortress: STRUCTURE_TYPES,
   village: STRUCTURE_TYPES,
   'historic-site': STRUCTURE_TYPES,
-  'historic-house': STRUCTURE_TYPES,
+  'historic-house': [...STRUCTURE_TYPES, 'sight'],
   tomb: STRUCTURE_TYPES,
   church: OBJECT_TYPES,
   pavilion: OBJECT_TYPES,
-  museum: OBJECT_TYPES,
+  museum: [...OBJECT_TYPES, 'museum', 'garden'],
   gallery: OBJECT_TYPES,
 };
 
@@ -46,7 +58,7 @@ function isNamedAfter(child: MergedPlace, parent: MergedPlace): boolean {
   return child.records.some(({ name, nameKey }) =>
     parent.records.some(({ nameKey: parentKey }) =>
       parentKey.length >= MIN_CONTAINED_KEY_LENGTH
-        ? nameKey.slice(0, -2).includes(parentKey)
+        ? normalizeName(name).slice(0, -2).includes(parentKey) && nameKey !== parentKey
         : nameKey.startsWith(parentKey) && name.includes(`${parentKey} `),
     ),
   );
@@ -71,9 +83,15 @@ function isNamedIn(holderNames: readonly string[], parent: MergedPlace): boolean
 
 /** An address without a number was geocoded to the middle of its district, whatever stands there. */
 function isOnGroundsOf(child: MergedPlace, parent: MergedPlace): boolean {
-  if (!COLLECTION_TYPES.includes(parent.placeType) || !child.designation || !child.number) return false;
-  if (isSameAddress(child, parent)) return true;
-  return parent.placeType !== 'gallery' && getSeparationM(child, parent) <= MAX_UNNAMED_PART_DISTANCE_M;
+  if (!child.designation || !child.number || child.address.includes('도서관')) return false;
+  return parent.records.some((record) => {
+    if (!COLLECTION_TYPES.includes(record.placeType)) return false;
+    const distanceM = getSeparationM(child, record);
+    if (isSameAddress(child, record)) return distanceM <= MAX_CAMPUS_DISTANCE_M || !child.coordinates;
+    return (
+      distanceM <= (record.placeType === 'temple' ? MAX_TEMPLE_YARD_DISTANCE_M : MAX_BUILDING_DISTANCE_M)
+    );
+  });
 }
 
 /**
@@ -81,17 +99,25 @@ function isOnGroundsOf(child: MergedPlace, parent: MergedPlace): boolean {
  * @param neighbors The candidates, nearest first.
  */
 export function findParent(child: MergedPlace, neighbors: readonly MergedPlace[]): MergedPlace | undefined {
-  if (child.editorial || child.hasWorldHeritageTag) return undefined;
+  if (child.hasWorldHeritageTag) return undefined;
   if (child.placeType === 'artifact' && PRIVATE_HOME_PATTERN.test(child.address)) return undefined;
 
   const candidates = neighbors.filter((neighbor) => canHold(neighbor, child));
-  const namesake = candidates.find((parent) => isNamedAfter(child, parent));
+  // A shop's branch is named after its neighbour too, but only a part begins with the name.
+  const namesake = candidates.find(
+    (parent) =>
+      (child.designation || child.nameKey.startsWith(parent.nameKey)) && isNamedAfter(child, parent),
+  );
   if (!OBJECT_TYPES.includes(child.placeType)) return namesake;
 
   const holderNames = listHolderNames(child);
   return (
     candidates.find((parent) => isNamedIn(holderNames, parent)) ??
     namesake ??
-    candidates.find((parent) => isOnGroundsOf(child, parent))
+    // Of several institutions at one address, the one that most sources know is the main one.
+    maxBy(
+      candidates.filter((parent) => isOnGroundsOf(child, parent)),
+      ({ placeType, records }) => (placeType === 'gallery' ? 0 : records.length),
+    )
   );
 }

@@ -6,6 +6,7 @@ import type { ClassifiedRecord } from '@/pipeline/place-record';
 /** Names that are only similar are compared within this distance. */
 export const SIMILAR_NAME_SEARCH_RADIUS_M = 1_000;
 
+const SAME_POINT_DISTANCE_M = 30;
 const SIMILAR_NAME_DISTANCE_M = 200;
 const SITE_DISTANCE_M = 1_500;
 
@@ -19,6 +20,8 @@ const WIDE_AREA_TYPES: readonly PlaceType[] = [
   'forest',
   'fortress',
   'wetland',
+  'island',
+  'village',
   'confucian-school',
 ];
 
@@ -33,7 +36,13 @@ function sortByKeyLength(first: ClassifiedRecord, second: ClassifiedRecord): [st
 }
 
 function isSameFestival(first: ClassifiedRecord, second: ClassifiedRecord): boolean {
-  if (!isSameDistrict(first, second) && getSeparationM(first, second) > SITE_DISTANCE_M) return false;
+  // A festival named after its city can be listed by any of the city's districts.
+  const isCityWide =
+    first.region === second.region &&
+    normalizeName(first.name) === normalizeName(second.name) &&
+    first.name.slice(0, 2) === first.address.slice(0, 2);
+  if (!isCityWide && !isSameDistrict(first, second) && getSeparationM(first, second) > SITE_DISTANCE_M)
+    return false;
   const [shortKey, longKey] = sortByKeyLength(first, second);
   if (shortKey === longKey) return true;
 
@@ -70,17 +79,18 @@ function hasQualifier(record: ClassifiedRecord, other: ClassifiedRecord): boolea
   );
 }
 
-/** Accepts 속리산 법주사 for 법주사. A name that begins with the other one is a part of that place instead. */
+/** Accepts 속리산 법주사 for 법주사, and 양평군립미술관 for 양평미술관. */
 function hasSimilarName(first: ClassifiedRecord, second: ClassifiedRecord): boolean {
   if (hasQualifier(first, second) || hasQualifier(second, first)) return true;
   const [shortKey, longKey] = sortByKeyLength(first, second);
-  return (
-    first.source !== second.source &&
-    shortKey.length >= MIN_SIMILAR_KEY_LENGTH &&
-    longKey.endsWith(shortKey.slice(-2)) &&
-    !longKey.startsWith(shortKey) &&
-    isSubsequence(shortKey, longKey)
-  );
+  if (shortKey.length < MIN_SIMILAR_KEY_LENGTH || !isSubsequence(shortKey, longKey)) return false;
+
+  const isSamePoint = getSeparationM(first, second) <= SAME_POINT_DISTANCE_M;
+  const isSameSource = first.source === second.source;
+  // A name that begins with the other one is a part of that place, except for a museum with its branch name.
+  if (longKey.startsWith(shortKey)) return isSamePoint && !isSameSource && first.placeType === 'museum';
+  // A register lists a place once, but TourAPI also keeps the rows of an older list.
+  return longKey.endsWith(shortKey.slice(-2)) && (!isSameSource || (isSamePoint && first.source === 'tour'));
 }
 
 /** Whether two records describe one real place. Distance alone never decides. */

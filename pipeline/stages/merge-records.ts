@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
+import type { Replacements } from '@/pipeline/glossary/glossary';
 import { createNearbySearch, getSeparationM } from '@/pipeline/matching/proximity';
 import { PUBLISHER_BY_SOURCE, type ClassifiedRecord, type MergedPlace } from '@/pipeline/place-record';
 
@@ -14,20 +15,29 @@ function sortByTrust(records: readonly ClassifiedRecord[]): ClassifiedRecord[] {
   return sortBy(records, [
     ({ id }) => !editorialIds.has(id),
     ({ source }) => SOURCE_ORDER.indexOf(source),
+    // The temple gives the place its name, rather than the "tourist area" around it.
+    ({ name }) => /(?:관광지|유원지)$/.test(name),
     ({ id }) => id.length,
     'id',
   ]);
 }
 
-/** A third record must not join two designations that the heritage register keeps apart. */
+/** A third record must not join two entries that the heritage or the museum register keeps apart. */
 function canJoin(record: ClassifiedRecord, group: RecordGroup): boolean {
   return (
-    record.source !== 'khs' || group.every((member) => member.source !== 'khs' || isSamePlace(record, member))
+    !['khs', 'museum'].includes(record.source) ||
+    group.every((member) => member.source !== record.source || isSamePlace(record, member))
   );
 }
 
-/** Returns one place for each group of records that describe the same real place. */
-export function mergeRecords(unsortedRecords: readonly ClassifiedRecord[]): MergedPlace[] {
+/**
+ * Returns one place for each group of records that describe the same real place.
+ * @param duplicates Place ids by record id, for the duplicates that no rule finds.
+ */
+export function mergeRecords(
+  unsortedRecords: readonly ClassifiedRecord[],
+  duplicates: Replacements,
+): MergedPlace[] {
   const records = sortByTrust(unsortedRecords);
   const recordsByKey = groupBy(records, ({ nameKey }) => nameKey);
   const listNearbyRecords = createNearbySearch(records);
@@ -58,6 +68,13 @@ export function mergeRecords(unsortedRecords: readonly ClassifiedRecord[]): Merg
     const group = findGroup(record);
     group?.push(record);
     groupById.set(record.id, group ?? [record]);
+  }
+  for (const [duplicateId, placeId] of Object.entries(duplicates)) {
+    const duplicateGroup = groupById.get(duplicateId);
+    const group = groupById.get(placeId);
+    if (!duplicateGroup || !group || duplicateGroup === group || duplicateGroup[0].editorial) continue;
+    group.push(...duplicateGroup);
+    for (const { id } of duplicateGroup) groupById.set(id, group);
   }
   return [...new Set(groupById.values())].map(combineRecords);
 }

@@ -34,7 +34,7 @@ const DESIGNATION_POINTS: Partial<Record<Designation, number>> = {
   'national-folk-heritage': 4,
 };
 
-const MUST_SEE_POPULARITY = 50;
+const MUST_SEE_POPULARITY = 43;
 const NOTABLE_POPULARITY = 15;
 
 function findTop100Place(
@@ -74,7 +74,9 @@ function scoreOwnFacts(place: PositionedPlace): number {
 function selectImportance(place: Omit<RankedPlace, 'importance'>): Importance {
   if (place.editorial) return place.editorial.importance;
   if (place.parentId) return 1;
-  if (place.isTop100 || place.popularity >= MUST_SEE_POPULARITY) return 3;
+  // Convention centres, concert halls and baths are much visited, but not for sightseeing.
+  const isVenue = place.isFacility || place.placeType === 'theater' || place.placeType === 'hot-spring';
+  if (place.isTop100 || (place.popularity >= MUST_SEE_POPULARITY && !isVenue)) return 3;
   return place.popularity >= NOTABLE_POPULARITY ? 2 : 1;
 }
 
@@ -90,7 +92,7 @@ export function rankPlaces(
 
   const listings = top100Entries.map((entry) => {
     const place =
-      sightByRecordId.get(glossary.top100PlaceIds[entry.name] ?? '') ??
+      sightByRecordId.get(glossary.placeLinks.top100[entry.name] ?? '') ??
       findTop100Place(entry, listPlacesNamed, glossary);
     return { ...entry, placeId: place?.id ?? '' };
   });
