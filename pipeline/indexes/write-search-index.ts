@@ -1,0 +1,112 @@
+import { sumBy } from 'es-toolkit';
+import type { Database } from 'node-sqlite3-wasm';
+
+import { getKeyTableName } from '@/core/catalog/search/match-conditions';
+import { foldHanVariants, type HanVariants } from '@/core/search/han-variants';
+import { formatSearchKeys, KEY_FORMS } from '@/core/search/search-keys';
+import type { LabelAttribute } from '@/core/search/split-terms';
+import { splitWords } from '@/core/search/split-words';
+import { insertRows } from '@/pipeline/output/insert-rows';
+import type { NumberedPlace } from '@/pipeline/output/write-places';
+
+import { mapHanVariants } from './map-han-variants';
+import { createLabelRows, listLabelDefinitions, type LabelDefinition } from './search-labels';
+
+/** Each holds a `label_number` of `search_labels`. */
+const LABEL_COLUMNS = 'region INTEGER, district INTEGER, place_type INTEGER';
+
+type Vocabulary = Readonly<{
+  labels: readonly LabelDefinition[];
+  hanVariants: HanVariants;
+  normalizeName: (name: string) => string[];
+  getLabelNumber: (attribute: LabelAttribute, id: string | undefined) => number | undefined;
+}>;
+
+function listPlaceNames({ texts, aliases }: NumberedPlace): string[] {
+  return [...Object.values(texts).flatMap((text) => text?.name ?? []), ...aliases];
+}
+
+function createVocabulary(labels: readonly LabelDefinition[], places: readonly NumberedPlace[]): Vocabulary {
+  const labelNames = labels.flatMap(({ names }) => names.map(({ name }) => name));
+  const hanVariants = mapHanVariants([...labelNames, ...places.flatMap(listPlaceNames)]);
+  const labelNumbers = new Map(labels.map((label) => [`${label.attribute} ${label.id}`, label.labelNumber]));
+  return {
+    labels,
+    hanVariants,
+    normalizeName: (name) => foldHanVariants(splitWords(name), hanVariants),
+    getLabelNumber: (attribute, id) => labelNumbers.get(`${attribute} ${id}`),
+  };
+}
+
+function writeVocabulary(database: Database, { labels, hanVariants, normalizeName }: Vocabulary): void {
+  database.exec(`
+    CREATE TABLE search_han_variants (variant TEXT PRIMARY KEY, standard TEXT NOT NULL) WITHOUT ROWID;
+    CREATE TABLE search_labels (
+      language TEXT, text TEXT NOT NULL, phonetic_text TEXT, attribute TEXT NOT NULL, label_number INTEGER NOT NULL
+    )`);
+  const variantRows = [...hanVariants].map(([variant, standard]) => ({ variant, standard }));
+  const labelRows = labels.flatMap((label) => createLabelRows(label, normalizeName));
+  insertRows(database, 'search_han_variants', variantRows);
+  insertRows(database, 'search_labels', labelRows);
+}
+
+/** Every place has a row in every table, so a label in any script finds it. */
+function writePlaceKeys(
+  database: Database,
+  places: readonly NumberedPlace[],
+  { normalizeName, getLabelNumber }: Vocabulary,
+): void {
+  const entries = places.map((place) => ({
+    names: listPlaceNames(place).map(normalizeName),
+    place_number: place.placeNumber,
+    region: getLabelNumber('region', place.region),
+    district: getLabelNumber('district', place.districtId),
+    place_type: getLabelNumber('place_type', place.placeType),
+  }));
+  for (const form of KEY_FORMS) {
+    const tableName = getKeyTableName(form);
+    const rows = entries.map(({ names, ...columns }) => ({
+      ...columns,
+      keys: formatSearchKeys(names, form),
+    }));
+    database.exec(
+      `CREATE TABLE ${tableName} (place_number INTEGER PRIMARY KEY, keys TEXT, ${LABEL_COLUMNS})`,
+    );
+    insertRows(database, tableName, rows);
+  }
+}
+
+function writeAreaKeys(
+  database: Database,
+  places: readonly NumberedPlace[],
+  { labels, normalizeName, getLabelNumber }: Vocabulary,
+): void {
+  const areas = labels.filter(({ attribute }) => attribute !== 'place_type');
+  const rows = areas.map(({ id, region, names }) => {
+    const normalizedNames = names.map(({ name }) => normalizeName(name));
+    return {
+      id,
+      region: getLabelNumber('region', region),
+      district: getLabelNumber('district', id),
+      total_importance: sumBy(places, (place) =>
+        place.districtId === id || place.region === id ? place.importance : 0,
+      ),
+      ...Object.fromEntries(
+        KEY_FORMS.map((form) => [`keys_${form}`, formatSearchKeys(normalizedNames, form)]),
+      ),
+    };
+  });
+  const keyColumns = KEY_FORMS.map((form) => `keys_${form} TEXT`).join(', ');
+  database.exec(
+    `CREATE TABLE search_areas (id TEXT, total_importance INTEGER, ${LABEL_COLUMNS}, ${keyColumns})`,
+  );
+  insertRows(database, 'search_areas', rows);
+}
+
+/** Writes the tables that `searchPlaces` and `searchAreaIds` read. Requires the district tables. */
+export function writeSearchIndex(database: Database, places: readonly NumberedPlace[]): void {
+  const vocabulary = createVocabulary(listLabelDefinitions(database), places);
+  writeVocabulary(database, vocabulary);
+  writePlaceKeys(database, places, vocabulary);
+  writeAreaKeys(database, places, vocabulary);
+}
