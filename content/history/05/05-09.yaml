@@ -4,8 +4,8 @@
   lunarDate: { year: 1871, month: 3, day: 20 }
   placeIds: [tour-127454, tour-126201, tour-129679]
   source:
-    dataset: kowiki-day-page
-    reference: '05-09'
+    dataset: annals
+    reference: wza_10803020_004
   texts:
     ko:
       title: 서원 철폐령
