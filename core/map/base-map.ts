@@ -48,7 +48,7 @@ export type MapDistrict = Coordinates &
 /** What the offline map draws under the markers of one viewport. */
 export type BaseMap = Readonly<{
   viewport: MapViewport;
-  shapes: readonly BaseMapShape[];
+  shapes: readonly (BaseMapShape & Readonly<{ id: number }>)[];
   districts: readonly MapDistrict[];
   stations: readonly SubwayStation[];
 }>;

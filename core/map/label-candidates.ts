@@ -1,0 +1,106 @@
+import type { Importance } from '@/core/catalog/place-attributes';
+import { isInBounds } from '@/core/geo/coordinates';
+import { REGION_CENTERS, REGIONS, type Region } from '@/core/geo/regions';
+
+import type { BaseMap, MapDistrict } from './base-map';
+import type { MapViewport } from './camera';
+import type { LabelCandidate } from './label-layout';
+import { isCluster, type MapPoint } from './map-point';
+import { getMarkerDiameter } from './marker-sizes';
+
+const METROPOLITAN_CITIES: readonly Region[] = [
+  'seoul',
+  'busan',
+  'daegu',
+  'incheon',
+  'gwangju',
+  'daejeon',
+  'ulsan',
+];
+
+const MAX_PROVINCE_ZOOM = 7.5;
+const MAX_METROPOLITAN_CITY_ZOOM = 11;
+const MIN_DISTRICT_ZOOMS: Record<MapDistrict['kind'], number> = { city: 7.5, county: 8.5, borough: 10.5 };
+const MIN_PLACE_ZOOMS: Record<Importance, number> = { 3: 9, 2: 11, 1: 13 };
+const MIN_TRANSFER_STATION_ZOOM = 13;
+const MIN_STATION_ZOOM = 14;
+const STATION_RADIUS_PX = 5;
+
+/** Limits the work in a dense view, where the less important pins have no room for a name anyway. */
+const MAX_NAMED_MARKER_COUNT = 80;
+
+function listRegionLabels(
+  { bounds, zoom }: MapViewport,
+  getRegionName: (region: Region) => string,
+): LabelCandidate[] {
+  return REGIONS.flatMap((region) => {
+    const isCity = METROPOLITAN_CITIES.includes(region);
+    const center = REGION_CENTERS[region];
+    if (zoom >= (isCity ? MAX_METROPOLITAN_CITY_ZOOM : MAX_PROVINCE_ZOOM) || !isInBounds(center, bounds))
+      return [];
+    return { ...center, key: region, kind: isCity ? 'city' : 'province', text: getRegionName(region) };
+  });
+}
+
+function listDistrictLabels(
+  { districts, viewport }: BaseMap,
+  districtKind: MapDistrict['kind'],
+): LabelCandidate[] {
+  if (viewport.zoom < MIN_DISTRICT_ZOOMS[districtKind]) return [];
+  const kind = districtKind === 'city' && viewport.zoom >= MIN_DISTRICT_ZOOMS.county ? 'city' : 'district';
+  return districts
+    .filter((district) => district.kind === districtKind)
+    .map(({ id, name, lat, lng }) => ({ key: id, kind, text: name, lat, lng }));
+}
+
+function listStationLabels({ stations, viewport }: BaseMap): LabelCandidate[] {
+  return stations
+    .filter(({ lines }) => viewport.zoom >= (lines.length > 1 ? MIN_TRANSFER_STATION_ZOOM : MIN_STATION_ZOOM))
+    .map(({ id, name, lat, lng }) => ({
+      key: `station-${id}`,
+      kind: 'station',
+      text: name,
+      lat,
+      lng,
+      symbolRadius: STATION_RADIUS_PX,
+    }));
+}
+
+/** A cluster is named only after a place of the highest importance. */
+function listMarkerLabels(
+  markers: readonly MapPoint[],
+  zoom: number,
+  importance: Importance,
+): LabelCandidate[] {
+  if (zoom < MIN_PLACE_ZOOMS[importance]) return [];
+  return markers
+    .slice(0, MAX_NAMED_MARKER_COUNT)
+    .filter((marker) => marker.topPlace.importance === importance && (importance === 3 || !isCluster(marker)))
+    .map((marker) => ({
+      key: marker.topPlace.id,
+      kind: 'place',
+      text: marker.topPlace.name,
+      lat: marker.lat,
+      lng: marker.lng,
+      symbolRadius: getMarkerDiameter(marker) / 2,
+    }));
+}
+
+/** Lists what deserves a label at the zoom of `baseMap`, in order of priority. */
+export function listLabelCandidates(
+  baseMap: BaseMap,
+  markers: readonly MapPoint[],
+  getRegionName: (region: Region) => string,
+): LabelCandidate[] {
+  const { zoom } = baseMap.viewport;
+  return [
+    ...listRegionLabels(baseMap.viewport, getRegionName),
+    ...listDistrictLabels(baseMap, 'city'),
+    ...listMarkerLabels(markers, zoom, 3),
+    ...listDistrictLabels(baseMap, 'county'),
+    ...listDistrictLabels(baseMap, 'borough'),
+    ...listStationLabels(baseMap),
+    ...listMarkerLabels(markers, zoom, 2),
+    ...listMarkerLabels(markers, zoom, 1),
+  ];
+}
