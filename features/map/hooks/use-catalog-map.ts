@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+
+import { findMapSelection, type MapSelection } from '@/core/catalog/map-selection';
+import type { PlaceFilter } from '@/core/catalog/place-filter';
+import { useLanguage } from '@/core/i18n/use-language';
+import { UNCLUSTERED_ZOOM, type Camera } from '@/core/map/camera';
+import { useRuntime } from '@/services/runtime/runtime-context';
+import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
+
+import { SEOUL_CAMERA } from '../utils/camera-targets';
+import { createMapController, type MapController } from '../utils/map-controller';
+import { useLocateUser } from './use-locate-user';
+
+export type CatalogMapState = Readonly<{
+  controller: MapController;
+  filter: PlaceFilter;
+  /** A change of `filter` clears it. */
+  selection: MapSelection | null;
+  /** Opens the card of a place and centres on it. */
+  selectPlace: (placeId: string) => void;
+  /** Selects a place, and zooms in until its neighbours have their own markers. */
+  showPlace: (placeId: string) => void;
+  clearSelection: () => void;
+  locateUser: () => void;
+}>;
+
+/** The state of one map. Without `initialCamera` it starts on the user, or on Seoul. */
+export function useCatalogMap(filter: PlaceFilter, initialCamera?: Camera): CatalogMapState {
+  const { catalog } = useRuntime();
+  const language = useLanguage();
+  const [controller] = useState(() => createMapController(initialCamera ?? SEOUL_CAMERA));
+  const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
+  const locateUser = useLocateUser(controller, initialCamera === undefined);
+
+  const [previousFilter, setPreviousFilter] = useState(filter);
+  if (!isEqual(filter, previousFilter)) {
+    setPreviousFilter(filter);
+    setSelectedPlaceId(null);
+  }
+
+  const selectionQuery = useCatalogQuery(
+    ['map-selection', selectedPlaceId],
+    (database) => findMapSelection(database, selectedPlaceId ?? '', language),
+    { isEnabled: selectedPlaceId !== null },
+  );
+
+  const { mutate: select } = useMutation({
+    async mutationFn({ placeId, minZoom }: Readonly<{ placeId: string; minZoom?: number }>) {
+      setSelectedPlaceId(placeId);
+      const selection = await catalog.read((database) => findMapSelection(database, placeId, language));
+      if (selection) controller.centerCamera(selection.pinnedPlace, minZoom);
+    },
+  });
+
+  return {
+    controller,
+    filter,
+    selection: selectionQuery.data ?? null,
+    selectPlace: (placeId) => select({ placeId }),
+    showPlace: (placeId) => select({ placeId, minZoom: UNCLUSTERED_ZOOM }),
+    clearSelection: () => setSelectedPlaceId(null),
+    locateUser,
+  };
+}
