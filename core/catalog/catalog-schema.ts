@@ -57,6 +57,7 @@ export const CATALOG_SCHEMA = `
   ) WITHOUT ROWID;
 
   CREATE TABLE place_redirects (merged_place_id TEXT PRIMARY KEY, place_id TEXT NOT NULL) WITHOUT ROWID;
+  CREATE INDEX place_redirects_by_place ON place_redirects (place_id);
 
   CREATE TABLE districts (
     id TEXT PRIMARY KEY,

@@ -1,7 +1,7 @@
 import { DapsaApp } from '@/app/app';
 import { registerBackgroundTasks } from '@/app/register-background-tasks';
 import { createRuntime, type Runtime } from '@/services/runtime/runtime';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createTestServices, type TestDeviceOptions, type TestServices } from './test-runtime';
@@ -27,7 +27,7 @@ export async function pressControl(
   role: 'button' | 'tab' | 'checkbox' | 'radio' | 'link',
   name: string | RegExp,
 ): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 /** The names on the visible place rows and cards, in order. */
