@@ -71,3 +71,9 @@ export function RelatedEvents({ placeId }: Readonly<{ placeId: string }>): React
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  year: { minWidth: SIZE.touchTarget, alignSelf: 'flex-start' },
+  text: { flex: 1 },
+});
