@@ -8,13 +8,13 @@ import { IconButton } from '@/components/primitives/icon-button';
 import { ProgressBar } from '@/components/primitives/progress-bar';
 import { SPACING } from '@/core/theme/tokens';
 
+import { SpeechErrorSheet } from './speech-error-sheet';
+import { SpeedButton } from './speed-button';
+import { TrackLink } from './track-link';
 import { useAudioPlayer, usePlayerState } from '../hooks/use-audio-player';
 import { usePlaybackToggle } from '../hooks/use-playback-toggle';
 import type { AudioTrack } from '../utils/audio-track';
 import { getProgress } from '../utils/player-state';
-import { SpeechErrorSheet } from './speech-error-sheet';
-import { SpeedButton } from './speed-button';
-import { TrackLink } from './track-link';
 
 const PROGRESS_BAR_HEIGHT = 3;
 

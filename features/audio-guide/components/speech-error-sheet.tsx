@@ -6,7 +6,6 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/primitives/button';
 import { Sheet } from '@/components/primitives/sheet';
 import { Typography } from '@/components/primitives/typography';
-import type { Language } from '@/core/i18n/languages';
 import { SPACING } from '@/core/theme/tokens';
 import { useServices } from '@/services/runtime/runtime-context';
 
@@ -14,16 +13,14 @@ import { useAudioPlayer, usePlayerState } from '../hooks/use-audio-player';
 
 const INSTALL_STEPS = ['openSettings', 'downloadVoice'] as const;
 
-function VoiceInstallInstructions({ language }: Readonly<{ language: Language }>): ReactNode {
+function VoiceInstallInstructions({ languageName }: Readonly<{ languageName: string }>): ReactNode {
   const { t } = useTranslation();
   const { speech } = useServices();
   const { mutate: openVoiceSettings } = useMutation({ mutationFn: speech.openVoiceSettings });
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
-  const languageName = t(`audio.language.${language}`);
 
   return (
     <>
-      <Typography color="secondaryText">{t('audio.missingVoiceMessage', { languageName })}</Typography>
       {INSTALL_STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
           <Typography variant="strong" color="accent" style={styles.stepNumber}>
@@ -51,14 +48,15 @@ export function SpeechErrorSheet(): ReactNode {
   const { dismissError } = useAudioPlayer();
   const error = usePlayerState((state) => state.error);
   if (!error) return null;
+  const languageName = t(`audio.language.${error.language}`);
 
   return (
-    <Sheet title={t(`audio.error.${error.reason}`)} onClose={dismissError}>
-      {error.reason === 'missingVoice' ? (
-        <VoiceInstallInstructions language={error.language} />
-      ) : (
-        <Typography color="secondaryText">{t('audio.engineFailureMessage')}</Typography>
-      )}
+    <Sheet title={t(`audio.errorTitle.${error.reason}`)} onClose={dismissError}>
+      <Typography color="secondaryText">
+        {t(`audio.errorMessage.${error.reason}`, { languageName })}
+      </Typography>
+      {/* Also shown for an engine failure, because Android lists voices that are not downloaded. */}
+      <VoiceInstallInstructions languageName={languageName} />
       <Button label={t('common.retry')} onPress={error.retry} />
     </Sheet>
   );

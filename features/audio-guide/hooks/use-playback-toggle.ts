@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/primitives/icon';
 
+import { useAudioPlayer, usePlayerState } from './use-audio-player';
 import type { AudioTrack } from '../utils/audio-track';
 import { getTrackStatus } from '../utils/player-state';
-import { useAudioPlayer, usePlayerState } from './use-audio-player';
 
 const STATUS_ICONS = { loading: 'ellipsis-horizontal', playing: 'pause', paused: 'play' } as const;
 
