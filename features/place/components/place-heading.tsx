@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORY_ICONS } from '@/components/places/place-glyphs';
+import { Badge } from '@/components/primitives/badge';
+import { Typography } from '@/components/primitives/typography';
+import type { PlaceDetail } from '@/core/catalog/place-detail';
+import { getDistanceM } from '@/core/geo/coordinates';
+import { formatDistance } from '@/core/i18n/format-distance';
+import { SPACING } from '@/core/theme/tokens';
+import { useLocationState } from '@/services/location/use-location-state';
+
+import { formatArea } from '../utils/opening-line';
+
+/** A longer name would fill a small screen in the title size. */
+const MAX_TITLE_LENGTH = 44;
+
+type PlaceHeadingProps = Readonly<{ place: PlaceDetail }>;
+
+/** A leaf, so that a location fix re-renders nothing else. */
+function AreaLine({ place }: PlaceHeadingProps): ReactNode {
+  const { t } = useTranslation();
+  const distance = useLocationState(({ fix }) => fix && formatDistance(t, getDistanceM(fix, place)));
+  return (
+    <View style={styles.row}>
+      {distance !== null && <Typography variant="label">{distance}</Typography>}
+      <Typography variant="caption" color="secondaryText">
+        {formatArea(t, place)}
+      </Typography>
+    </View>
+  );
+}
+
+export function PlaceHeading({ place }: PlaceHeadingProps): ReactNode {
+  const { t } = useTranslation();
+  const { name, koreanName, category, designation, era } = place;
+
+  return (
+    <View style={styles.heading}>
+      <Typography
+        role="heading"
+        variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        language={place.nameLanguage}
+        selectable
+      >
+        {name}
+      </Typography>
+      {koreanName !== null && koreanName !== name && (
+        <Typography variant="strong" color="secondaryText" language="ko" selectable>
+          {koreanName}
+        </Typography>
+      )}
+      <AreaLine place={place} />
+      <View style={[styles.row, styles.badges]}>
+        <Badge label={t(`common.category.${category}`)} color={category} icon={CATEGORY_ICONS[category]} />
+        {place.worldHeritageName !== null && (
+          <Badge label={t('place.worldHeritage')} color="accent" icon="earth" />
+        )}
+        {place.isTop100 && <Badge label={t('place.top100')} color="accent" icon="star" />}
+        {designation && <Badge label={t(`common.designation.${designation}`)} />}
+        {era && <Badge label={t(`place.era.${era}`)} />}
+        {place.isPetFriendly && <Badge label={t('common.petFriendly')} icon="paw" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xxs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  badges: { marginTop: SPACING.xs },
+});
