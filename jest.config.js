@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'iconv-lite',
   'is-network-error',
   'kdbush',
+  'koroman',
   'node-pg-migrate',
   'p-retry',
   'react-native',

@@ -98,6 +98,8 @@ export type RankedPlace = PositionedPlace & Pick<CatalogPlace, 'importance' | 'p
 export type RejectionReason =
   | 'intangible'
   | 'invalid-dates'
+  | 'invalid-id'
+  | 'no-readable-name'
   | 'no-usable-coordinates'
   | 'not-a-sight'
   | 'object-without-public-holder'

@@ -2,6 +2,7 @@
 
 # A source row, and the place that it describes under another name.
 duplicates:
+  khs-1363901820000: tour-127635 # 한라산 천연보호구역, 한라산
   museum-f553c5ac8c66: tour-130525 # 삼성미술관 Leeum, 리움미술관
   museum-bbf3c13adc8c: tour-2608977 # 국립민속박물관, 국립민속박물관과 국립민속박물관 어린이박물관
   khs-1333400050000: tour-125988 # 부여 부소산성, 관북리 유적과 부소산성
@@ -24,6 +25,8 @@ duplicates:
 
 # A place, and the place that it stands in.
 parents:
+  khs-1123401080000: tour-126650 # 부여 정림사지 석조여래좌상, 정림사지 오층석탑
+  khs-1363704730000: tour-894027 # 안동 하회마을 만송정 숲, 하회마을
   tour-126512: tour-126508 # 광화문, 경복궁
   khs-2111100200000: tour-126484 # 경희궁 숭정전, 경희궁
   tour-1607131: tour-126397 # 광한루, 광한루원

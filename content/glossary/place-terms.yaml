@@ -417,6 +417,7 @@ monument:
   선돌: Standing Stone
   선정비: Commemorative Stele
   송덕비: Commemorative Stele
+  순수비: Boundary Stele
   순절비: Memorial
   승전비: Battle Monument
   시비: Poetry Stele
@@ -430,6 +431,7 @@ monument:
   열부비: Faithful Wife Monument
   열행비: Faithful Wife Monument
   영세불망비: Commemorative Stele
+  왕릉비: Royal Tomb Stele
   위령비: Memorial
   위령탑: Memorial
   유허비: Monument
@@ -443,6 +445,7 @@ monument:
   정문: Commemorative Gate
   정효각: Filial Piety Monument
   참전비: War Memorial
+  척경비: Boundary Stele
   척화비: Anti-appeasement Stele
   추모비: Monument
   충렬탑: Memorial

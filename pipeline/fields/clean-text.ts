@@ -29,7 +29,7 @@ function removeMarkup(text: string): string {
 export function cleanText(text: string | undefined): string | undefined {
   // Some rows escape their tags as entities, so the first pass uncovers markup for the second.
   const plainText = removeMarkup(removeMarkup(text ?? ''))
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\u200b\ufeff]|(?!\s)\p{Cc}/gu, '')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/ ?\n\s*/g, '\n')
     .trim();

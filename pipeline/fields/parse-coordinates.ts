@@ -6,7 +6,7 @@ import { isInKorea, type Coordinates } from '@/core/geo/coordinates';
 const DECIMAL_COUNT = 6;
 
 function parseDegrees(text: string | undefined = ''): number {
-  return round(Number(text.replace(',', '.')), DECIMAL_COUNT);
+  return round(Number(text.normalize('NFKC').replace(',', '.')), DECIMAL_COUNT);
 }
 
 /** Returns `undefined` for a missing value and for a point outside Korea, such as a placeholder. */

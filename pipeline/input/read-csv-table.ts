@@ -6,6 +6,9 @@ import { readTextFile } from './read-text-file';
 
 export type CsvRow<Columns extends readonly string[]> = Record<Columns[number], string>;
 
+/** What a non-empty cell must look like. A spreadsheet rewrites dates and long numbers beyond recovery. */
+export type CellFormat = Readonly<{ pattern: RegExp; description: string }>;
+
 type CsvLine = { cells: string[]; lineNumber: number };
 
 /** Papa Parse keeps the earlier candidate in a close call, and free text is full of commas. */
@@ -50,6 +53,7 @@ function findHeader(lines: readonly CsvLine[], columns: readonly string[], fileP
 export function readCsvTable<const Columns extends readonly string[]>(
   filePath: string,
   columns: Columns,
+  formats: Partial<Record<Columns[number], CellFormat>> = {},
 ): CsvRow<Columns>[] {
   const lines = parseLines(filePath);
   const header = findHeader(lines, columns, filePath);
@@ -59,7 +63,17 @@ export function readCsvTable<const Columns extends readonly string[]>(
       const cause = `expected ${header.cells.length} cells, found ${cells.length}`;
       throw new InputError(`${filePath}:${lineNumber}`, cause);
     }
-    const entries = columns.map((column) => [column, cells[header.cells.indexOf(column)]]);
+    const entries = columns.map((column: Columns[number]) => {
+      const cell = cells[header.cells.indexOf(column)];
+      const format = formats[column];
+      if (cell && format && !format.pattern.test(cell)) {
+        throw new InputError(
+          `${filePath}:${lineNumber}`,
+          `${column} is "${cell}", expected ${format.description}`,
+        );
+      }
+      return [column, cell];
+    });
     return Object.fromEntries(entries) as CsvRow<Columns>;
   });
 }

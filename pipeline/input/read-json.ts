@@ -8,7 +8,10 @@ import { readTextFile } from './read-text-file';
 export type JsonRow<RequiredField extends string> = Record<RequiredField, string> &
   Partial<Record<string, string>>;
 
-const rowSchema = z.record(z.string(), z.union([z.string(), z.number().transform(String)]));
+const rowSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.number().transform(String), z.null().transform(() => '')], 'expected text'),
+);
 
 export function readJsonFile<Value>(filePath: string, schema: ZodType<Value>): Value {
   return parseDocument({ text: readTextFile(filePath), format: 'JSON', location: filePath }, schema);

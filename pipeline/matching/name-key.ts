@@ -19,14 +19,15 @@ const SYNONYMS: readonly (readonly [RegExp, string])[] = [
   [/정려[각문]$/, '정려'],
   [/유적지$/, '유적'],
   [/(?<=..)(?:일원|(?:국민)?관광지|유원지|천연보호구역)$/, ''],
-  [/(?<=미술관..)관$/, ''],
+  [/(?<=미술관.{2,3})관$/, ''],
   [/문화제$/, '문화축제'],
   [/대?축[제전]$|페스티[벌발]$|festival$/, '축제'],
 ];
 
-/** Keeps only the letters and digits of `name`. */
+/** Keeps only the letters and digits of `name`, with `&` spelled as the particle 과. */
 export function normalizeName(name: string): string {
   return name
+    .replaceAll('&', '과')
     .replace(/[^\p{L}\p{N}]|ㆍ/gu, '')
     .normalize('NFKC')
     .toLowerCase();

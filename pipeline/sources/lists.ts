@@ -2,7 +2,7 @@ import type { PlaceType } from '@/core/catalog/place-attributes';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { parseCoordinates } from '@/pipeline/fields/parse-coordinates';
 import { parseTitle } from '@/pipeline/fields/parse-title';
-import { readCsvTable } from '@/pipeline/input/read-csv-table';
+import { readCsvTable, type CellFormat } from '@/pipeline/input/read-csv-table';
 import type { SourceRecord } from '@/pipeline/place-record';
 
 export type Top100Entry = Readonly<{ edition: string; region: string; name: string }>;
@@ -15,16 +15,18 @@ export type VisitorRank = Readonly<{
   coordinates?: Coordinates;
 }>;
 
+const INTEGER_FORMAT: CellFormat = { pattern: /^\d+$/, description: 'digits only' };
+
 const MAX_MARKET_RANK = 20;
 const MAX_TEMPLE_RANK = 10;
 const MARKET_NAME_PATTERN = /(?<!도매|가축|청과|농산물|자동차|매매)(?:시장|장터|[5오]일장)$/;
 
 /** Returns the UNESCO id of each listed `ccbaCpno`. */
 export function readWorldHeritageIds(filePath: string): [string, number][] {
-  return readCsvTable(filePath, ['unesco_id', 'ccbaCpno']).map((row) => [
-    row.ccbaCpno,
-    Number(row.unesco_id),
-  ]);
+  return readCsvTable(filePath, ['unesco_id', 'ccbaCpno'], {
+    unesco_id: INTEGER_FORMAT,
+    ccbaCpno: INTEGER_FORMAT,
+  }).map((row) => [row.ccbaCpno, Number(row.unesco_id)]);
 }
 
 export function readTop100Entries(filePath: string): Top100Entry[] {

@@ -48,15 +48,23 @@ function formatHours(row: MuseumRow): string | undefined {
   );
 }
 
-function formatFee(row: MuseumRow): string | undefined {
-  const prices = Object.entries({ 어른: row.어른관람료, 청소년: row.청소년관람료, 어린이: row.어린이관람료 });
-  const note = cleanText(row.관람료기타정보);
-  if (prices.every(([, price]) => price === '0')) return note ?? '무료';
+/** The won has no fractions, so any separator before three digits groups thousands. */
+function parseWon(text: string): number {
+  return Number.parseInt(text.normalize('NFKC').replace(/[,.\s](?=\d{3})/g, ''), 10);
+}
 
-  const priceLines = prices.map(([ageGroup, price]) => {
-    const amount = Number(price.replace(/[,원]/g, ''));
-    return amount > 0 && `${ageGroup} ${amount.toLocaleString('en-US')}원`;
+function formatFee(row: MuseumRow): string | undefined {
+  const prices = Object.entries({
+    어른: parseWon(row.어른관람료),
+    청소년: parseWon(row.청소년관람료),
+    어린이: parseWon(row.어린이관람료),
   });
+  const note = cleanText(row.관람료기타정보);
+  if (prices.every(([, price]) => price === 0)) return note ?? '무료';
+
+  const priceLines = prices.map(
+    ([ageGroup, price]) => price > 0 && `${ageGroup} ${price.toLocaleString('en-US')}원`,
+  );
   return compact([...priceLines, note]).join('\n') || undefined;
 }
 

@@ -1,3 +1,4 @@
+import { isPlaceId } from '@/core/catalog/place-attributes';
 import type { MergedPlace, Rejection, RejectionReason, StageResult } from '@/pipeline/place-record';
 
 const SERVICE_PATTERN =
@@ -26,6 +27,8 @@ function isSight(place: MergedPlace): boolean {
 
 function findRejectionReason(place: MergedPlace): RejectionReason | undefined {
   if (place.editorial) return undefined;
+  if (!isPlaceId(place.id)) return 'invalid-id';
+  if (!place.latinName) return 'no-readable-name';
   if (place.records.every(({ isIntangible }) => isIntangible)) return 'intangible';
   if (place.placeType === 'festival' && !place.festivalDates) return 'invalid-dates';
   return isSight(place) ? undefined : 'not-a-sight';

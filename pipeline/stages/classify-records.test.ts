@@ -1,0 +1,47 @@
+import { createRecord, KHS } from '@/dev/testing/pipeline-fixture';
+
+describe('latinName', () => {
+  it.each([
+    ['해미향교', 'Haemi Hyanggyo Confucian School'],
+    ['경주송림리삼층석탑', 'Gyeongju Songnim-ri Three-story Stone Pagoda'],
+    ['솔산성', 'Solsanseong Fortress'],
+    ['김송운 생가', 'Kim Song-un Birthplace'],
+    ['초당두부마을', 'Chodangdubu Village'],
+    ['세계술박물관', 'World Liquor Museum'],
+    ['송운폭포와 어린이테마파크', "Songun Falls and Children's Theme Park"],
+    ['송운 고인돌 제3호', 'Songun Dolmen No. 3'],
+  ])('reads %s as %s', (name, expected) => {
+    expect(createRecord(name, { address: '경북 경주시 외동읍 송림리 1' }).latinName).toBe(expected);
+  });
+
+  it('does not split a temple name at a term that it contains by chance', () => {
+    expect(createRecord('송정사', { typeHint: 'temple' }).latinName).toBe('Songjeongsa Temple');
+  });
+});
+
+describe('placeType', () => {
+  it.each([
+    [{ hanja: '松雲祠' }, 'shrine'],
+    [{ description: '선생의 위패를 모신 사당이다.' }, 'shrine'],
+    [{ description: '신라 때 창건한 사찰이다.' }, 'temple'],
+    [{ description: '연필을 만드는 곳이다.' }, 'sight'],
+  ])('reads the final 사 with %j as %s', (fields, expected) => {
+    expect(createRecord('송운사', fields).placeType).toBe(expected);
+  });
+
+  it.each([
+    ['송운리 마애여래좌상', 'statue'],
+    ['송운사 목조여래좌상', 'artifact'],
+    ['송운일기', 'artifact'],
+  ])('tells outdoor stones from movable relics: %s is %s', (name, expected) => {
+    expect(createRecord(name, { ...KHS, typeHint: 'artifact' }).placeType).toBe(expected);
+  });
+
+  it('takes the type of the first of two joined things', () => {
+    expect(createRecord('김송운 묘 및 신도비', KHS).placeType).toBe('tomb');
+  });
+
+  it('prefers the name to a category code', () => {
+    expect(createRecord('송운폭포 관광지', { typeHint: 'park' }).placeType).toBe('waterfall');
+  });
+});
