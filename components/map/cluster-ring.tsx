@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { CATEGORIES, type Category } from '@/core/catalog/place-attributes';
 import type { MapPoint } from '@/core/map/map-point';
-import { getMarkerDiameter } from '@/core/map/marker-sizes';
-import { getTextStyle } from '@/core/theme/fonts';
-import { PIN_COLORS, RADIUS, TEXT_STYLES } from '@/core/theme/tokens';
-import { useTheme } from '@/core/theme/use-theme';
+import { getClusterDiameter } from '@/core/map/marker-sizes';
+import { PIN_COLORS } from '@/core/theme/tokens';
 
-const RING_WIDTH_PX = 3.5;
-const RING_INSET_PX = 1.5;
+import { PlaceCount } from './place-count';
+
+const RING_WIDTH_PX = 4.5;
+const RING_INSET_PX = 1;
 
 /** Keeps one festival among a thousand places visible. */
 const MIN_ARC_LENGTH_PX = 3;
@@ -32,13 +32,12 @@ function listArcs({ categoryCounts, placeCount }: MapPoint, circumference: numbe
 
 /** The place count of a cluster, inside a ring that is divided by category. */
 export function ClusterRing({ point }: Readonly<{ point: MapPoint }>): ReactNode {
-  const { colors } = useTheme();
-  const diameter = getMarkerDiameter(point);
+  const diameter = getClusterDiameter(point.placeCount);
   const radius = (diameter - RING_WIDTH_PX) / 2 - RING_INSET_PX;
   const circumference = 2 * Math.PI * radius;
 
   return (
-    <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor: colors.surface }]}>
+    <PlaceCount count={point.placeCount} style={{ width: diameter, height: diameter }}>
       <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
         {listArcs(point, circumference).map(({ category, offset, length }) => (
           <Circle
@@ -54,19 +53,6 @@ export function ClusterRing({ point }: Readonly<{ point: MapPoint }>): ReactNode
           />
         ))}
       </Svg>
-      <Text allowFontScaling={false} style={[styles.count, { color: colors.text }]}>
-        {point.placeCount}
-      </Text>
-    </View>
+    </PlaceCount>
   );
 }
-
-const styles = StyleSheet.create({
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)',
-  },
-  count: { ...getTextStyle('label', 'en'), fontSize: TEXT_STYLES.micro.fontSize },
-});

@@ -14,7 +14,8 @@ export function findMarkerAt(markers: readonly MapPoint[], tap: Camera): MapPoin
       distancePx: getDistancePx(projectCoordinates(marker, tap.zoom), tapPosition),
     }))
     .filter(
-      ({ marker, distancePx }) => distancePx <= Math.max(SIZE.touchTarget, getMarkerDiameter(marker)) / 2,
+      ({ marker, distancePx }) =>
+        distancePx <= Math.max(SIZE.touchTarget, getMarkerDiameter(marker, tap.zoom)) / 2,
     )
     .sort((a, b) => a.distancePx - b.distancePx);
   return nearest?.marker;

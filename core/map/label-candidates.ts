@@ -5,7 +5,7 @@ import { REGION_CENTERS, REGIONS, type Region } from '@/core/geo/regions';
 import type { BaseMap, MapDistrict } from './base-map';
 import type { MapViewport } from './camera';
 import type { LabelCandidate } from './label-layout';
-import { isCluster, type MapPoint } from './map-point';
+import { isCluster, isLandmarkCluster, type MapPoint } from './map-point';
 import { getMarkerDiameter } from './marker-sizes';
 
 const METROPOLITAN_CITIES: readonly Region[] = [
@@ -18,10 +18,10 @@ const METROPOLITAN_CITIES: readonly Region[] = [
   'ulsan',
 ];
 
-const MAX_PROVINCE_ZOOM = 7.5;
-const MAX_METROPOLITAN_CITY_ZOOM = 11;
+const REGION_ZOOMS = { city: { min: 6.1, max: 11 }, province: { min: 6.5, max: 7.5 } };
 const MIN_DISTRICT_ZOOMS: Record<MapDistrict['kind'], number> = { city: 7.5, county: 8.5, borough: 10.5 };
-const MIN_PLACE_ZOOMS: Record<Importance, number> = { 3: 9, 2: 11, 1: 13 };
+const MIN_PROMINENT_CITY_ZOOM = 10;
+const MIN_PLACE_ZOOMS: Record<Importance, number> = { 3: 8, 2: 10, 1: 12 };
 const MIN_TRANSFER_STATION_ZOOM = 13;
 const MIN_STATION_ZOOM = 14;
 const STATION_RADIUS_PX = 5;
@@ -34,11 +34,11 @@ function listRegionLabels(
   getRegionName: (region: Region) => string,
 ): LabelCandidate[] {
   return REGIONS.flatMap((region) => {
-    const isCity = METROPOLITAN_CITIES.includes(region);
+    const kind = METROPOLITAN_CITIES.includes(region) ? 'city' : 'province';
     const center = REGION_CENTERS[region];
-    if (zoom >= (isCity ? MAX_METROPOLITAN_CITY_ZOOM : MAX_PROVINCE_ZOOM) || !isInBounds(center, bounds))
-      return [];
-    return { ...center, key: region, kind: isCity ? 'city' : 'province', text: getRegionName(region) };
+    const isVisible =
+      zoom >= REGION_ZOOMS[kind].min && zoom < REGION_ZOOMS[kind].max && isInBounds(center, bounds);
+    return isVisible ? { ...center, key: region, kind, text: getRegionName(region) } : [];
   });
 }
 
@@ -47,7 +47,7 @@ function listDistrictLabels(
   districtKind: MapDistrict['kind'],
 ): LabelCandidate[] {
   if (viewport.zoom < MIN_DISTRICT_ZOOMS[districtKind]) return [];
-  const kind = districtKind === 'city' && viewport.zoom >= MIN_DISTRICT_ZOOMS.county ? 'city' : 'district';
+  const kind = districtKind === 'city' && viewport.zoom >= MIN_PROMINENT_CITY_ZOOM ? 'city' : 'district';
   return districts
     .filter((district) => district.kind === districtKind)
     .map(({ id, name, lat, lng }) => ({ key: id, kind, text: name, lat, lng }));
@@ -66,7 +66,6 @@ function listStationLabels({ stations, viewport }: BaseMap): LabelCandidate[] {
     }));
 }
 
-/** A cluster is named only after a place of the highest importance. */
 function listMarkerLabels(
   markers: readonly MapPoint[],
   zoom: number,
@@ -75,14 +74,17 @@ function listMarkerLabels(
   if (zoom < MIN_PLACE_ZOOMS[importance]) return [];
   return markers
     .slice(0, MAX_NAMED_MARKER_COUNT)
-    .filter((marker) => marker.topPlace.importance === importance && (importance === 3 || !isCluster(marker)))
+    .filter(
+      (marker) =>
+        marker.topPlace.importance === importance && (!isCluster(marker) || isLandmarkCluster(marker, zoom)),
+    )
     .map((marker) => ({
       key: marker.topPlace.id,
       kind: 'place',
       text: marker.topPlace.name,
       lat: marker.lat,
       lng: marker.lng,
-      symbolRadius: getMarkerDiameter(marker) / 2,
+      symbolRadius: getMarkerDiameter(marker, zoom) / 2,
     }));
 }
 

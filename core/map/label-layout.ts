@@ -12,11 +12,11 @@ export type LabelKind = keyof typeof LABEL_FONT_SIZES;
 export const LABEL_LINE_HEIGHT_RATIO = 1.3;
 
 const MAX_LABEL_COUNT = 60;
-const MAX_LINE_WIDTH_PX = 112;
-const MARKER_GAP_PX = 2;
+const MAX_LINE_WIDTH_PX = 104;
+const MARKER_GAP_PX = 3;
 
 /** How far the name of an area may move from its centre to get clear of a marker. */
-const AREA_SHIFTS_PX = [4, 14, 24, 34];
+const AREA_SHIFTS_PX = [2, 10, 18, 26];
 
 /** Below, right, left, above, then the corners. */
 const DIRECTIONS = [
@@ -89,7 +89,7 @@ export function layOutLabels(
 ): MapLabel[] {
   const labels: MapLabel[] = [];
   const occupiedBoxes = markers.map((marker): Box => {
-    const diameter = getMarkerDiameter(marker);
+    const diameter = getMarkerDiameter(marker, zoom);
     return { ...projectCoordinates(marker, zoom), width: diameter, height: diameter };
   });
 

@@ -16,6 +16,8 @@ export type MapPoint = Coordinates &
     topPlace: MapPlace;
   }>;
 
+const MIN_LANDMARK_ZOOM = 10;
+
 /** Pins closer than this cover each other too much for a finger to choose between them. */
 const STACK_DISTANCE_PX = 14;
 
@@ -33,6 +35,15 @@ export function createPlacePoint(place: MapPlace): MapPoint {
 
 export function isCluster(point: MapPoint): boolean {
   return point.placeCount > 1;
+}
+
+/** At city zoom the offline map draws such a cluster as the pin of its must-see place, with a count badge. */
+export function isLandmarkCluster(point: MapPoint, zoom: number): boolean {
+  return zoom >= MIN_LANDMARK_ZOOM && isCluster(point) && point.topPlace.importance === 3;
+}
+
+export function isRingCluster(point: MapPoint, zoom: number): boolean {
+  return isCluster(point) && !isLandmarkCluster(point, zoom);
 }
 
 /** The selected place has a pin of its own, which replaces the ordinary one. */

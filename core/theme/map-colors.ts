@@ -1,8 +1,7 @@
 const LIGHT_MAP_COLORS = {
-  water: '#BFDDE0',
-  shallowWater: '#A9CFD3',
+  water: '#B4D8DC',
   land: '#F7F5EF',
-  foreignLand: '#DFE4E0',
+  foreignLand: '#E1E5E0',
   park: '#DDEBD5',
   road: '#FFFFFF',
   /** Subway colours are mixed with this, so that they recede behind the markers. */
@@ -19,16 +18,19 @@ export type MapColors = Readonly<typeof LIGHT_MAP_COLORS>;
 export const MAP_COLORS: Record<'light' | 'dark', MapColors> = {
   light: LIGHT_MAP_COLORS,
   dark: {
-    water: '#0B181D',
-    shallowWater: '#14333A',
-    land: '#24272C',
-    foreignLand: '#181B1F',
+    water: '#08191F',
+    land: '#2A2D33',
+    foreignLand: '#1B1F24',
     park: '#20302A',
     road: '#3C4048',
     subwayTint: '#3C4048',
-    districtBorder: '#383C44',
-    regionBorder: '#5A606B',
+    districtBorder: '#3F434C',
+    regionBorder: '#626874',
     label: '#E2E3E6',
     secondaryLabel: '#A3A6AD',
   },
 };
+
+export const PIN_OUTLINE_COLOR = '#FFFFFF';
+export const PIN_GLYPH_COLOR = '#111114';
+export const MARKER_SHADOW = '0 1px 2px rgba(0, 0, 0, 0.3)';

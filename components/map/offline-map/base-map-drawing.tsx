@@ -57,7 +57,7 @@ export const BaseMapDrawing = memo(function BaseMapDrawing({
   const borderWidth = clampValue(zoom / 5 - 0.8, 0.5, 2);
   const subwayWidth = clampValue((zoom - 8) / 2, 1, 4);
 
-  // One layer is drawn for all tiles before the next, so the land of a tile covers its neighbour's cut edge.
+  // One layer is drawn for all tiles before the next, because adjacent tiles overlap.
   function drawLayer(layer: BaseMapLayer, pathProps: PathProps, strokeWidthPx = 0): ReactNode {
     return baseMap.shapes
       .filter((shape) => shape.layer === layer)
@@ -86,7 +86,6 @@ export const BaseMapDrawing = memo(function BaseMapDrawing({
   return (
     <View aria-hidden style={[styles.frame, { width, height, transform, backgroundColor: colors.water }]}>
       <Svg width={width} height={height}>
-        {drawLayer('land', { stroke: colors.shallowWater }, 4 * borderWidth)}
         {drawLayer('foreign-land', { fill: colors.foreignLand })}
         {drawLayer('land', { fill: colors.land })}
         {zoom >= MIN_GRID_ZOOM && <Path d={traceGrid(frame)} stroke={colors.label} strokeOpacity={0.04} />}

@@ -44,7 +44,8 @@ export const LabelText = memo(function LabelText({ label, language }: LabelTextP
     color: mapColors[color],
     textShadowColor: mapColors.land,
     textAlign: getTextAlign(label),
-    width,
+    minWidth: width,
+    maxWidth: width,
     left: x + (SIZE.touchTarget - width) / 2,
     top: y + (SIZE.touchTarget - height) / 2,
   };

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '@/core/geo/coordinates';
-import { applyOpacity, LIGHT_COLORS, RADIUS } from '@/core/theme/tokens';
+import { PIN_OUTLINE_COLOR } from '@/core/theme/map-colors';
+import { applyOpacity, RADIUS } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { PlaneAnchor } from './plane-view';
@@ -33,6 +34,6 @@ const styles = StyleSheet.create({
     height: DOT_DIAMETER,
     borderRadius: RADIUS.pill,
     borderWidth: 3,
-    borderColor: LIGHT_COLORS.surface,
+    borderColor: PIN_OUTLINE_COLOR,
   },
 });

@@ -1,24 +1,34 @@
 import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isCluster, type MapPlace, type MapPoint } from '@/core/map/map-point';
-import { PIN_DIAMETERS_PX, PIN_MARGIN_PX, SELECTED_PIN_SIZE } from '@/core/map/marker-sizes';
+import { SPACING } from '@/core/theme/tokens';
 
 import { ClusterRing } from '../cluster-ring';
 import { describePoint } from '../describe-point';
-import { PIN_IMAGES } from '../pin-images';
+import { PlaceCount } from '../place-count';
+import { PlacePin } from './place-pin';
 import { PlaneAnchor } from './plane-view';
 
+const BADGE_MIN_WIDTH = 18;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-type PointMarkerProps = Readonly<{ point: MapPoint; t: TFunction; onActivate: (point: MapPoint) => void }>;
+type PointMarkerProps = Readonly<{
+  point: MapPoint;
+  isLandmark: boolean;
+  t: TFunction;
+  onActivate: (point: MapPoint) => void;
+}>;
 
 /** Serves screen readers only: the map's tap gesture handles touches, and picks the nearest marker. */
-export const PointMarker = memo(function PointMarker({ point, t, onActivate }: PointMarkerProps): ReactNode {
-  const { category, importance } = point.topPlace;
-  const imageSize = PIN_DIAMETERS_PX[importance] + 2 * PIN_MARGIN_PX;
+export const PointMarker = memo(function PointMarker({
+  point,
+  isLandmark,
+  t,
+  onActivate,
+}: PointMarkerProps): ReactNode {
   return (
     <PlaneAnchor
       coordinates={point}
@@ -30,15 +40,8 @@ export const PointMarker = memo(function PointMarker({ point, t, onActivate }: P
       onAccessibilityAction={() => onActivate(point)}
       style={styles.target}
     >
-      {isCluster(point) ? (
-        <ClusterRing point={point} />
-      ) : (
-        <Image
-          source={PIN_IMAGES[category][importance]}
-          fadeDuration={0}
-          style={{ width: imageSize, height: imageSize }}
-        />
-      )}
+      {isCluster(point) && !isLandmark ? <ClusterRing point={point} /> : <PlacePin place={point.topPlace} />}
+      {isLandmark && <PlaceCount count={point.placeCount} style={styles.badge} />}
     </PlaneAnchor>
   );
 }, isEqual);
@@ -46,12 +49,18 @@ export const PointMarker = memo(function PointMarker({ point, t, onActivate }: P
 export function SelectedPin({ place }: Readonly<{ place: MapPlace }>): ReactNode {
   return (
     <PlaneAnchor coordinates={place} testID="selected-pin" aria-hidden>
-      <Image source={PIN_IMAGES[place.category].selected} fadeDuration={0} style={styles.selectedPin} />
+      <PlacePin place={place} isSelected />
     </PlaneAnchor>
   );
 }
 
 const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: -SPACING.xxs / 2,
+    right: -SPACING.xxs,
+    minWidth: BADGE_MIN_WIDTH,
+    paddingHorizontal: SPACING.xxs,
+  },
   target: { pointerEvents: 'box-only' },
-  selectedPin: { ...SELECTED_PIN_SIZE, position: 'absolute', bottom: '50%' },
 });

@@ -8,7 +8,7 @@ import { isCluster, type MapPlace, type MapPoint } from '@/core/map/map-point';
 import { SIZE, SPACING } from '@/core/theme/tokens';
 
 import { ClusterRing } from '../cluster-ring';
-import { PIN_IMAGES } from '../pin-images';
+import { PIN_IMAGES } from './pin-images';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 

@@ -11,6 +11,7 @@ import { useTheme } from '@/core/theme/use-theme';
 
 import { useMapScreen } from '../hooks/use-map-screen';
 import { useMeasuredSize } from '../hooks/use-measured-size';
+import { HeaderScrim } from './header-scrim';
 import { MapFilters } from './map-filters';
 import { MapFrame } from './map-frame';
 import { SearchResults } from './search-results';
@@ -55,6 +56,7 @@ export function MapScreen(): ReactNode {
           onCameraRest={screen.saveMapCenter}
           header={
             <View style={[styles.filters, belowSearchBar]}>
+              <HeaderScrim />
               <MapFilters screen={screen} />
             </View>
           }

@@ -41,21 +41,23 @@ export function SelectionCard({ selection: { place, pinnedPlace }, onClose }: Se
 
   return (
     <FloatingSurface testID="selection-card" radius="sheet" style={styles.card}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
-        <PlacePhoto place={place} style={styles.thumbnail} />
-        <View style={styles.text}>
-          <Typography role="heading" variant="strong" numberOfLines={3}>
-            {place.name}
-          </Typography>
-          {pinnedPlace.id !== place.id && (
-            <Typography variant="caption" color="secondaryText">
-              {pinnedPlace.name}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.summary}>
+          <PlacePhoto place={place} style={styles.thumbnail} />
+          <View style={styles.text}>
+            <Typography role="heading" variant="strong" numberOfLines={3}>
+              {place.name}
             </Typography>
-          )}
-          <PlaceFacts place={place} distanceM={fix ? getDistanceM(fix, pinnedPlace) : undefined} />
-          {place.festivalDates && <FestivalSchedule dates={place.festivalDates} />}
+            {pinnedPlace.id !== place.id && (
+              <Typography variant="caption" color="secondaryText">
+                {pinnedPlace.name}
+              </Typography>
+            )}
+            <PlaceFacts place={place} distanceM={fix ? getDistanceM(fix, pinnedPlace) : undefined} />
+          </View>
+          <IconButton icon="close" color="secondaryText" label={t('common.close')} onPress={onClose} />
         </View>
-        <IconButton icon="close" color="secondaryText" label={t('common.close')} onPress={onClose} />
+        {place.festivalDates && <FestivalSchedule dates={place.festivalDates} />}
       </ScrollView>
       <Button label={t('map.viewDetails')} isCompact onPress={() => openPlace(place.id)} />
     </FloatingSurface>
@@ -64,6 +66,7 @@ export function SelectionCard({ selection: { place, pinnedPlace }, onClose }: Se
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1, gap: SPACING.sm, padding: SPACING.sm },
+  content: { gap: SPACING.xs },
   summary: { flexDirection: 'row', alignItems: 'flex-start' },
   thumbnail: { width: SIZE.thumbnail, height: SIZE.thumbnail, borderRadius: RADIUS.md },
   text: { flex: 1, alignSelf: 'center', gap: SPACING.xxs, marginLeft: SPACING.sm },

@@ -5,13 +5,16 @@ import { useState } from 'react';
 import { findMapSelection, type MapSelection } from '@/core/catalog/map-selection';
 import type { PlaceFilter } from '@/core/catalog/place-filter';
 import { useLanguage } from '@/core/i18n/use-language';
-import { UNCLUSTERED_ZOOM, type Camera } from '@/core/map/camera';
+import { MIN_ZOOM, type Camera } from '@/core/map/camera';
 import { useRuntime } from '@/services/runtime/runtime-context';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
 import { SEOUL_CAMERA } from '../utils/camera-targets';
 import { createMapController, type MapController } from '../utils/map-controller';
 import { useLocateUser } from './use-locate-user';
+
+const PLACE_ZOOM = 16;
+const TYPICAL_CARD_HEIGHT = 170;
 
 export type CatalogMapState = Readonly<{
   controller: MapController;
@@ -47,10 +50,10 @@ export function useCatalogMap(filter: PlaceFilter, initialCamera?: Camera): Cata
   );
 
   const { mutate: select } = useMutation({
-    async mutationFn({ placeId, minZoom }: Readonly<{ placeId: string; minZoom?: number }>) {
+    async mutationFn({ placeId, minZoom }: Readonly<{ placeId: string; minZoom: number }>) {
       setSelectedPlaceId(placeId);
       const selection = await catalog.read((database) => findMapSelection(database, placeId, language));
-      if (selection) controller.centerCamera(selection.pinnedPlace, minZoom);
+      if (selection) controller.centerCamera(selection.pinnedPlace, minZoom, TYPICAL_CARD_HEIGHT);
     },
   });
 
@@ -58,8 +61,8 @@ export function useCatalogMap(filter: PlaceFilter, initialCamera?: Camera): Cata
     controller,
     filter,
     selection: selectionQuery.data ?? null,
-    selectPlace: (placeId) => select({ placeId }),
-    showPlace: (placeId) => select({ placeId, minZoom: UNCLUSTERED_ZOOM }),
+    selectPlace: (placeId) => select({ placeId, minZoom: MIN_ZOOM }),
+    showPlace: (placeId) => select({ placeId, minZoom: PLACE_ZOOM }),
     clearSelection: () => setSelectedPlaceId(null),
     locateUser,
   };

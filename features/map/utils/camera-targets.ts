@@ -9,7 +9,7 @@ import type { Size } from '@/core/map/projection';
 
 export type MapArea = Region | 'country';
 
-export const SEOUL_CAMERA: Camera = { ...REGION_CENTERS.seoul, zoom: 13 };
+export const SEOUL_CAMERA: Camera = { ...REGION_CENTERS.seoul, zoom: 14 };
 
 /** The mainland and Jeju. */
 const COUNTRY_BOUNDS: Bounds = { south: 33.2, west: 126.1, north: 38.5, east: 129.5 };

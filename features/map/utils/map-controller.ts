@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getDistanceM, type Coordinates } from '@/core/geo/coordinates';
-import { clampCamera, type Camera } from '@/core/map/camera';
+import { centerAboveInset, clampCamera, type Camera } from '@/core/map/camera';
 import type { MapHandle } from '@/core/map/map-renderer';
 
 /** Less than a pixel at the highest zoom. */
@@ -14,8 +14,8 @@ export type MapController = Readonly<{
   setRenderer: (renderer: MapHandle | null) => void;
   reportCamera: (camera: Camera) => void;
   moveCamera: (camera: Camera) => void;
-  /** Centres on `target`, and zooms in to `minZoom` when the camera is further out. */
-  centerCamera: (target: Coordinates, minZoom?: number) => void;
+  /** Centres `target` above `bottomInset`, and zooms in to `minZoom` when the camera is further out. */
+  centerCamera: (target: Coordinates, minZoom: number, bottomInset?: number) => void;
   changeZoom: (levelCount: number) => void;
 }>;
 
@@ -41,8 +41,9 @@ export function createMapController(initialCamera: Camera): MapController {
     setRenderer(renderer) {
       mountedRenderer = renderer;
     },
-    centerCamera({ lat, lng }, minZoom = 0) {
-      moveCamera({ lat, lng, zoom: Math.max(minZoom, cameraStore.getState().zoom) });
+    centerCamera({ lat, lng }, minZoom, bottomInset = 0) {
+      const zoom = Math.max(minZoom, cameraStore.getState().zoom);
+      moveCamera(centerAboveInset({ lat, lng, zoom }, bottomInset));
     },
     changeZoom(levelCount) {
       const camera = cameraStore.getState();
