@@ -22,6 +22,8 @@ type FakeLocationState = {
 
 export type FakeLocation = LocationService & {
   store: StoreApi<FakeLocationState>;
+  /** Unlike `watchFixes`, which has a distance filter, this also reports a fix whenever the clock changes. */
+  subscribeToUnfilteredFixes(listener: (fix: LocationFix) => void): void;
   /** Moves the device and reports a fix. */
   moveTo(position: Coordinates): void;
 };
@@ -53,6 +55,7 @@ export function createFakeLocation(
     store,
     getPermission: async () => getPermission(),
     getLastKnownFix: async () => getFix(),
+    getCurrentFix: async () => getFix(),
     watchFixes: async (listener) => fixes.subscribe(listener),
 
     async requestForegroundPermission() {
@@ -65,6 +68,14 @@ export function createFakeLocation(
       const { status, acceptsPrompts } = store.getState();
       if (status === 'while-using' && acceptsPrompts) store.setState({ status: 'always' });
       return getPermission();
+    },
+
+    subscribeToUnfilteredFixes(listener) {
+      fixes.subscribe(listener);
+      clock.subscribe(() => {
+        const fix = getFix();
+        if (fix) listener(fix);
+      });
     },
 
     moveTo(position) {

@@ -14,7 +14,13 @@ const FOREGROUND_OPTIONS: Location.LocationOptions = {
 };
 
 export function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
-  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, timestamp };
+  // iOS reports fractions of a millisecond, and stored times are integers.
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    timestamp: Math.floor(timestamp),
+  };
 }
 
 async function getPermission(): Promise<LocationPermission> {
@@ -48,6 +54,9 @@ export function createExpoLocationService(): LocationService {
       const location = await Location.getLastKnownPositionAsync({ maxAge: HOUR_MS });
       return location && convertToFix(location);
     },
+
+    // Rejects while the device's location switch is off or there is no signal.
+    getCurrentFix: () => Location.getCurrentPositionAsync(FOREGROUND_OPTIONS).then(convertToFix, () => null),
 
     async watchFixes(listener) {
       const subscription = await Location.watchPositionAsync(FOREGROUND_OPTIONS, (location) =>

@@ -19,6 +19,8 @@ export interface LocationService {
   requestBackgroundPermission(): Promise<LocationPermission>;
   /** Requires permission. Does not turn on the receiver. */
   getLastKnownFix(): Promise<LocationFix | null>;
+  /** Requires permission. Measures the position, and returns null when the device cannot. */
+  getCurrentFix(): Promise<LocationFix | null>;
   /** Reports fixes while the app is in the foreground. Resolves to the function that stops them. */
   watchFixes(listener: (fix: LocationFix) => void): Promise<() => void>;
 }
