@@ -9,6 +9,11 @@ export function createMonthDay(month: number, day: number): MonthDay {
   return [month, day].map((part) => String(part).padStart(2, '0')).join('-');
 }
 
+export function parseMonthDay(monthDay: MonthDay): { month: number; day: number } {
+  const [month, day] = monthDay.split('-');
+  return { month: Number(month), day: Number(day) };
+}
+
 export function getMonthDay(date: IsoDate): MonthDay {
   return date.slice('YYYY-'.length);
 }

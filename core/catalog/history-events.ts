@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 
-import type { MonthDay } from '@/core/calendar/month-day';
+import { parseMonthDay, type MonthDay } from '@/core/calendar/month-day';
 import type { SqlDatabase } from '@/core/database/sql-database';
 import type { Language } from '@/core/i18n/languages';
 
@@ -56,7 +56,7 @@ export async function listDayEvents(
   monthDay: MonthDay,
   language: Language,
 ): Promise<HistoryEventWithPlaces[]> {
-  const [month, day] = monthDay.split('-').map(Number);
+  const { month, day } = parseMonthDay(monthDay);
   const events = await queryEvents(
     database,
     language,

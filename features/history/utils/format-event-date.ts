@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getLeapYearDate, type MonthDay } from '@/core/calendar/month-day';
+import { getLeapYearDate, parseMonthDay, type MonthDay } from '@/core/calendar/month-day';
 import type { HistoryEvent } from '@/core/catalog/history-events';
 import { formatDate } from '@/core/i18n/format-date';
 import type { Language } from '@/core/i18n/languages';
@@ -12,7 +12,7 @@ export function formatMonthDay(monthDay: MonthDay, language: Language): string {
 /** Lunar months are given by number, because they do not coincide with the Gregorian months. */
 export function formatEventDate(t: TFunction, event: HistoryEvent, language: Language): string {
   if (event.calendar === 'lunar') {
-    const [month, day] = event.monthDay.split('-').map(Number);
+    const { month, day } = parseMonthDay(event.monthDay);
     return t('history.lunarDate', { year: event.year, month, day });
   }
 

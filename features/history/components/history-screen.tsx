@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useBottomInset } from '@/components/navigation/bottom-dock';
+import { TabScreen } from '@/components/navigation/tab-screen';
+import { Button } from '@/components/primitives/button';
+import { EmptyState, ErrorState, LoadingState } from '@/components/primitives/status-views';
+import type { MonthDay } from '@/core/calendar/month-day';
+import { listDayEvents } from '@/core/catalog/history-events';
+import { SPACING } from '@/core/theme/tokens';
+import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
+
+import { DateStepper } from './date-stepper';
+import { EventCard } from './event-card';
+import { useHistoryDay } from '../hooks/use-history-day';
+
+function DayEvents({ monthDay }: Readonly<{ monthDay: MonthDay }>): ReactNode {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const {
+    data: events,
+    isError,
+    refetch,
+  } = useCatalogQuery(
+    ['day-events', monthDay],
+    (database, language) => listDayEvents(database, monthDay, language),
+    { keepsPreviousData: true },
+  );
+
+  if (isError) return <ErrorState onRetry={() => void refetch()} />;
+  if (!events) return <LoadingState />;
+  return (
+    // The key resets the scroll position when the events of another day arrive.
+    <ScrollView
+      key={events[0]?.id}
+      contentContainerStyle={[styles.events, { paddingBottom: bottomInset + SPACING.md }]}
+    >
+      {events.length === 0 && (
+        <EmptyState
+          icon="hourglass-outline"
+          color="history"
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+        />
+      )}
+      {events.map((event) => (
+        <EventCard key={event.id} event={event} />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const day = useHistoryDay();
+  const todayButton = !day.isToday && (
+    <Button
+      variant="secondary"
+      isCompact
+      label={t('history.today')}
+      aria-label={t('history.backToToday')}
+      onPress={day.selectToday}
+    />
+  );
+
+  return (
+    <TabScreen title={t('common.tabs.History')} headerAction={todayButton}>
+      <DateStepper day={day} />
+      <DayEvents monthDay={day.monthDay} />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  events: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+});
