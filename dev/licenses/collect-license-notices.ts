@@ -5,6 +5,7 @@ import type { LicenseNotice } from '@/features/settings/utils/license-notice';
 import packageJson from '@/package.json';
 
 const PACKAGES_DIRECTORY = path.join(__dirname, '../../node_modules');
+const HORIZONTAL_RULE_PATTERN = /^-{5,}$/gm;
 const LEXEND_PACKAGE = '@expo-google-fonts/lexend';
 
 /** Production dependencies that only the server uses. Any other one counts as part of the app. */
@@ -28,6 +29,7 @@ function readPackageFile(packageName: string, fileName: string): string {
 /** Joins the hard-wrapped lines of each paragraph, so that the text wraps at the width of a phone. */
 function unwrapParagraphs(text: string): string {
   return text
+    .replace(HORIZONTAL_RULE_PATTERN, '')
     .trim()
     .split(/\s*\n\s*\n\s*/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' '))

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PlaceCard } from '@/components/places/place-card';
 import { EmptyState } from '@/components/primitives/status-views';
-import { useOpenPlace, useStackNavigation } from '@/core/navigation/use-stack-navigation';
+import { useStackNavigation } from '@/core/navigation/use-stack-navigation';
 import { useFavoritePhotoCounts } from '@/features/saved/hooks/use-photo-prefetch';
 import { useRemoveFavorite } from '@/features/saved/hooks/use-remove-favorite';
 import type { SavedEntry } from '@/features/saved/utils/saved-entries';
@@ -27,7 +27,6 @@ type FavoriteListProps = Readonly<{ entries: readonly SavedEntry[]; header: Reac
 export function FavoriteList({ entries, header }: FavoriteListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const openPlace = useOpenPlace();
   const removeFavorite = useRemoveFavorite();
 
   return (
@@ -56,7 +55,7 @@ export function FavoriteList({ entries, header }: FavoriteListProps): ReactNode 
           label={t('saved.favorites.remove')}
           onRemove={(callbacks) => removeFavorite(place.id, callbacks)}
         >
-          {(actionProps) => <PlaceCard place={place} onPress={openPlace} {...actionProps} />}
+          {(controlProps) => <PlaceCard place={place} {...controlProps} />}
         </RemovableRow>
       )}
     />

@@ -8,7 +8,6 @@ import { Typography } from '@/components/primitives/typography';
 import { getKoreaDate } from '@/core/calendar/korea-date';
 import { formatDate } from '@/core/i18n/format-date';
 import { useLanguage } from '@/core/i18n/use-language';
-import { useOpenPlace } from '@/core/navigation/use-stack-navigation';
 import { useRemoveVisit } from '@/features/saved/hooks/use-remove-visit';
 import type { SavedRow } from '@/features/saved/hooks/use-saved-rows';
 import type { VisitEntry } from '@/features/saved/utils/saved-visits';
@@ -21,7 +20,6 @@ type VisitListProps = Readonly<{ entries: readonly VisitEntry[]; header: ReactNo
 export function VisitList({ entries, header }: VisitListProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openPlace = useOpenPlace();
   const removeVisit = useRemoveVisit();
 
   function renderRow({ key, visit, place }: SavedRow<VisitEntry>): ReactElement {
@@ -32,8 +30,8 @@ export function VisitList({ entries, header }: VisitListProps): ReactNode {
         label={t('saved.visits.remove')}
         onRemove={(callbacks) => removeVisit(visit, callbacks)}
       >
-        {(actionProps) => (
-          <PlaceRow place={place} onPress={openPlace} leading={<DateColumn date={date} />} {...actionProps}>
+        {(controlProps) => (
+          <PlaceRow place={place} leading={<DateColumn date={date} />} {...controlProps}>
             <Typography variant="caption" color="secondaryText">
               {t(`saved.visits.source.${visit.source}`, { date: formatDate(date, language) })}
             </Typography>
