@@ -104,12 +104,14 @@ beach:
   해수욕장: Beach
 cave:
   동굴: Cave
+  땅굴: Tunnel
   석굴: Grotto
 church:
   감리교회: Methodist Church
   공소: Mission Chapel
   교회: Church
   대성당: Cathedral
+  성공회성당: Anglican Church
   성당: Catholic Church
   수도원: Monastery
   순교성지: Martyrs' Shrine
@@ -155,6 +157,7 @@ experience:
   유람선: Cruise
   잠수함: Submarine
   전수관: Training Center
+  전수교육관: Training Center
   주조장: Brewery
   창작소: Studio
   체험: Experience
@@ -201,6 +204,7 @@ forest:
 fortress:
   도성: ~ City Wall
   돈대: Dondae Fort
+  문학산성: Munhaksanseong Fortress
   보루: Fort
   산성: ~ Fortress
   산성지: ~ Fortress Site
@@ -248,9 +252,11 @@ historic-house:
   고가옥: Historic House
   고택: Historic House
   관사: Residence
+  구택: Historic House
   까치구멍집: Kkachigumeongjip House
   너와집: Shingle-roofed House
   댁: House
+  도토마리집: Dotomarijip House
   별장: Villa
   사택: Residence
   생가: Birthplace
@@ -270,6 +276,7 @@ historic-site:
   가마: Kiln
   가마터: Kiln Site
   감영: Provincial Office
+  감영지: Provincial Office Site
   강당: Lecture Hall
   객사: Gaeksa Guesthouse
   건물지: Building Site
@@ -296,6 +303,7 @@ historic-site:
   봉수터: Beacon Site
   봉화대: Beacon
   북문: North Gate
+  사고지: Royal Archive Site
   사무소: Office
   사적지: Historic Site
   사지: ~ Temple Site
@@ -303,8 +311,10 @@ historic-site:
   서원지: Confucian Academy Site
   석교: Stone Bridge
   석빙고: Stone Ice House
-  성지: Seongji Site
+  성당지: Church Site
+  성지: ~ Site
   수용소: Prison Camp
+  순절지: Martyrdom Site
   연대: Beacon
   옹기가마: Kiln
   와요지: Tile Kiln Site
@@ -322,10 +332,10 @@ historic-site:
   절터: Temple Site
   주거지: Dwelling Site
   직봉: Beacon
-  진지: Military Tunnels
   진지동굴: Military Tunnels
   집터: Dwelling Site
   천왕문: Cheonwangmun Gate
+  탄생지: Birthplace
   터: Site
   패총: Shell Mound
   향교지: Confucian School Site
@@ -394,6 +404,7 @@ monument:
   노래비: Song Monument
   당간: Flagpole
   당간지주: Flagpole Supports
+  대사비: Stele
   대첩비: Battle Monument
   돌거북: Stone Tortoise
   매향비: Incense Burial Stele
@@ -415,6 +426,7 @@ monument:
   석비: Stele
   석표: Stone Marker
   선돌: Standing Stone
+  선생비: Stele
   선정비: Commemorative Stele
   송덕비: Commemorative Stele
   순수비: Boundary Stele
@@ -425,6 +437,7 @@ monument:
   암각문: Rock Inscription
   암각서: Rock Inscription
   암각화: Petroglyphs
+  어서각: Commemorative Pavilion
   열녀각: Faithful Wife Monument
   열녀문: Faithful Wife Monument
   열녀비: Faithful Wife Monument
@@ -436,6 +449,7 @@ monument:
   위령탑: Memorial
   유허비: Monument
   입석: Standing Stone
+  장군비: Stele
   전승비: Battle Monument
   전적비: Battle Monument
   정려: Commemorative Gate
@@ -444,6 +458,7 @@ monument:
   정려비: Commemorative Stele
   정문: Commemorative Gate
   정효각: Filial Piety Monument
+  지려: Commemorative Pavilion
   참전비: War Memorial
   척경비: Boundary Stele
   척화비: Anti-appeasement Stele
@@ -453,6 +468,7 @@ monument:
   충신문: Loyal Subject Gate
   충혼비: Memorial
   충혼탑: Memorial
+  충효문: Commemorative Gate
   탑비: Stele
   태실비: Placenta Chamber Stele
   표석: Stone Marker
@@ -562,6 +578,12 @@ shrine:
   제단: Altar
   제당: Shrine
   착량묘: Changnyangmyo Shrine
+  충렬사: Chungnyeolsa Shrine
+  충무사: Chungmusa Shrine
+  충민사: Chungminsa Shrine
+  충의사: Chunguisa Shrine
+  충장사: Chungjangsa Shrine
+  충현사: Chunghyeonsa Shrine
 sight:
   너덜: Scree
   바위: ~ Rock
@@ -628,11 +650,14 @@ street:
   골목: Alley
   골목길: Alley
   관광특구: Special Tourist Zone
+  기찻길: Railway Walk
   길: ~ Walk
   도로: Road
   돌담길: Stone Wall Road
   둘레길: Trail
   로드: Road
+  먹거리촌: Food Village
+  바닷길: Sea Road
   벚꽃길: Cherry Blossom Road
   산책로: Trail
   숲길: Forest Trail
@@ -715,6 +740,7 @@ tomb:
   왕릉원: Royal Tombs
   의묘: Tomb
   의총: Patriots' Tomb
+  적석총: Stone Mound Tomb
   지석묘: Dolmen
   지석묘군: Dolmens
   태실: Placenta Chamber
@@ -728,11 +754,13 @@ tree:
   나무: Tree
   노거수: Old Tree
   느티나무: Zelkova Tree
+  단풍나무: Maple Tree
   당산나무: Guardian Tree
   당산목: Guardian Tree
   대나무: Bamboo
   동백나무: Camellia
   모과나무: Quince Tree
+  무환자나무: Soapberry Tree
   반송: Multi-stem Pine
   배롱나무: Crape Myrtle
   백송: Lacebark Pine
@@ -743,6 +771,8 @@ tree:
   뽕나무: Mulberry Tree
   상수리나무: Oak Tree
   소나무: Pine Tree
+  왕버드나무: Willow
+  왕버드나무군: Willow Grove
   왕버들: Willow
   왕벚나무: Cherry Tree
   은행나무: Ginkgo Tree

@@ -98,12 +98,13 @@ function findEmptyDays({ events }: EditorialContent, contentDirectory: string): 
     .map((filePath) => new InputError(filePath, 'empty day: expected at least one event'));
 }
 
-/** Finds the entries that contradict each other or the calendar. */
-export function findInconsistencies(content: EditorialContent): InputError[] {
-  return [...findRepeatedValues(content), ...findUnknownProperties(content), ...findWrongDates(content)];
-}
-
-/** Finds the days and the linked places that have not been written. */
-export function findOmissions(content: EditorialContent, contentDirectory: string): InputError[] {
-  return [...findUnknownPlaces(content), ...findEmptyDays(content, contentDirectory)];
+/** Finds the faults that no single file shows. */
+export function findContentFaults(content: EditorialContent, contentDirectory: string): InputError[] {
+  return [
+    ...findRepeatedValues(content),
+    ...findUnknownProperties(content),
+    ...findWrongDates(content),
+    ...findUnknownPlaces(content),
+    ...findEmptyDays(content, contentDirectory),
+  ];
 }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { InputError } from '@/pipeline/input/input-error';
 import { readYamlFile } from '@/pipeline/input/parse-document';
 
-import { DAY_FILES, findInconsistencies } from './check-editorial-content';
+import { DAY_FILES, findContentFaults } from './check-editorial-content';
 import {
   editorialFestivalSchema,
   editorialPlaceSchema,
@@ -72,6 +72,6 @@ export function readEditorialContent(contentDirectory: string): EditorialContent
     ),
   };
   assertNoFaults(fileFaults, contentDirectory);
-  assertNoFaults(findInconsistencies(content), contentDirectory);
+  assertNoFaults(findContentFaults(content, contentDirectory), contentDirectory);
   return content;
 }

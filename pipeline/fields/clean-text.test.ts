@@ -8,6 +8,7 @@ it.each([
   ['<a href="https://example.org">안내</a><script>alert(1)</script>', '안내'],
   ['드라마 <Pine Hill> 촬영지', '드라마 〈Pine Hill〉 촬영지'],
   [' - ', undefined],
+  ['0', undefined],
   ['정보없음', undefined],
 ])('cleans %s', (text, expected) => {
   expect(cleanText(text)).toBe(expected);

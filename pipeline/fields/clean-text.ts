@@ -9,7 +9,7 @@ const WORK_TITLE_PATTERN = new RegExp(
   `<(?![/!]|(?:${HTML_TAG_NAMES})(?:\\s*/?>|\\s[^<>]*=))([^<>\\n]+)>`,
   'gi',
 );
-const EMPTY_VALUE_PATTERN = /^(?:[-.\s]*|정보없음|해당없음|null)$/;
+const EMPTY_VALUE_PATTERN = /^(?:[-.\s]*|0|정보없음|해당없음|null)$/;
 
 const convertHtml = compile({
   wordwrap: false,

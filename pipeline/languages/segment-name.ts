@@ -36,9 +36,10 @@ function segmentWord(word: string, findTerm: TermLookup): NameSegment[] {
       const text = word.slice(startIndex, endIndex);
       const term = findTerm(text);
       const startsWord = startIndex === 0;
-      const isLeadingHomonym = term?.isHomonym && startsWord && endIndex < word.length;
-      const segment = { text, term: isLeadingHomonym ? undefined : term, startsWord };
-      const cost = rest.cost + getSegmentCost(segment, rest.segments[0]);
+      const [nextSegment] = rest.segments;
+      const isPartOfProperName = term?.isHomonym && nextSegment && (startsWord || !nextSegment.term);
+      const segment = { text, term: isPartOfProperName ? undefined : term, startsWord };
+      const cost = rest.cost + getSegmentCost(segment, nextSegment);
       if (cost <= best.cost) best = { cost, segments: [segment, ...rest.segments] };
     }
     bestByStartIndex.set(startIndex, best);
@@ -60,6 +61,7 @@ export function segmentName(name: string, findTerm: TermLookup): NameSegment[] {
     .replace(/(?<=[가-힣]{3})의 /g, ' ')
     .replace(/(\d+)층/g, ' $1-story ')
     .replace(/5일시?장/, '오일장')
+    .replace(/제(\d)로 /, 'Route $1 ')
     .replace(/(?<=\d)[·ㆍ](?=\d)/g, '.')
     .replace(/(?:제 ?)?(\d+)호(?![가-힣])|(?<![가-힣])제(\d+)/g, ' No. $1$2 ')
     .match(/[가-힣]+|[^가-힣\s]+/g);

@@ -8,7 +8,7 @@ import type { TermLookup } from './segment-name';
 const LOCALITY_PATTERN = /[가-힣]{2,}[읍면동리](?![가-힣\d])/g;
 
 /** The heritage registers put the village between the city and the name: 봉강 지곡리 고인돌군. */
-const VILLAGE_IN_NAME_PATTERN = /(?<=^| )[가-힣]{2}[동리](?= )/g;
+const VILLAGE_IN_NAME_PATTERN = /(?<=^| )[가-힣]{2}리(?= )/g;
 
 /** Lakes, ports and stations take the name of their district: 장성호, 포항역. */
 const NAMESAKE_SUFFIXES = ['호', '항', '역'];

@@ -42,7 +42,7 @@ const PART_TYPES: Partial<Record<PlaceType, readonly PlaceType[]>> = {
   tomb: STRUCTURE_TYPES,
   church: OBJECT_TYPES,
   pavilion: OBJECT_TYPES,
-  museum: [...OBJECT_TYPES, 'museum', 'garden'],
+  museum: [...OBJECT_TYPES, 'museum', 'garden', 'sight'],
   gallery: OBJECT_TYPES,
 };
 
