@@ -1,0 +1,43 @@
+import sql from 'sql-template-tag';
+
+import type { IsoDate } from '@/core/calendar/korea-date';
+import type { SqlDatabase } from '@/core/database/sql-database';
+import { getBoundsAround, type Coordinates } from '@/core/geo/coordinates';
+
+import { buildBoundsCondition } from './bounds-condition';
+import type { Importance } from './place-attributes';
+import { buildFestivalStatusCondition, buildFilterCondition, excludeEndedFestivals } from './place-filter';
+
+export type AlertCandidate = Coordinates &
+  Readonly<{
+    id: string;
+    importance: Importance;
+    isUpcomingFestival: boolean;
+    /** The ids that stand for the place in user data: its own, its nested items' and those merged into either. */
+    storedIds: readonly string[];
+  }>;
+
+type CandidateRow = Omit<AlertCandidate, 'isUpcomingFestival' | 'storedIds'> & {
+  upcoming: number | null;
+  storedIdList: string;
+};
+
+type AlertCandidateRequest = Readonly<{ origin: Coordinates; radiusM: number; today: IsoDate }>;
+
+/** Returns the top-level heritage sites, and the festivals that have not ended, in the bounding box of `radiusM`. */
+export async function listAlertCandidates(
+  database: SqlDatabase,
+  { origin, radiusM, today }: AlertCandidateRequest,
+): Promise<AlertCandidate[]> {
+  const rows = await database.listRows<CandidateRow>(sql`
+    SELECT id, lat, lng, importance, ${buildFestivalStatusCondition('upcoming', today)} AS upcoming,
+      stored_ids AS storedIdList
+    FROM alert_places AS places
+    WHERE ${buildBoundsCondition(getBoundsAround(origin, radiusM))}
+      AND ${buildFilterCondition({ festivals: excludeEndedFestivals(today) })}`);
+  return rows.map(({ upcoming, storedIdList, ...row }) => ({
+    ...row,
+    isUpcomingFestival: upcoming === 1,
+    storedIds: storedIdList.split(','),
+  }));
+}
