@@ -41,6 +41,8 @@ function createPhoneProject(platform, testMatch) {
     moduleNameMapper: {
       ...sharedConfig.moduleNameMapper,
       '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/mock-native-modules.ts'],
     testMatch,

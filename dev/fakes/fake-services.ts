@@ -6,8 +6,19 @@ import type { Services } from '@/services/services';
 
 import { createFakeAppState, type FakeAppState } from './fake-app-state';
 import { createFakeClock, type FakeClock } from './fake-clock';
+import { createFakeDocuments, type FakeDocuments } from './fake-documents';
+import { createFakeLinks, type FakeLinks } from './fake-links';
 import { createFakeLocation, type FakeLocation } from './fake-location';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
+import { createFakeNotifications, type FakeNotifications } from './fake-notifications';
+import { createFakePeriodicTask, type FakePeriodicTask } from './fake-periodic-task';
+import { createFakePhotoCache, type FakePhotoCache } from './fake-photo-cache';
+import { createFakeSharing, type FakeSharing } from './fake-sharing';
+import { createFakeSpeech, type FakeSpeech } from './fake-speech';
+import { createFakeTracking, type FakeTracking } from './fake-tracking';
+import { createFakeWidget, type FakeWidget } from './fake-widget';
+
+export const CONTENT_SERVER_PORT = 8787;
 
 /** The state of the simulated device at launch. */
 export type DeviceOptions = Readonly<{
@@ -17,6 +28,8 @@ export type DeviceOptions = Readonly<{
   position?: Coordinates | null;
   locationStatus?: LocationPermission['status'];
   connectionType?: ConnectionType;
+  /** The link that started the app. */
+  launchUrl?: string;
   config?: Partial<Services['config']>;
 }>;
 
@@ -27,6 +40,15 @@ export type FakeServices = Services & {
   appState: FakeAppState;
   clock: FakeClock;
   location: FakeLocation;
+  speech: FakeSpeech;
+  links: FakeLinks;
+  sharing: FakeSharing;
+  documents: FakeDocuments;
+  photoCache: FakePhotoCache;
+  notifications: FakeNotifications;
+  tracking: FakeTracking;
+  periodicTask: FakePeriodicTask;
+  widget: FakeWidget;
   network: FakeNetwork;
 };
 
@@ -39,7 +61,7 @@ export function createFakeServices(storage: StorageServices, options: DeviceOpti
     ...storage,
     config: {
       appVersion: '1.0.0',
-      apiBaseUrl: 'http://127.0.0.1:8787',
+      apiBaseUrl: `http://127.0.0.1:${CONTENT_SERVER_PORT}`,
       linkHost: 'dapsa.example',
       ...options.config,
     },
@@ -47,9 +69,20 @@ export function createFakeServices(storage: StorageServices, options: DeviceOpti
     clock,
     location,
     network: createFakeNetwork(options.connectionType ?? 'offline'),
+    speech: createFakeSpeech(),
+    links: createFakeLinks(options.launchUrl ?? null),
+    sharing: createFakeSharing(),
+    documents: createFakeDocuments(),
+    photoCache: createFakePhotoCache(),
+    notifications: createFakeNotifications(),
+    tracking: createFakeTracking(location),
+    periodicTask: createFakePeriodicTask(),
+    widget: createFakeWidget(),
+    TileMap: null,
     languageTags: options.languageTags ?? ['en-US'],
     createUuid: () => crypto.randomUUID(),
     copyToClipboard: async (text) => console.info(`Copied to the clipboard: ${text}`),
+    setNativeColorScheme: () => undefined,
     openSystemSettings: async () => console.info('Opened the system settings'),
   };
 }
