@@ -1,0 +1,6 @@
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/native-checks'],
+  testMatch: ['**/*.check.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
