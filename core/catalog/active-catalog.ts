@@ -58,7 +58,8 @@ export function createActiveCatalog(): ActiveCatalog {
       store.setState({ version: nextCatalog?.version ?? null, isCorrupt: false });
       // Closing a connection during a query crashes expo-sqlite.
       await Promise.allSettled(previousReads);
-      await previousCatalog?.database.close();
+      // The switch is complete, so a failure to close must not report it as failed.
+      await previousCatalog?.database.close().catch(() => undefined);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { CATALOG_DATABASE_FILE } from '@/core/catalog/catalog-release';
-import type { FileService } from '@/services/files/file-service';
+import { getContentMeta } from '@/core/user-data/content-meta';
+import type { Runtime } from '@/services/runtime/runtime';
 
 /** Holds the archive and the unzipped database until they have passed every check. */
 export const STAGING_DIRECTORY = 'staging';
@@ -15,10 +16,15 @@ export function getCatalogPath(version: number): string {
   return `${getCatalogDirectory(version)}/${CATALOG_DATABASE_FILE}`;
 }
 
-/** Deletes the staging directory and every catalog but `activeVersion`. */
-export async function deleteInactiveFiles(files: FileService, activeVersion: number | null): Promise<void> {
-  await files.deleteDirectory(STAGING_DIRECTORY);
-  for (const name of await files.listDirectory(CATALOGS_DIRECTORY)) {
-    if (name !== String(activeVersion)) await files.deleteDirectory(`${CATALOGS_DIRECTORY}/${name}`);
+/** Deletes the staging directory and every catalog but the one that `content_meta` names. Never rejects. */
+export async function deleteInactiveFiles({ services: { files }, userDatabase }: Runtime): Promise<void> {
+  try {
+    await files.deleteDirectory(STAGING_DIRECTORY);
+    const { version } = await userDatabase.read(getContentMeta);
+    for (const name of await files.listDirectory(CATALOGS_DIRECTORY)) {
+      if (name !== String(version)) await files.deleteDirectory(`${CATALOGS_DIRECTORY}/${name}`);
+    }
+  } catch {
+    // A leftover file must not block a launch or change the result of an install. The next launch retries.
   }
 }

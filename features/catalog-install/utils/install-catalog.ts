@@ -4,7 +4,7 @@ import {
   MAX_ARCHIVE_BYTES,
   type ArchiveMetadata,
 } from '@/core/catalog/catalog-release';
-import { getContentMeta, setActiveVersion } from '@/core/user-data/content-meta';
+import { setActiveVersion } from '@/core/user-data/content-meta';
 import type { FileService } from '@/services/files/file-service';
 import type { Runtime } from '@/services/runtime/runtime';
 import type { Services } from '@/services/services';
@@ -36,6 +36,21 @@ async function checkFreeSpace(files: FileService, fileBytes: number): Promise<vo
   }
 }
 
+async function unzipDatabase(
+  files: FileService,
+  expectedSize: number,
+  onProgress: InstallRequest['onUnzipProgress'],
+): Promise<void> {
+  await files.unzipArchive(STAGED_ARCHIVE_PATH, STAGING_DIRECTORY, onProgress).catch((error: unknown) => {
+    throw new CatalogInstallError('invalid_archive', `cannot unzip the archive: ${error}`);
+  });
+  // The size limit was checked against the archive's directory, which need not match the data.
+  const size = await files.getFileSize(STAGED_DATABASE_PATH);
+  if (size !== expectedSize) {
+    throw new CatalogInstallError('invalid_archive', `expected unzipped size ${expectedSize}, found ${size}`);
+  }
+}
+
 async function stageCatalog({ files, sqlite }: Services, request: InstallRequest): Promise<void> {
   const { metadata } = request;
   if (metadata.size > MAX_ARCHIVE_BYTES) {
@@ -48,7 +63,7 @@ async function stageCatalog({ files, sqlite }: Services, request: InstallRequest
     await request.writeArchive(STAGED_ARCHIVE_PATH);
     const entry = await verifyArchive(files, STAGED_ARCHIVE_PATH, metadata);
     await checkFreeSpace(files, entry.size);
-    await files.unzipArchive(STAGED_ARCHIVE_PATH, STAGING_DIRECTORY, request.onUnzipProgress);
+    await unzipDatabase(files, entry.size, request.onUnzipProgress);
   } catch (error) {
     // The native modules report a disk that fills during a write as a generic failure.
     await checkFreeSpace(files, 0);
@@ -83,7 +98,7 @@ async function activateStagedCatalog(
  * kill at any step, `content_meta` names one complete catalog.
  */
 export function installCatalog(runtime: Runtime, request: InstallRequest): Promise<void> {
-  const { services, catalog, userDatabase } = runtime;
+  const { services, catalog } = runtime;
   const { version } = request.metadata;
 
   return catalog.fileMutex.runExclusive(async () => {
@@ -95,8 +110,7 @@ export function installCatalog(runtime: Runtime, request: InstallRequest): Promi
       await stageCatalog(services, request);
       await activateStagedCatalog(runtime, version);
     } finally {
-      const contentMeta = await userDatabase.read(getContentMeta);
-      await deleteInactiveFiles(services.files, contentMeta.version);
+      await deleteInactiveFiles(runtime);
     }
   });
 }

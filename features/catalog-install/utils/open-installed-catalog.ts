@@ -1,23 +1,26 @@
 import { CATALOG_DATABASE_FILE } from '@/core/catalog/catalog-release';
+import type { SqlDatabase } from '@/core/database/sql-database';
 import { getContentMeta } from '@/core/user-data/content-meta';
 import type { Runtime } from '@/services/runtime/runtime';
 
 import { deleteInactiveFiles, getCatalogDirectory, getCatalogPath } from './catalog-files';
 import { verifyHeader } from './verify-database';
 
-async function openActiveVersion({ services, catalog, userDatabase }: Runtime): Promise<number | null> {
+async function openActiveVersion(runtime: Runtime): Promise<number | null> {
+  const { services, catalog, userDatabase } = runtime;
+  await deleteInactiveFiles(runtime);
   const { version } = await userDatabase.read(getContentMeta);
-  await deleteInactiveFiles(services.files, version);
   if (version === null) return null;
 
   const fileNames = await services.files.listDirectory(getCatalogDirectory(version));
   if (!fileNames.includes(CATALOG_DATABASE_FILE)) return null;
 
-  const database = await services.sqlite.openDatabase(getCatalogPath(version));
+  let database: SqlDatabase | undefined;
   try {
+    database = await services.sqlite.openDatabase(getCatalogPath(version));
     await verifyHeader(database, version);
   } catch {
-    await database.close();
+    await database?.close();
     return null;
   }
   await catalog.replace({ database, version });

@@ -1,4 +1,4 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { rmSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import sql from 'sql-template-tag';
@@ -62,6 +62,34 @@ it('reinstalls a catalog whose file is missing', async () => {
   const services = createTestServices();
   await launchRuntime(services);
   rmSync(path.join(services.dataDirectory, CATALOGS_DIRECTORY), { recursive: true });
+
+  expect(await readOpenVersion(await launchRuntime(services))).toBe(1);
+});
+
+it('reinstalls a truncated catalog', async () => {
+  const services = createTestServices();
+  await launchRuntime(services);
+  const { databaseSize } = services.bundledCatalog.manifest;
+  truncateSync(path.join(services.dataDirectory, getCatalogPath(1)), databaseSize / 2);
+
+  await launchRuntime(services);
+
+  expect(await services.files.getFileSize(getCatalogPath(1))).toBe(databaseSize);
+});
+
+it('reinstalls a catalog that cannot be opened', async () => {
+  const services = createTestServices();
+  await launchRuntime(services);
+  rmSync(path.join(services.dataDirectory, getCatalogPath(1)));
+  await services.files.createDirectory(getCatalogPath(1));
+
+  expect(await readOpenVersion(await launchRuntime(services))).toBe(1);
+});
+
+it('opens the installed catalog when a leftover file cannot be deleted', async () => {
+  const services = createTestServices();
+  await launchRuntime(services);
+  jest.spyOn(services.files, 'deleteDirectory').mockRejectedValue(new Error('permission denied'));
 
   expect(await readOpenVersion(await launchRuntime(services))).toBe(1);
 });

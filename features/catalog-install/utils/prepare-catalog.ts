@@ -1,6 +1,6 @@
 import type { Runtime } from '@/services/runtime/runtime';
 
-import { deleteInactiveFiles, STAGING_DIRECTORY } from './catalog-files';
+import { CATALOGS_DIRECTORY, STAGING_DIRECTORY } from './catalog-files';
 import { installCatalog } from './install-catalog';
 import { openInstalledCatalog } from './open-installed-catalog';
 
@@ -10,10 +10,12 @@ export type SetupProgress = Readonly<{
   wasInterrupted: boolean;
 }>;
 
-function discardCatalog({ catalog, services }: Runtime): Promise<void> {
+function discardCorruptCatalog({ catalog, services }: Runtime): Promise<void> {
   return catalog.fileMutex.runExclusive(async () => {
+    // An update that held the mutex may have replaced the damaged catalog.
+    if (!catalog.store.getState().isCorrupt) return;
     await catalog.replace(null);
-    await deleteInactiveFiles(services.files, null);
+    await services.files.deleteDirectory(CATALOGS_DIRECTORY);
   });
 }
 
@@ -27,7 +29,7 @@ export async function prepareCatalog(
 ): Promise<void> {
   const { bundledCatalog, files } = runtime.services;
   const wasInterrupted = (await files.listDirectory(STAGING_DIRECTORY)).length > 0;
-  if (runtime.catalog.store.getState().isCorrupt) await discardCatalog(runtime);
+  if (runtime.catalog.store.getState().isCorrupt) await discardCorruptCatalog(runtime);
 
   const installedVersion = await openInstalledCatalog(runtime);
   if (installedVersion !== null && installedVersion >= bundledCatalog.manifest.version) return;
