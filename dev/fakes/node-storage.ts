@@ -3,10 +3,11 @@ import { existsSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 
+import AdmZip from 'adm-zip';
+
 import type { CatalogManifest } from '@/core/catalog/catalog-release';
 import { openNodeDatabase } from '@/core/database/node-sql-database';
 import type { FileService } from '@/services/files/file-service';
-import AdmZip from 'adm-zip';
 
 import { downloadChunks } from './download-chunks';
 import type { StorageServices } from './fake-services';

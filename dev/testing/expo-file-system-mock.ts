@@ -5,6 +5,8 @@
 import * as fs from 'node:fs';
 import path from 'node:path';
 
+import { downloadChunks } from '@/dev/fakes/download-chunks';
+
 import { createTemporaryDirectory } from './temporary-directory';
 
 const FILE_SCHEME = 'file://';
@@ -45,7 +47,20 @@ class Entry {
   }
 }
 
+type DownloadOptions = { signal: AbortSignal; onProgress: (progress: { bytesWritten: number }) => void };
+
 export class File extends Entry {
+  /** Rejects when `target` exists. As on Android, a failed download leaves a partial file. */
+  static async downloadFileAsync(url: string, target: File, { signal, onProgress }: DownloadOptions) {
+    target.create();
+    await downloadChunks(
+      url,
+      { signal, onProgress: (bytesWritten) => onProgress({ bytesWritten }) },
+      (chunk) => fs.appendFileSync(target.path, chunk),
+    );
+    return target;
+  }
+
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
