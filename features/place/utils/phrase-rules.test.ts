@@ -34,6 +34,7 @@ describe('hours', () => {
     '하절기 09:10~18:20 동절기 09:10~',
     '29:00~31:00',
     '상시 통제',
+    '상시 10:10~19:20',
   ])('leaves %j as published', (hours) => {
     expect(translateHours(english, hours)).toEqual({ lines: [], untranslatedText: hours });
   });

@@ -48,7 +48,7 @@ const PERIOD_RULES: readonly PhraseRule[] = [
 ];
 
 const TIME_RULES: readonly PhraseRule[] = [
-  [/^상시(?:개방)?/, 'place.hours.alwaysOpen'],
+  [/^상시(?:개방)?\n?$/, 'place.hours.alwaysOpen'],
   [/^(?:00:00~24:00|24시간(?:개방)?)/, 'place.hours.allDay'],
   [/^일출~일몰/, 'place.hours.daylight'],
   [new RegExp(`^${TIME_RANGE}`), (_, start, end) => formatRange(start, end)],
