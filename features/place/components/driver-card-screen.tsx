@@ -49,7 +49,7 @@ function DriverCard({ place }: Readonly<{ place: PlaceDetail }>): ReactNode {
             {name}
           </Typography>
           {place.koreanAddress !== null && (
-            <Typography variant="title" color="secondaryText" language="ko" isCentered selectable>
+            <Typography variant="title" language="ko" isCentered selectable>
               {place.koreanAddress}
             </Typography>
           )}

@@ -34,7 +34,7 @@ export function FloatingToolbar({
       style={[
         styles.toolbar,
         { paddingTop: top + SPACING.xs },
-        hasTitle ? { backgroundColor: colors.background } : styles.transparent,
+        hasTitle ? { backgroundColor: colors.background, borderColor: colors.border } : styles.transparent,
       ]}
     >
       <ToolbarButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
@@ -57,12 +57,13 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     zIndex: 1,
+    borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  transparent: { pointerEvents: 'box-none' },
+  transparent: { borderColor: 'transparent', pointerEvents: 'box-none' },
   title: { flex: 1 },
 });

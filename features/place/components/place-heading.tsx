@@ -6,22 +6,26 @@ import { CATEGORY_ICONS } from '@/components/places/place-glyphs';
 import { Badge } from '@/components/primitives/badge';
 import { Typography } from '@/components/primitives/typography';
 import type { PlaceDetail } from '@/core/catalog/place-detail';
-import { getDistanceM } from '@/core/geo/coordinates';
-import { formatDistance } from '@/core/i18n/format-distance';
-import { SPACING } from '@/core/theme/tokens';
-import { useLocationState } from '@/services/location/use-location-state';
+import { SPACING, type TextVariant } from '@/core/theme/tokens';
+import { useDistanceLabel } from '@/services/location/use-distance-label';
 
 import { formatArea } from '../utils/opening-line';
 
-/** A longer name would fill a small screen in the title size. */
 const MAX_TITLE_LENGTH = 44;
+const MAX_TITLE_WORD_LENGTH = 14;
+
+/** In the title size, a long name fills a small screen and a long word breaks in the middle. */
+function selectNameVariant(name: string): TextVariant {
+  const hasLongWord = name.split(' ').some((word) => word.length > MAX_TITLE_WORD_LENGTH);
+  return hasLongWord || name.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+}
 
 type PlaceHeadingProps = Readonly<{ place: PlaceDetail }>;
 
 /** A leaf, so that a location fix re-renders nothing else. */
 function AreaLine({ place }: PlaceHeadingProps): ReactNode {
   const { t } = useTranslation();
-  const distance = useLocationState(({ fix }) => fix && formatDistance(t, getDistanceM(fix, place)));
+  const distance = useDistanceLabel(place);
   return (
     <View style={styles.row}>
       {distance !== null && <Typography variant="label">{distance}</Typography>}
@@ -38,12 +42,7 @@ export function PlaceHeading({ place }: PlaceHeadingProps): ReactNode {
 
   return (
     <View style={styles.heading}>
-      <Typography
-        role="heading"
-        variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-        language={place.nameLanguage}
-        selectable
-      >
+      <Typography role="heading" variant={selectNameVariant(name)} language={place.nameLanguage} selectable>
         {name}
       </Typography>
       {koreanName !== null && koreanName !== name && (
