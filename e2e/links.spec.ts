@@ -1,0 +1,63 @@
+import { expect, test } from '@playwright/test';
+
+import { openApp } from './support/open-app';
+
+const PALACE_APP_URL = 'dapsa://place/tour-126508';
+const PALACE_HEADING = { name: 'Gyeongbokgung Palace', exact: true };
+
+function receiveUrl(page, url) {
+  return page.evaluate((receivedUrl) => window.simulatedDevice.links.receiveUrl(receivedUrl), url);
+}
+
+test('acceptance check 10: a shared link opens that place on another device', async ({ page, browser }) => {
+  await openApp(page, { launchUrl: PALACE_APP_URL });
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  const linkHandle = await page.waitForFunction(
+    () => window.simulatedDevice.sharing.store.getState().lastSharedLink,
+  );
+  const sharedLink = await linkHandle.jsonValue();
+  const recipientPage = await browser.newPage();
+
+  await openApp(recipientPage, { launchUrl: sharedLink.url });
+
+  expect(sharedLink).toEqual({
+    title: 'Gyeongbokgung Palace',
+    url: 'https://dapsa.example/place/tour-126508',
+  });
+  await expect(recipientPage.getByRole('heading', PALACE_HEADING)).toBeVisible();
+  await recipientPage.close();
+});
+
+test('a link opens over another tab, and Back leads to Map', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Saved' }).click();
+
+  await receiveUrl(page, PALACE_APP_URL);
+  await expect(page.getByRole('heading', PALACE_HEADING)).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+});
+
+test('a link opened before onboarding opens the place after it', async ({ page }) => {
+  await openApp(page, {
+    launchUrl: PALACE_APP_URL,
+    locationStatus: 'undetermined',
+    settings: { isOnboardingComplete: false },
+  });
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await expect(page.getByRole('heading', PALACE_HEADING)).toBeVisible();
+});
+
+test('an unknown id shows the message and goes to Map', async ({ page }) => {
+  await openApp(page, { launchUrl: PALACE_APP_URL });
+  await expect(page.getByRole('heading', PALACE_HEADING)).toBeVisible();
+
+  await receiveUrl(page, 'https://dapsa.example/place/tour-0');
+
+  await expect(page.getByRole('alert')).toHaveText('This place is not available');
+  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+});
