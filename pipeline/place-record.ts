@@ -28,7 +28,7 @@ export const PUBLISHER_BY_SOURCE = {
   datalab: 'kto',
 } as const satisfies Record<string, Publisher>;
 
-export type SourceName = keyof typeof PUBLISHER_BY_SOURCE;
+type SourceName = keyof typeof PUBLISHER_BY_SOURCE;
 
 export type PlaceTexts = CatalogPlace['texts'];
 

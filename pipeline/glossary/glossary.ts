@@ -1,7 +1,7 @@
 import type { PlaceType } from '@/core/catalog/place-attributes';
 import type { Region } from '@/core/geo/regions';
 
-export type RegionEntry = Readonly<{
+type RegionEntry = Readonly<{
   id: Region;
   koreanName: string;
   latinName: string;

@@ -2,7 +2,7 @@ import { Converter, CustomConverter } from 'opencc-js';
 
 import type { Glossary } from '@/pipeline/glossary/glossary';
 
-export type HanNames = Record<'ja' | 'zh-Hans' | 'zh-Hant', string>;
+type HanNames = Record<'ja' | 'zh-Hans' | 'zh-Hant', string>;
 
 export type HanConverter = Readonly<{
   /** Writes a Hanja name in the character forms of Japan, mainland China and Taiwan. */
