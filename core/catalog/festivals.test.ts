@@ -98,6 +98,16 @@ describe('by date range', () => {
     expect(await listRangeIds(aprilWeek, createDatedFestival('festival', interval))).toEqual([]);
   });
 
+  it('lists the most important festivals of the usual group first', async () => {
+    const ids = await listRangeIds(
+      aprilWeek,
+      createDatedFestival('local', '2026-04-01/2026-04-05'),
+      createDatedFestival('national', '2026-04-08/2026-04-09', { importance: 3 }),
+    );
+
+    expect(ids).toEqual(['usual: national', 'usual: local']);
+  });
+
   it('orders editions of different years across the turn of the year', async () => {
     const ids = await listRangeIds(
       { startDate: '2027-12-29', endDate: '2028-01-03' },

@@ -62,13 +62,17 @@ function buildPeriodCondition({ period, today }: FestivalFilter): Sql {
   ]);
 }
 
-/** Published festivals come first. Each group is chronological, with its long programmes at the end. */
+/**
+ * Published festivals come first, in date order with long programmes last. The usual group can hold hundreds,
+ * so it is ordered by importance before date.
+ */
 function buildRangeOrder(range: DateRange, today: IsoDate): Sql {
   const startOffsets = [range, ...listPastYearRanges(range)].map(
     (yearRange) => sql`WHEN ${buildOverlapCondition(yearRange)}
       THEN julianday(places.start_date) - julianday(${yearRange.startDate})`,
   );
-  return sql`${buildFestivalStatusCondition('ended', today)}, ${IS_SEASONAL} DESC,
+  const isEnded = buildFestivalStatusCondition('ended', today);
+  return sql`${isEnded}, CASE WHEN ${isEnded} THEN places.importance END DESC, ${IS_SEASONAL} DESC,
     CASE ${join(startOffsets, ' ')} END`;
 }
 

@@ -13,11 +13,10 @@ export function EmptyFestivals({ state }: Readonly<{ state: FestivalFilterState 
 
   function getSuggestedAction(): LabeledAction {
     if (region) return { label: t('festivals.showAllRegions'), onPress: () => state.selectRegion(null) };
-    const otherStatus = period === 'upcoming' ? 'ongoing' : 'upcoming';
-    return {
-      label: t(`festivals.showStatus.${otherStatus}`),
-      onPress: () => state.selectPeriod(otherStatus),
-    };
+    // The weekend also lists past editions, so it has results when no new dates are published.
+    if (period === 'upcoming')
+      return { label: t('festivals.weekend'), onPress: () => state.selectPeriod('weekend') };
+    return { label: t('festivals.showUpcoming'), onPress: () => state.selectPeriod('upcoming') };
   }
 
   return (
