@@ -7,7 +7,7 @@ test('steps to 29 February in a common year and back to today', async ({ page })
   await page.getByRole('tab', { name: 'History' }).click();
 
   await page.getByRole('button', { name: 'Next day' }).click();
-  await expect(page.getByTestId('event-card').first()).toContainText('Feb 29');
+  await expect(page.getByTestId('history-card').first()).toContainText('Feb 29');
 
   await page.getByRole('button', { name: 'Back to today' }).click();
   await expect(page.getByTestId('history-date')).toHaveText('Today · Feb 28');
@@ -16,7 +16,7 @@ test('steps to 29 February in a common year and back to today', async ({ page })
 test('opens the place of an event, which links back to the event', async ({ page }) => {
   await openApp(page);
   await page.getByRole('tab', { name: 'History' }).click();
-  const card = page.getByTestId('event-card').first();
+  const card = page.getByTestId('history-card').first();
   const title = await card.getByRole('heading').innerText();
 
   await card.getByTestId('place-row').first().click();

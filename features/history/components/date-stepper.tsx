@@ -13,7 +13,7 @@ import { RADIUS, SPACING } from '@/core/theme/tokens';
 
 import { DaySheet } from './day-sheet';
 import type { HistoryDay } from '../hooks/use-history-day';
-import { formatMonthDay } from '../utils/format-event-date';
+import { formatMonthDay } from '../utils/format-history-date';
 
 export function DateStepper({ day }: Readonly<{ day: HistoryDay }>): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { useLanguage } from '@/core/i18n/use-language';
 import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
-import { formatMonthDay } from '../utils/format-event-date';
+import { formatMonthDay } from '../utils/format-history-date';
 
 const MONTH_COUNT = 12;
 

@@ -28,7 +28,7 @@ it("shows the year, title, summary, place and distance of today's event", async 
   await openHistory({ position: offsetNorth(REGION_CENTERS.seoul, 2500) });
 
   await screen.findByText('2.5 km');
-  expect(screen.getByTestId('event-card')).toHaveTextContent(/1950.*Treaty.*Summary of Treaty.*Test Site/);
+  expect(screen.getByTestId('history-card')).toHaveTextContent(/1950.*Treaty.*Summary of Treaty.*Test Site/);
 });
 
 it('shows no distance without location', async () => {

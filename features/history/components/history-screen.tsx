@@ -12,7 +12,7 @@ import { SPACING } from '@/core/theme/tokens';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
 import { DateStepper } from './date-stepper';
-import { EventCard } from './event-card';
+import { HistoryCard } from './history-card';
 import { useHistoryDay } from '../hooks/use-history-day';
 
 function DayEvents({ monthDay }: Readonly<{ monthDay: MonthDay }>): ReactNode {
@@ -45,7 +45,7 @@ function DayEvents({ monthDay }: Readonly<{ monthDay: MonthDay }>): ReactNode {
         />
       )}
       {events.map((event) => (
-        <EventCard key={event.id} event={event} />
+        <HistoryCard key={event.id} event={event} />
       ))}
     </ScrollView>
   );

@@ -14,7 +14,7 @@ import { useStackNavigation } from '@/core/navigation/use-stack-navigation';
 import { SIZE, SPACING } from '@/core/theme/tokens';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
-import { formatEventDate } from '../utils/format-event-date';
+import { formatHistoryDate } from '../utils/format-history-date';
 
 const COLLAPSED_EVENT_COUNT = 4;
 
@@ -35,7 +35,7 @@ function RelatedEventRow({ event }: Readonly<{ event: HistoryEvent }>): ReactNod
           {event.title}
         </Typography>
         <Typography variant="caption" color="secondaryText">
-          {formatEventDate(t, event, language)}
+          {formatHistoryDate(t, event, language)}
         </Typography>
       </View>
       <Icon name="chevron-forward" color="secondaryText" />

@@ -5,7 +5,7 @@ import { getLeapYearDate } from '@/core/calendar/month-day';
 import type { HistoryDataset } from '@/core/catalog/history-event-attributes';
 import { parseWebsiteLink } from '@/features/place/utils/contact-links';
 
-import { formatMonthDay } from './format-event-date';
+import { formatMonthDay } from './format-history-date';
 
 /** `url` is null for a dataset without public pages. */
 type DateSource = Readonly<{ label: string; url: string | null }>;

@@ -3,7 +3,7 @@ import { listFirstEvents, type HistoryEvent } from '@/core/catalog/history-event
 import { createI18n } from '@/core/i18n/create-i18n';
 import type { Language } from '@/core/i18n/languages';
 import type { WidgetData } from '@/core/widget/widget-data';
-import { formatMonthDay } from '@/features/history/utils/format-event-date';
+import { formatMonthDay } from '@/features/history/utils/format-history-date';
 import type { Runtime } from '@/services/runtime/runtime';
 
 export function createWidgetData(events: readonly HistoryEvent[], language: Language): WidgetData {

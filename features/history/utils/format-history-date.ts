@@ -10,7 +10,7 @@ export function formatMonthDay(monthDay: MonthDay, language: Language): string {
 }
 
 /** Lunar months are given by number, because they do not coincide with the Gregorian months. */
-export function formatEventDate(t: TFunction, event: HistoryEvent, language: Language): string {
+export function formatHistoryDate(t: TFunction, event: HistoryEvent, language: Language): string {
   if (event.calendar === 'lunar') {
     const { month, day } = parseMonthDay(event.monthDay);
     return t('history.lunarDate', { year: event.year, month, day });

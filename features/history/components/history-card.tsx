@@ -7,36 +7,33 @@ import { Card } from '@/components/primitives/card';
 import { Typography } from '@/components/primitives/typography';
 import type { HistoryEventWithPlaces } from '@/core/catalog/history-events';
 import type { PlaceSummary } from '@/core/catalog/place-summary';
-import { getDistanceM } from '@/core/geo/coordinates';
-import { formatDistance } from '@/core/i18n/format-distance';
 import { useLanguage } from '@/core/i18n/use-language';
 import { useOpenPlace } from '@/core/navigation/use-stack-navigation';
 import { SPACING } from '@/core/theme/tokens';
-import { useLocationState } from '@/services/location/use-location-state';
+import { useDistanceLabel } from '@/services/location/use-distance-label';
 
 import { EventSource } from './event-source';
-import { formatEventDate } from '../utils/format-event-date';
+import { formatHistoryDate } from '../utils/format-history-date';
 
-/** Selects the formatted distance, so a fix re-renders this text only, and only when it changes. */
+/** A component of its own, so that a fix does not re-render the card. */
 function PlaceDistance({ place }: Readonly<{ place: PlaceSummary }>): ReactNode {
-  const { t } = useTranslation();
-  const distance = useLocationState(({ fix }) => fix && formatDistance(t, getDistanceM(fix, place)));
+  const distance = useDistanceLabel(place);
   return distance !== null && <Typography variant="label">{distance}</Typography>;
 }
 
-export function EventCard({ event }: Readonly<{ event: HistoryEventWithPlaces }>): ReactNode {
+export function HistoryCard({ event }: Readonly<{ event: HistoryEventWithPlaces }>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const openPlace = useOpenPlace();
 
   return (
-    <Card testID="event-card">
+    <Card testID="history-card">
       <View>
         <Typography variant="title" color="history" language="en" accessibilityLanguage={language}>
           {event.year}
         </Typography>
         <Typography variant="caption" color="secondaryText">
-          {formatEventDate(t, event, language)}
+          {formatHistoryDate(t, event, language)}
         </Typography>
       </View>
       <Typography testID="event-title" role="heading" variant="heading">
