@@ -1,11 +1,11 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 
 import type { FestivalStatus } from '@/core/calendar/festival-status';
 import type { IsoDate } from '@/core/calendar/korea-date';
 import { joinWithAnd, joinWithOr } from '@/core/database/sql-conditions';
 import type { Region } from '@/core/geo/regions';
 
-import type { Category } from './place-attributes';
+import { CATEGORIES, type Category } from './place-attributes';
 
 /** Festivals that have one of `statuses` on `today`, or that overlap an inclusive date range. */
 type FestivalFilter =
@@ -50,6 +50,12 @@ function buildFestivalCondition(filter: FestivalFilter): Sql {
   return joinWithOr([sql`places.kind <> 'festival'`, ...dateConditions]);
 }
 
+/** Inlines the constants of `CATEGORIES`, because SQLite selects a partial index only for a literal. */
+function buildCategoryCondition(categories: readonly Category[]): Sql {
+  const selectedCategories = CATEGORIES.filter((category) => categories.includes(category));
+  return joinWithOr(selectedCategories.map((category) => raw(`places.category = '${category}'`)));
+}
+
 /** SQL condition over `places`. It accepts nested items, so a browsing query adds `parent_id IS NULL`. */
 export function buildFilterCondition(filter: PlaceFilter): Sql {
   const conditions: Sql[] = [];
@@ -57,8 +63,7 @@ export function buildFilterCondition(filter: PlaceFilter): Sql {
   if (filter.isMustSee) conditions.push(sql`places.importance = 3`);
   if (filter.isWorldHeritage) conditions.push(sql`places.world_heritage_id IS NOT NULL`);
   if (filter.region) conditions.push(sql`places.region = ${filter.region}`);
-  if (filter.categories)
-    conditions.push(joinWithOr(filter.categories.map((category) => sql`places.category = ${category}`)));
+  if (filter.categories) conditions.push(buildCategoryCondition(filter.categories));
   if (filter.festivals) conditions.push(buildFestivalCondition(filter.festivals));
   return joinWithAnd(conditions);
 }

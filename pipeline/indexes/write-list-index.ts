@@ -18,6 +18,14 @@ const CELL_RADIUS_MARGIN_RADIANS = 1e-6;
 const FILTER_COLUMNS =
   'kind, start_date, end_date, category, pet_friendly, importance, world_heritage_id, region';
 
+/** A page under a rare filter spans many cells. These partial indexes skip the other places of those cells. */
+const RARE_FILTER_INDEXES = {
+  list_pet_friendly: 'pet_friendly = 1',
+  list_must_see: 'importance = 3',
+  list_world_heritage: 'world_heritage_id IS NOT NULL',
+  list_festivals: "category = 'festival'",
+};
+
 const NAME_RANK_COLUMNS = LANGUAGES.map(getNameRankColumn).join(', ');
 
 /** Halves `places` along alternating axes, so cells are small where places are dense. */
@@ -63,13 +71,6 @@ export function writeListIndex(database: Database, places: readonly NumberedPlac
       FROM list_order JOIN places USING (place_number);
     DROP TABLE list_order;
 
-    -- A page under a rare filter spans many cells. These indexes skip the other places of those cells.
-    CREATE INDEX list_pet_friendly ON list_places (cell_number) WHERE pet_friendly = 1;
-    CREATE INDEX list_must_see ON list_places (cell_number) WHERE importance = 3;
-    CREATE INDEX list_world_heritage ON list_places (cell_number) WHERE world_heritage_id IS NOT NULL;
-    CREATE INDEX list_festivals ON list_places (cell_number, kind, start_date, end_date)
-      WHERE category = 'festival';
-
     CREATE TABLE list_cells AS
       SELECT cell_number, centers.lat, centers.lng,
         max(${angleFromCenter}) + ${CELL_RADIUS_MARGIN_RADIANS} AS radius_angle
@@ -80,4 +81,8 @@ export function writeListIndex(database: Database, places: readonly NumberedPlac
     CREATE TABLE list_counts AS
       SELECT ${FILTER_COLUMNS}, count(*) AS place_count FROM list_places GROUP BY ${FILTER_COLUMNS};
   `);
+  for (const [name, condition] of Object.entries(RARE_FILTER_INDEXES))
+    database.exec(
+      `CREATE INDEX ${name} ON list_places (cell_number, lat, lng, ${FILTER_COLUMNS}) WHERE ${condition}`,
+    );
 }
