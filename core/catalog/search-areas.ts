@@ -6,7 +6,8 @@ import type { Language } from '@/core/i18n/languages';
 import { createPhoneticVariant, type QueryVariant } from '@/core/search/query-variants';
 import type { SearchTerm } from '@/core/search/split-terms';
 
-import { buildKeyConditions, buildLabelCondition } from './search/match-conditions';
+import { buildKeyConditions } from './search/key-conditions';
+import { buildLabelCondition } from './search/match-conditions';
 import { parseQuery } from './search/parse-query';
 
 function buildKeyColumn({ form }: SearchTerm): Sql {

@@ -1,16 +1,19 @@
 import { foldRomanization } from './fold-romanization';
-import { expandInitials, listSyllableCompletions } from './hangul-patterns';
 
 /** Each form has its own table, so a query scans only names in its script. `other` is Han, kana and Thai. */
-export const KEY_FORMS = ['hangul', 'other', 'latin', 'phonetic'] as const;
+export const KEY_FORMS = ['initials', 'hangul', 'other', 'latin', 'phonetic'] as const;
 
 export type KeyForm = (typeof KEY_FORMS)[number];
 
+/** A name as the output of `splitWords`. */
+type Words = readonly string[];
+
 const FORM_PATTERNS: Record<KeyForm, RegExp> = {
+  initials: /^[\u1100-\u1112]+$/,
   hangul: /[가-힣\u1100-\u11ff]/,
   other: /[^ -\u024f가-힣\u1100-\u11ff]/,
   latin: /[ -\u024f]/,
-  phonetic: /^[a-z\d]+$/,
+  phonetic: /^[a-z\d]+$/i,
 };
 
 /** The form of the keys that can contain normalized `text`. */
@@ -18,31 +21,23 @@ export function selectKeyForm(text: string): KeyForm {
   return KEY_FORMS.find((form) => FORM_PATTERNS[form].test(text)) ?? 'latin';
 }
 
-function capitalizeWord(word: string): string {
+export function capitalizeWord(word: string): string {
   return word.replace(/^[a-z]/, (letter) => letter.toUpperCase());
 }
 
-/**
- * Joins the names of one place, each a list of normalized words, as `|GyeongbokgungPalace|IstanaGyeongbokgung|`.
- * Capitals stand in for spaces, so one text serves both matching, which ignores spaces, and ranking by word.
- */
-export function formatSearchKeys(names: readonly (readonly string[])[], form: KeyForm): string {
-  const keys = names
-    .filter((words) => FORM_PATTERNS[form].test(words.join('')))
-    .map((words) => (form === 'phonetic' ? foldRomanization(words) : words).map(capitalizeWord).join(''));
-  return ['', ...new Set(keys), ''].join('|');
+/** Capitals stand in for spaces, so one key serves both matching, which ignores spaces, and ranking by word. */
+function createKey(words: Words, form: KeyForm): string {
+  const key = (form === 'phonetic' ? foldRomanization(words) : words).map(capitalizeWord).join('');
+  return form === 'initials' ? key.normalize('NFD').replace(/[^\u1100-\u1112]/g, '') : key;
 }
 
-/** GLOB pattern for normalized `text` that starts a word of a key. Such text holds no GLOB operator. */
-export function buildKeyPattern(text: string): string {
-  return expandInitials(
-    capitalizeWord(text).replace(/[a-z]/g, (letter) => `[${letter}${letter.toUpperCase()}]`),
-  );
+/** The distinct keys of those `names` that have this form. */
+export function listKeys(names: readonly Words[], form: KeyForm): string[] {
+  const keys = names.map((words) => createKey(words, form)).filter((key) => FORM_PATTERNS[form].test(key));
+  return [...new Set(keys)];
 }
 
-/** Like `buildKeyPattern`, but a last Hangul syllable may be incomplete. */
-export function listPrefixPatterns(text: string): string[] {
-  if (!/[가-힣]$/.test(text)) return [buildKeyPattern(text)];
-  const stemPattern = buildKeyPattern(text.slice(0, -1));
-  return listSyllableCompletions(text.slice(-1)).map((completion) => stemPattern + completion);
+/** Joins the keys of one place as `|SungnyemunGate|PuertaSungnyemun|~|Namdaemun|`. */
+export function joinKeys(nameKeys: readonly string[], aliasKeys: readonly string[] = []): string {
+  return `|${[...new Set([...nameKeys, '~', ...aliasKeys])].join('|')}|`;
 }

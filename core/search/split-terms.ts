@@ -15,11 +15,19 @@ export type SearchLabel = Readonly<{
 }>;
 
 /** A part of a query. A place matches it through a name, or through one of `labels`. */
-export type SearchTerm = Readonly<{ text: string; form: KeyForm; labels: readonly SearchLabel[] }>;
+export type SearchTerm = Readonly<{
+  text: string;
+  form: KeyForm;
+  labels: readonly SearchLabel[];
+  allowsTypo?: boolean;
+}>;
 
 const STOP_WORDS = new Set(
   splitWords('the of in at near and de del la el en da do em di ở tại の 的 ใน ที่ 근처'),
 );
+
+/** The particle after a label in 慶州の寺, 首尔的公园 and วัดในโซล. */
+const LEADING_PARTICLE_PATTERN = /^(ノ|的|ใน)/;
 
 /** A single character inside a word is too ambiguous to be a term: 산 ends both 남산 and 부산. */
 const MIN_WORD_PART_LENGTH = 2;
@@ -45,10 +53,9 @@ function joinLabelWords(words: readonly string[], labels: readonly SearchLabel[]
 function splitCompound(word: string, labelTexts: readonly string[]): string[] {
   if (selectKeyForm(word) === 'latin' || labelTexts.includes(word)) return [word];
 
-  const isTerm = (text: string): boolean =>
-    text.length >= MIN_WORD_PART_LENGTH || labelTexts.includes(text) || STOP_WORDS.has(text);
+  const isTerm = (text: string): boolean => text.length >= MIN_WORD_PART_LENGTH || labelTexts.includes(text);
   for (const labelText of labelTexts.filter((text) => text.length >= MIN_WORD_PART_LENGTH)) {
-    const suffix = word.slice(labelText.length);
+    const suffix = word.slice(labelText.length).replace(LEADING_PARTICLE_PATTERN, '');
     const prefix = word.slice(0, -labelText.length);
     if (word.startsWith(labelText) && isTerm(suffix))
       return [labelText, ...splitCompound(suffix, labelTexts)];

@@ -78,11 +78,13 @@ export function createLabelRows(
   const rows = names.map(({ name, language }) => {
     const text = normalizeName(name).join('');
     const isLatin = selectKeyForm(text) === 'latin';
+    // Folded, Gyeongbuk equals the Gyeongbok of the palace, which must not match a whole province.
+    const hasPhoneticText = !isPlaceType && isLatin && text !== 'gyeongbuk';
     return {
       // Vietnamese "sông" (river) must not match every river when an English speaker starts to type Songdo.
       language: isPlaceType && isLatin && language !== 'en' ? language : null,
       text,
-      phonetic_text: !isPlaceType && isLatin ? foldRomanization([text]).join('') : null,
+      phonetic_text: hasPhoneticText ? foldRomanization([text]).join('') : null,
       attribute,
       label_number: labelNumber,
     };

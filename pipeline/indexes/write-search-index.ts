@@ -1,15 +1,16 @@
-import { sumBy } from 'es-toolkit';
+import { minBy, sumBy } from 'es-toolkit';
 import type { Database } from 'node-sqlite3-wasm';
 
 import { getKeyTableName } from '@/core/catalog/search/match-conditions';
 import { foldHanVariants, type HanVariants } from '@/core/search/han-variants';
-import { formatSearchKeys, KEY_FORMS } from '@/core/search/search-keys';
+import { joinKeys, KEY_FORMS, listKeys } from '@/core/search/search-keys';
 import type { LabelAttribute } from '@/core/search/split-terms';
 import { splitWords } from '@/core/search/split-words';
 import { insertRows } from '@/pipeline/output/insert-rows';
 import type { NumberedPlace } from '@/pipeline/output/write-places';
 
 import { mapHanVariants } from './map-han-variants';
+import { PLACE_SYNONYMS } from './place-synonyms';
 import { createLabelRows, listLabelDefinitions, type LabelDefinition } from './search-labels';
 
 /** Each holds a `label_number` of `search_labels`. */
@@ -22,13 +23,24 @@ type Vocabulary = Readonly<{
   getLabelNumber: (attribute: LabelAttribute, id: string | undefined) => number | undefined;
 }>;
 
-function listPlaceNames({ texts, aliases }: NumberedPlace): string[] {
-  return [...Object.values(texts).flatMap((text) => text?.name ?? []), ...aliases];
+function listNames({ texts }: NumberedPlace): string[] {
+  return Object.values(texts).flatMap((text) => text?.name ?? []);
+}
+
+function listAliases({ id, aliases }: NumberedPlace): string[] {
+  return [...aliases, ...(PLACE_SYNONYMS[id]?.split(',') ?? [])];
+}
+
+function listLabelNames(labels: readonly LabelDefinition[]): string[] {
+  return labels.flatMap(({ names }) => names.map(({ name }) => name));
 }
 
 function createVocabulary(labels: readonly LabelDefinition[], places: readonly NumberedPlace[]): Vocabulary {
-  const labelNames = labels.flatMap(({ names }) => names.map(({ name }) => name));
-  const hanVariants = mapHanVariants([...labelNames, ...places.flatMap(listPlaceNames)]);
+  const hanVariants = mapHanVariants([
+    ...listLabelNames(labels),
+    ...places.flatMap(listNames),
+    ...places.flatMap(listAliases),
+  ]);
   const labelNumbers = new Map(labels.map((label) => [`${label.attribute} ${label.id}`, label.labelNumber]));
   return {
     labels,
@@ -54,24 +66,34 @@ function writeVocabulary(database: Database, { labels, hanVariants, normalizeNam
 function writePlaceKeys(
   database: Database,
   places: readonly NumberedPlace[],
-  { normalizeName, getLabelNumber }: Vocabulary,
+  { labels, normalizeName, getLabelNumber }: Vocabulary,
 ): void {
+  const labelNames = new Set(listLabelNames(labels));
   const entries = places.map((place) => ({
-    names: listPlaceNames(place).map(normalizeName),
+    names: listNames(place).map(normalizeName),
+    // An alias such as 서울 would make the place an exact match for its city.
+    aliases: listAliases(place)
+      .filter((alias) => !labelNames.has(alias))
+      .map(normalizeName),
     place_number: place.placeNumber,
     region: getLabelNumber('region', place.region),
     district: getLabelNumber('district', place.districtId),
     place_type: getLabelNumber('place_type', place.placeType),
   }));
+
   for (const form of KEY_FORMS) {
+    const rows = entries.map(({ names, aliases, ...columns }) => {
+      const nameKeys = listKeys(names, form);
+      const aliasKeys = listKeys(aliases, form);
+      const shortestKey = minBy([...nameKeys, ...aliasKeys], (key) => key.length);
+      return { ...columns, keys: joinKeys(nameKeys, aliasKeys), min_key_length: shortestKey?.length };
+    });
     const tableName = getKeyTableName(form);
-    const rows = entries.map(({ names, ...columns }) => ({
-      ...columns,
-      keys: formatSearchKeys(names, form),
-    }));
-    database.exec(
-      `CREATE TABLE ${tableName} (place_number INTEGER PRIMARY KEY, keys TEXT, ${LABEL_COLUMNS})`,
-    );
+    database.exec(`
+      CREATE TABLE ${tableName} (
+        place_number INTEGER PRIMARY KEY, keys TEXT, ${LABEL_COLUMNS}, min_key_length INTEGER
+      );
+      CREATE INDEX ${tableName}_by_length ON ${tableName} (min_key_length) WHERE min_key_length IS NOT NULL`);
     insertRows(database, tableName, rows);
   }
 }
@@ -92,7 +114,7 @@ function writeAreaKeys(
         place.districtId === id || place.region === id ? place.importance : 0,
       ),
       ...Object.fromEntries(
-        KEY_FORMS.map((form) => [`keys_${form}`, formatSearchKeys(normalizedNames, form)]),
+        KEY_FORMS.map((form) => [`keys_${form}`, joinKeys(listKeys(normalizedNames, form))]),
       ),
     };
   });

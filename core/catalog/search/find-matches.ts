@@ -2,9 +2,14 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import { buildFilterCondition, type PlaceFilter } from '@/core/catalog/place-filter';
 import type { SqlDatabase } from '@/core/database/sql-database';
-import { createPhoneticVariant, createUntypedVariant, type QueryVariant } from '@/core/search/query-variants';
+import {
+  createPhoneticVariant,
+  createTypoVariant,
+  createUntypedVariant,
+  type QueryVariant,
+} from '@/core/search/query-variants';
 
-import { buildEntryTable, buildMatchCondition, buildNameConditions } from './match-conditions';
+import { buildEntryTable, buildExactCondition, buildMatchCondition } from './match-conditions';
 
 /** Ranking takes time for each match, so a query with more matches ranks only the best known. */
 const MAX_MATCH_COUNT = 2000;
@@ -52,13 +57,14 @@ export async function findMatches(
 
   await addMatches(literalVariant);
   if (matchedNumbers.size === matchLimit)
-    await addMatches(literalVariant, buildNameConditions(literalVariant.phrase, literalVariant).wholeName);
+    await addMatches(literalVariant, buildExactCondition(literalVariant));
 
   const phoneticVariant = createPhoneticVariant(literalVariant);
   if (phoneticVariant && matchedNumbers.size < CONCLUSIVE_MATCH_COUNT) await addMatches(phoneticVariant);
 
-  const untypedVariant = createUntypedVariant(literalVariant);
-  if (untypedVariant && matchedNumbers.size === 0) await addMatches(untypedVariant);
+  for (const variant of [createUntypedVariant(literalVariant), createTypoVariant(literalVariant)]) {
+    if (variant && matchedNumbers.size === 0) await addMatches(variant);
+  }
 
   return { groups, isTruncated: matchedNumbers.size >= matchLimit };
 }

@@ -10,20 +10,22 @@ import { buildLabelCondition, buildNameConditions } from './match-conditions';
 /** A place gets the first of these that applies, or none for a match inside a word. */
 const MATCH_POINTS = {
   wholeName: 55,
+  wholePhoneticName: 31,
   phraseAsWholeWords: 30,
   termsAsWholeWords: 27,
   phraseAtWordStart: 22,
-  termsAtWordStart: 19,
+  termsAtWordStart: 20,
 };
 
 /** A place gets each of these that applies. */
 const EXTRA_POINTS = {
   perImportanceLevel: 15,
-  labels: 6,
+  labels: 9,
   nameStart: 4,
+  festival: -7,
   nestedItem: -8,
-  endedFestival: -16,
-  phoneticMatch: -16,
+  endedFestival: -9,
+  phoneticMatch: -20,
 };
 
 function buildTermsCondition(variant: QueryVariant, position: 'wholeWords' | 'wordStart'): Sql {
@@ -38,13 +40,14 @@ function buildTermsCondition(variant: QueryVariant, position: 'wholeWords' | 'wo
 export function buildMatchScore(variant: QueryVariant, today: IsoDate): Sql {
   const phrase = buildNameConditions(variant.phrase, variant);
   const isPhonetic = variant.terms.some(({ form }) => form === 'phonetic');
+  const isOnlyLabels = variant.terms.every(({ labels }) => labels.length > 0);
   const hasAllLabels = joinWithAnd(
     variant.terms.filter(({ labels }) => labels.length > 0).map(buildLabelCondition),
   );
 
   return sql`
     CASE
-      WHEN ${isPhonetic ? sql`FALSE` : phrase.wholeName} THEN ${MATCH_POINTS.wholeName}
+      WHEN ${phrase.wholeName} THEN ${isPhonetic ? MATCH_POINTS.wholePhoneticName : MATCH_POINTS.wholeName}
       WHEN ${phrase.wholeWords} THEN ${MATCH_POINTS.phraseAsWholeWords}
       WHEN ${buildTermsCondition(variant, 'wholeWords')} THEN ${MATCH_POINTS.termsAsWholeWords}
       WHEN ${phrase.wordStart} THEN ${MATCH_POINTS.phraseAtWordStart}
@@ -53,7 +56,8 @@ export function buildMatchScore(variant: QueryVariant, today: IsoDate): Sql {
     END
     + (places.importance - 1) * ${EXTRA_POINTS.perImportanceLevel}
     + iif(${hasAllLabels}, ${EXTRA_POINTS.labels}, 0)
-    + iif(${phrase.nameStart}, ${EXTRA_POINTS.nameStart}, 0)
+    + iif(${isOnlyLabels ? sql`FALSE` : phrase.nameStart}, ${EXTRA_POINTS.nameStart}, 0)
+    + iif(places.kind = 'festival', ${EXTRA_POINTS.festival}, 0)
     + iif(places.parent_id IS NULL, 0, ${EXTRA_POINTS.nestedItem})
     + iif(${buildFestivalStatusCondition('ended', today)} AND NOT ${phrase.wholeName},
         ${EXTRA_POINTS.endedFestival}, 0)

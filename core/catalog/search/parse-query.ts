@@ -2,8 +2,8 @@ import sql, { join } from 'sql-template-tag';
 
 import type { SqlDatabase } from '@/core/database/sql-database';
 import type { Language } from '@/core/i18n/languages';
-import { foldHanVariants, listHanCharacters } from '@/core/search/han-variants';
 import { foldRomanization } from '@/core/search/fold-romanization';
+import { foldHanVariants, listHanCharacters } from '@/core/search/han-variants';
 import { createLiteralVariant, type QueryVariant } from '@/core/search/query-variants';
 import type { SearchLabel } from '@/core/search/split-terms';
 import { splitWords } from '@/core/search/split-words';
