@@ -4,10 +4,10 @@ import type { SqlDatabase } from '@/core/database/sql-database';
 import type { Bounds } from '@/core/geo/coordinates';
 import type { Language } from '@/core/i18n/languages';
 import {
+  BASE_MAP_LAYERS,
   getTileRange,
   getTileZoom,
   type BaseMap,
-  type BaseMapShape,
   type MapDistrict,
 } from '@/core/map/base-map';
 import type { MapViewport } from '@/core/map/camera';
@@ -16,16 +16,21 @@ import { buildBoundsCondition } from './bounds-condition';
 import { listStations } from './subway-stations';
 
 const MIN_DISTRICT_ZOOM = 7.5;
+const MIN_SUBWAY_ZOOM = 10;
 const MIN_STATION_ZOOM = 12;
 
-function listShapes(database: SqlDatabase, { bounds, zoom }: MapViewport): Promise<BaseMapShape[]> {
+async function listShapes(database: SqlDatabase, { bounds, zoom }: MapViewport): Promise<BaseMap['shapes']> {
   const tileZoom = getTileZoom(zoom);
   const { minX, maxX, minY, maxY } = getTileRange(bounds, tileZoom);
-  return database.listRows(sql`
-    SELECT tile_zoom AS tileZoom, tile_x AS tileX, tile_y AS tileY, layer, color, path_data AS pathData
+  const shapes = await database.listRows<BaseMap['shapes'][number]>(sql`
+    SELECT rowid AS id, tile_zoom AS tileZoom, tile_x AS tileX, tile_y AS tileY, layer, color,
+      path_data AS pathData
     FROM base_map_shapes
     WHERE tile_zoom = ${tileZoom} AND tile_x BETWEEN ${minX} AND ${maxX} AND tile_y BETWEEN ${minY} AND ${maxY}
+      AND (layer <> 'subway-line' OR ${zoom} >= ${MIN_SUBWAY_ZOOM})
     ORDER BY color`);
+  // Adjacent tiles overlap, so each layer is drawn for all tiles before the next.
+  return BASE_MAP_LAYERS.flatMap((layer) => shapes.filter((shape) => shape.layer === layer));
 }
 
 function listDistricts(database: SqlDatabase, bounds: Bounds, language: Language): Promise<MapDistrict[]> {

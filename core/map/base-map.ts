@@ -4,7 +4,16 @@ import type { Bounds, Coordinates } from '@/core/geo/coordinates';
 import type { MapViewport } from './camera';
 import { projectCoordinates, TILE_SIZE_PX } from './projection';
 
-export type BaseMapLayer = 'foreign-land' | 'land' | 'district-border' | 'region-border' | 'subway-line';
+/** In drawing order. */
+export const BASE_MAP_LAYERS = [
+  'foreign-land',
+  'land',
+  'district-border',
+  'region-border',
+  'subway-line',
+] as const;
+
+export type BaseMapLayer = (typeof BASE_MAP_LAYERS)[number];
 
 /** Path coordinates run from 0 to this value across a tile. */
 export const TILE_EXTENT = 16_384;

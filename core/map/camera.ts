@@ -14,7 +14,7 @@ export const MAX_ZOOM = 18;
 export const UNCLUSTERED_ZOOM = 15;
 
 /** Content is loaded this far beyond each edge of the view, so that a pan reveals finished map. */
-export const OVERSCAN_PX = 120;
+export const OVERSCAN_PX = 96;
 
 export function clampValue(value: number, minimum: number, maximum: number): number {
   'worklet';

@@ -1,16 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 export const MAP_SIZE = { width: 390, height: 844 };
 
 /** Gives the visible map its size. Until then it draws nothing, so other screen tests do not pay for it. */
 export async function layOutMap(): Promise<void> {
-  fireEvent(await screen.findByTestId('catalog-map'), 'layout', { nativeEvent: { layout: MAP_SIZE } });
+  await fireEventAsync(await screen.findByTestId('catalog-map'), 'layout', {
+    nativeEvent: { layout: MAP_SIZE },
+  });
 }
 
 /** Activates a marker of the offline map as a screen reader does. A pin is named "Name, Category". */
 export async function activateMarker(name: string | RegExp): Promise<void> {
   const marker = await screen.findByRole('button', { name });
-  fireEvent(marker, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  await fireEventAsync(marker, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
 }
 
 /** The accessibility labels of the mounted markers, in alphabetical order. */

@@ -1,18 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { interpolateColor } from 'react-native-reanimated';
-import Svg, { Path, type PathProps } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
-import { TILE_EXTENT, type BaseMap, type BaseMapLayer } from '@/core/map/base-map';
-import { clampValue } from '@/core/map/camera';
-import { projectCoordinates, TILE_SIZE_PX, type Point, type Size } from '@/core/map/projection';
+import { getTileZoom, type BaseMap } from '@/core/map/base-map';
+import { projectCoordinates, type Point, type Size } from '@/core/map/projection';
 
 import { useMapColors } from '../use-map-colors';
 import { getResolution, projectToPlane } from './map-plane';
+import { getPixelsPerUnit, getShapeOrigin, getSubwayWidthPx, ShapePath } from './shape-path';
 
 const MIN_GRID_ZOOM = 12;
-const MIN_SUBWAY_ZOOM = 10;
-const SUBWAY_TINT_RATIO = 0.5;
 const GRID_SPACING_PX = 64;
 
 /** The drawn area, by its top left corner in world pixels. */
@@ -54,44 +51,19 @@ export const BaseMapDrawing = memo(function BaseMapDrawing({
   const { north, west } = baseMap.viewport.bounds;
   const corner = projectToPlane({ lat: north, lng: west });
   const transform = [{ translateX: corner.x }, { translateY: corner.y }, { scale: getResolution(zoom) }];
-  const borderWidth = clampValue(zoom / 5 - 0.8, 0.5, 2);
-  const subwayWidth = clampValue((zoom - 8) / 2, 1, 4);
-
-  // One layer is drawn for all tiles before the next, because adjacent tiles overlap.
-  function drawLayer(layer: BaseMapLayer, pathProps: PathProps, strokeWidthPx = 0): ReactNode {
-    return baseMap.shapes
-      .filter((shape) => shape.layer === layer)
-      .map(({ id, tileZoom, tileX, tileY, color, pathData }) => {
-        const tileSize = TILE_SIZE_PX * 2 ** (zoom - tileZoom);
-        const scale = tileSize / TILE_EXTENT;
-        return (
-          <Path
-            key={id}
-            d={pathData}
-            transform={[scale, 0, 0, scale, tileX * tileSize - frame.x, tileY * tileSize - frame.y]}
-            fill="none"
-            stroke={
-              color
-                ? interpolateColor(SUBWAY_TINT_RATIO, [0, 1], [color, colors.subwayTint], 'RGB', { gamma: 1 })
-                : undefined
-            }
-            strokeWidth={strokeWidthPx / scale}
-            strokeLinejoin="round"
-            {...pathProps}
-          />
-        );
-      });
-  }
+  const subwayWidth = getSubwayWidthPx(zoom);
+  const origin = getShapeOrigin(getTileZoom(zoom));
+  const scale = getPixelsPerUnit(getTileZoom(zoom), zoom);
 
   return (
     <View aria-hidden style={[styles.frame, { width, height, transform, backgroundColor: colors.water }]}>
       <Svg width={width} height={height}>
-        {drawLayer('foreign-land', { fill: colors.foreignLand })}
-        {drawLayer('land', { fill: colors.land })}
+        <G transform={[scale, 0, 0, scale, origin.x * scale - frame.x, origin.y * scale - frame.y]}>
+          {baseMap.shapes.map((shape) => (
+            <ShapePath key={shape.id} shape={shape} zoom={zoom} />
+          ))}
+        </G>
         {zoom >= MIN_GRID_ZOOM && <Path d={traceGrid(frame)} stroke={colors.label} strokeOpacity={0.04} />}
-        {drawLayer('district-border', { stroke: colors.districtBorder }, borderWidth)}
-        {drawLayer('region-border', { stroke: colors.regionBorder }, 1.3 * borderWidth)}
-        {zoom >= MIN_SUBWAY_ZOOM && drawLayer('subway-line', {}, subwayWidth)}
         {baseMap.stations.length > 0 && (
           <Path
             d={traceStations(baseMap, frame, subwayWidth)}

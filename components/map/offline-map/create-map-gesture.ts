@@ -11,7 +11,7 @@ import { animateCamera, readCamera, writeCamera, type AnimatedCamera } from './u
 const DOUBLE_TAP_INTERVAL_MS = 220;
 const MAX_TAP_MOVEMENT_PX = 10;
 const MAX_DOUBLE_TAP_DISTANCE_PX = 40;
-const FLING_DECELERATION = 0.995;
+const FLING_DECELERATION = 0.9994;
 
 function panCamera({ x, y, resolution }: PlaneCamera, offsetPx: Point): PlaneCamera {
   'worklet';

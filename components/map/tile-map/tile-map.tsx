@@ -10,13 +10,12 @@ import { combinePoints, excludeSelectedPin, isCluster, type MapPoint } from '@/c
 import type { MapRendererProps } from '@/core/map/map-renderer';
 import { useTheme } from '@/core/theme/use-theme';
 
-import { describePoint } from '../describe-point';
 import { GOOGLE_MAP_STYLES } from './google-map-styles';
 import { convertFromRegion, convertToRegion } from './map-region';
 import { convertToLatLng, SelectedTileMarker, TileMarker, type TileMarkerProps } from './tile-marker';
 import { useGoogleCamera } from './use-google-camera';
 
-const CLUSTER_RADIUS_PX = 56;
+const CLUSTER_RADIUS_PX = 48;
 
 /** The part of supercluster that the library exposes. `index` is a marker's position among the children. */
 type ClusterIndex = Readonly<{
@@ -56,15 +55,17 @@ export function TileMap({
   const clusterIndexRef = useRef<ClusterIndex>(null);
   // `clusteringEnabled` stays on, since the library stops tracking the region while it is off.
   const isClustered = pointsZoom < UNCLUSTERED_ZOOM;
+  // Each zoom level has its own cells, so one level of the index is enough. The library's zoom is one lower.
+  const clusterZoom = Math.floor(pointsZoom) - 1;
 
   const renderMarker = useCallback(
     (point: MapPoint): ReactElement => (
       <TileMarker
         key={`${isCluster(point) ? 'cluster' : 'pin'}-${point.topPlace.id}`}
         point={point}
-        label={describePoint(t, point)}
+        t={t}
         coordinate={convertToLatLng(point)}
-        cluster={isClustered}
+        cluster={isClustered ? undefined : false}
         onPress={onPointPress}
       />
     ),
@@ -113,6 +114,8 @@ export function TileMap({
       mapRef={(map) => setMap(map as unknown as MapView | null)}
       superClusterRef={clusterIndexRef}
       radius={CLUSTER_RADIUS_PX}
+      minZoom={clusterZoom}
+      maxZoom={clusterZoom}
       spiralEnabled={false}
       animationEnabled={false}
       renderCluster={renderCluster}

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import type { TFunction } from 'i18next';
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Marker, type LatLng, type MapMarker } from 'react-native-maps';
@@ -8,6 +9,7 @@ import { isCluster, type MapPlace, type MapPoint } from '@/core/map/map-point';
 import { SIZE, SPACING } from '@/core/theme/tokens';
 
 import { ClusterRing } from '../cluster-ring';
+import { describePoint } from '../describe-point';
 import { PIN_IMAGES } from './pin-images';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -22,16 +24,17 @@ export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
 
 export type TileMarkerProps = Readonly<{
   point: MapPoint;
-  label: string;
+  t: TFunction;
   onPress: (point: MapPoint) => void;
-  /** react-native-map-clustering merges the children that have `coordinate`, unless `cluster` is false. */
+  /** react-native-map-clustering merges the children that have this prop. */
   coordinate: LatLng;
-  cluster: boolean;
+  /** Opts out of merging. Never true: supercluster would then take the marker itself for a cluster. */
+  cluster?: false;
 }>;
 
 export const TileMarker = memo(function TileMarker({
   point,
-  label,
+  t,
   coordinate,
   onPress,
 }: TileMarkerProps): ReactNode {
@@ -39,7 +42,7 @@ export const TileMarker = memo(function TileMarker({
   const { category, importance } = point.topPlace;
   const sharedProps = {
     testID: 'map-marker',
-    accessibilityLabel: label,
+    accessibilityLabel: describePoint(t, point),
     coordinate,
     anchor: CENTER_ANCHOR,
     tracksViewChanges: false,

@@ -8,10 +8,10 @@ import type { Bounds } from '@/core/geo/coordinates';
 import type { Size } from '@/core/map/projection';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
+import { MapFrame } from './map-frame';
 import { useCatalogMap } from '../hooks/use-catalog-map';
 import { useMeasuredSize } from '../hooks/use-measured-size';
 import { getAreaCamera, readAreaBounds, type MapArea } from '../utils/camera-targets';
-import { MapFrame } from './map-frame';
 
 function AreaMap({
   filter,

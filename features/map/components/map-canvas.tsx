@@ -15,9 +15,9 @@ import { isLocationGranted } from '@/services/location/location-service';
 import { useLocationState } from '@/services/location/use-location-state';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
+import { PlaceChooser } from './place-chooser';
 import type { CatalogMapState } from '../hooks/use-catalog-map';
 import { getClusterCamera } from '../utils/camera-targets';
-import { PlaceChooser } from './place-chooser';
 
 const NO_POINTS: readonly MapPoint[] = [];
 

@@ -6,11 +6,11 @@ import type { Camera } from '@/core/map/camera';
 import type { Size } from '@/core/map/projection';
 import { SPACING } from '@/core/theme/tokens';
 
-import type { CatalogMapState } from '../hooks/use-catalog-map';
-import { useRendererChoice } from '../hooks/use-renderer-choice';
 import { MapCanvas } from './map-canvas';
 import { MapControls } from './map-controls';
 import { SelectionCard } from './selection-card';
+import type { CatalogMapState } from '../hooks/use-catalog-map';
+import { useRendererChoice } from '../hooks/use-renderer-choice';
 
 /** Keeps Google's logo, or the scale bar and the data credit, uncovered. */
 const CREDIT_STRIP_HEIGHT = SPACING.xxl;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -6,15 +7,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SettingsButton } from '@/components/navigation/settings-button';
 import { FloatingSurface } from '@/components/primitives/floating-surface';
 import { SearchField } from '@/components/primitives/search-field';
+import { useHardwareBack } from '@/components/primitives/use-hardware-back';
 import { SIZE, SPACING } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
-import { useMapScreen } from '../hooks/use-map-screen';
-import { useMeasuredSize } from '../hooks/use-measured-size';
 import { HeaderScrim } from './header-scrim';
 import { MapFilters } from './map-filters';
 import { MapFrame } from './map-frame';
 import { SearchResults } from './search-results';
+import { useMapScreen } from '../hooks/use-map-screen';
+import { useMeasuredSize } from '../hooks/use-measured-size';
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +28,12 @@ export function MapScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const belowSearchBar = { paddingTop: searchBarSize?.height };
+  const isFocused = useIsFocused();
+
+  useHardwareBack(
+    isSearching ? () => setQuery('') : screen.map.clearSelection,
+    isFocused && (isSearching || screen.map.selection !== null),
+  );
 
   function showResult(placeId: string): void {
     Keyboard.dismiss();
@@ -48,7 +56,7 @@ export function MapScreen(): ReactNode {
           <SettingsButton />
         </FloatingSurface>
       </View>
-      <View aria-hidden={isSearching} style={styles.fill}>
+      <View aria-hidden={isSearching} onTouchStart={Keyboard.dismiss} style={styles.fill}>
         <MapFrame
           map={screen.map}
           size={size}

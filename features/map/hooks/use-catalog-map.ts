@@ -9,9 +9,9 @@ import { MIN_ZOOM, type Camera } from '@/core/map/camera';
 import { useRuntime } from '@/services/runtime/runtime-context';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
+import { useLocateUser } from './use-locate-user';
 import { SEOUL_CAMERA } from '../utils/camera-targets';
 import { createMapController, type MapController } from '../utils/map-controller';
-import { useLocateUser } from './use-locate-user';
 
 const PLACE_ZOOM = 16;
 const TYPICAL_CARD_HEIGHT = 170;
@@ -45,8 +45,9 @@ export function useCatalogMap(filter: PlaceFilter, initialCamera?: Camera): Cata
 
   const selectionQuery = useCatalogQuery(
     ['map-selection', selectedPlaceId],
-    (database) => findMapSelection(database, selectedPlaceId ?? '', language),
-    { isEnabled: selectedPlaceId !== null },
+    async (database) =>
+      selectedPlaceId === null ? null : findMapSelection(database, selectedPlaceId, language),
+    { keepsPreviousData: true },
   );
 
   const { mutate: select } = useMutation({
@@ -60,7 +61,7 @@ export function useCatalogMap(filter: PlaceFilter, initialCamera?: Camera): Cata
   return {
     controller,
     filter,
-    selection: selectionQuery.data ?? null,
+    selection: selectedPlaceId === null ? null : (selectionQuery.data ?? null),
     selectPlace: (placeId) => select({ placeId, minZoom: MIN_ZOOM }),
     showPlace: (placeId) => select({ placeId, minZoom: PLACE_ZOOM }),
     clearSelection: () => setSelectedPlaceId(null),
