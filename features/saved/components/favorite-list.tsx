@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlaceCard } from '@/components/places/place-card';
 import { EmptyState } from '@/components/primitives/status-views';
+import type { PlaceSummary } from '@/core/catalog/place-summary';
 import { useStackNavigation } from '@/core/navigation/use-stack-navigation';
 import { useFavoritePhotoCounts } from '@/features/saved/hooks/use-photo-prefetch';
 import { useRemoveFavorite } from '@/features/saved/hooks/use-remove-favorite';
@@ -21,6 +22,21 @@ function OfflinePhotoStatus(): ReactNode {
   }
   return <StatusLine icon="cloud-done-outline" color="accent" message={t('saved.photos.complete', counts)} />;
 }
+
+type FavoriteCardProps = Readonly<{ place: PlaceSummary; onRemove: ReturnType<typeof useRemoveFavorite> }>;
+
+const FavoriteCard = memo(function FavoriteCard({ place, onRemove }: FavoriteCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RemovableRow
+      entryKey={place.id}
+      label={t('saved.favorites.remove')}
+      onRemove={(callbacks) => onRemove(place.id, callbacks)}
+    >
+      {(controlProps) => <PlaceCard place={place} {...controlProps} />}
+    </RemovableRow>
+  );
+});
 
 type FavoriteListProps = Readonly<{ entries: readonly SavedEntry[]; header: ReactNode }>;
 
@@ -49,15 +65,7 @@ export function FavoriteList({ entries, header }: FavoriteListProps): ReactNode 
           }}
         />
       }
-      renderRow={({ key, place }) => (
-        <RemovableRow
-          entryKey={key}
-          label={t('saved.favorites.remove')}
-          onRemove={(callbacks) => removeFavorite(place.id, callbacks)}
-        >
-          {(controlProps) => <PlaceCard place={place} {...controlProps} />}
-        </RemovableRow>
-      )}
+      renderRow={({ place }) => <FavoriteCard place={place} onRemove={removeFavorite} />}
     />
   );
 }

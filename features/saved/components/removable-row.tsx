@@ -21,7 +21,7 @@ type RemovableRowProps = Readonly<{
   /** Identifies the entry that this recycled row shows. */
   entryKey: string;
   label: string;
-  onRemove: (callbacks: { onError: () => void }) => void;
+  onRemove: (callbacks?: { onError: () => void }) => void;
   /** Renders the row. `controlProps` open the place, and offer the removal to screen readers. */
   children: (controlProps: ControlProps) => ReactNode;
 }>;
@@ -40,7 +40,7 @@ export function RemovableRow({ entryKey, label, onRemove, children }: RemovableR
     if (!isSwiped) openPlace(placeId);
   }
 
-  function removeEntry(): void {
+  function removeSwipedEntry(): void {
     void selectionAsync();
     onRemove({ onError: () => swipeableRef.current?.close() });
   }
@@ -65,14 +65,14 @@ export function RemovableRow({ entryKey, label, onRemove, children }: RemovableR
       renderRightActions={renderBackground}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
-      onSwipeableOpen={removeEntry}
+      onSwipeableOpen={removeSwipedEntry}
       containerStyle={styles.container}
       childrenContainerStyle={[styles.row, { backgroundColor: colors.background }]}
     >
       {children({
         onPress: handlePress,
         accessibilityActions: [{ name: 'remove', label }],
-        onAccessibilityAction: removeEntry,
+        onAccessibilityAction: () => onRemove(),
       })}
     </Swipeable>
   );
