@@ -3,9 +3,9 @@ import { act, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/core/calendar/korea-date';
 import { getDwellState } from '@/core/user-data/dwell-state';
 import { listVisits } from '@/core/user-data/visits';
-import { runLocationTask } from '@/features/nearby-alerts/utils/location-task';
 import { renderApp } from '@/dev/testing/render-app';
 import { getPositionAt } from '@/dev/testing/tracked-device';
+import { runLocationTask } from '@/features/nearby-alerts/utils/location-task';
 
 function waitForDwellCount({ userDatabase }, expectedCount) {
   return waitFor(async () =>

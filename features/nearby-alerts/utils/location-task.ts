@@ -27,22 +27,24 @@ function isUsableFix({ lat, lng, timestamp, accuracyM }: LocationFix): boolean {
 
 async function processFixes(runtime: Runtime, batch: readonly LocationFix[]): Promise<void> {
   const { services, catalog, userDatabase } = runtime;
-  const settings = await runtime.settings.load();
   const permissions = await getPermissions(services);
   // A permission can be revoked while the app is closed.
-  if (!isTrackingNeeded(settings, permissions)) await syncTracking(runtime);
+  if (!isTrackingNeeded(await runtime.settings.load(), permissions)) await syncTracking(runtime);
 
   const fixes = batch.filter(isUsableFix).sort((a, b) => a.timestamp - b.timestamp);
   const latestFix = fixes.at(-1);
   if (!latestFix || (await openInstalledCatalog(runtime)) === null) return;
 
-  const isFresh = services.clock.getNow() - latestFix.timestamp <= MAX_ALERT_FIX_AGE_MS;
   const visitCount = await userDatabase.write((transaction) =>
     catalog.read(async (catalogDatabase) => {
+      // Read inside the transaction, so that a feature switched off while this run waited writes nothing.
+      const settings = await runtime.settings.load();
       const context = { services, catalogDatabase, transaction };
       const insertedCount = settings.autoVisitOn ? await recordVisits(context, fixes) : 0;
-      if (isFresh && areAlertsActive(settings, permissions))
+      const isFresh = services.clock.getNow() - latestFix.timestamp <= MAX_ALERT_FIX_AGE_MS;
+      if (isFresh && areAlertsActive(settings, permissions)) {
         await sendNearbyAlert(context, latestFix, settings);
+      }
       return insertedCount;
     }),
   );

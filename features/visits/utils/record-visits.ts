@@ -23,8 +23,14 @@ async function createObservation(catalogDatabase: SqlDatabase, fix: LocationFix)
 }
 
 /** Follows the merges of a content update that was installed during a stay, and drops removed places. */
-async function resolveDwellIds(catalogDatabase: SqlDatabase, state: DwellState): Promise<DwellState> {
-  if (state.dwells.length === 0) return state;
+async function resolveDwellIds(
+  catalogDatabase: SqlDatabase,
+  state: DwellState,
+  observations: readonly Observation[],
+): Promise<DwellState> {
+  const observedIds = new Set(observations.flatMap(({ points }) => points.map((point) => point.placeId)));
+  if (state.dwells.every((dwell) => observedIds.has(dwell.placeId))) return state;
+
   const currentIds = await resolveVisitedPlaceIds(
     catalogDatabase,
     state.dwells.map((dwell) => dwell.placeId),
@@ -44,10 +50,10 @@ export async function recordVisits(
   { catalogDatabase, transaction, services }: TaskContext,
   fixes: readonly LocationFix[],
 ): Promise<number> {
-  const storedState = await resolveDwellIds(catalogDatabase, await getDwellState(transaction));
+  const observations = await Promise.all(fixes.map((fix) => createObservation(catalogDatabase, fix)));
+  const storedState = await resolveDwellIds(catalogDatabase, await getDwellState(transaction), observations);
   const wasClockSetBack =
     storedState.lastFixAt > Math.max(services.clock.getNow(), fixes.at(-1)?.timestamp ?? 0);
-  const observations = await Promise.all(fixes.map((fix) => createObservation(catalogDatabase, fix)));
   const { state, visits } = detectVisits(wasClockSetBack ? EMPTY_DWELL_STATE : storedState, observations);
   await setDwellState(transaction, state);
 
