@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { createEmitter } from '@/core/emitter';
 import type { Coordinates } from '@/core/geo/coordinates';
 import type { LocationFix } from '@/core/geo/location-fix';
@@ -7,7 +9,6 @@ import {
   type LocationPermission,
   type LocationService,
 } from '@/services/location/location-service';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const PRECISE_ACCURACY_M = 10;
 const APPROXIMATE_ACCURACY_M = 3000;

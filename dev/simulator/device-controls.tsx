@@ -1,8 +1,9 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar/korea-date';
 import type { FakeAppState } from '@/dev/fakes/fake-app-state';
 import type { LocationPermission } from '@/services/location/location-service';
-import { useSyncExternalStore, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { LOCATION_PRESETS } from './location-presets';
 import { PanelButton, PanelSection, PanelText, type ControlsProps } from './panel-controls';
