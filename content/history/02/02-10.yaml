@@ -8,31 +8,31 @@
   texts:
     ko:
       title: 숭례문 화재
-      summary: '600년 동안 여러 전쟁을 견뎌 온 숭례문의 목조 문루가 방화로 불타 밤사이 위층이 무너졌습니다. 온 나라가 지켜본 화재 뒤, 장인들이 5년에 걸쳐 문을 복구했습니다.'
+      summary: '600년 동안 여러 전쟁을 견뎌 온 숭례문의 목조 문루가 불길에 휩싸여 밤사이 위층이 무너졌습니다. 온 나라가 지켜본 화재 뒤, 장인들이 5년에 걸쳐 문을 복구했습니다.'
     en:
       title: Sungnyemun burns
-      summary: A deliberately set fire brought down the upper storey of Sungnyemun, the wooden gatehouse that had come through six centuries of wars. The nation watched it burn through the night, and craftspeople then spent five years restoring the gate.
+      summary: A fire brought down the upper storey of Sungnyemun, the wooden gatehouse that had come through six centuries of wars. The nation watched it burn through the night, and craftspeople then spent five years restoring the gate.
     ja:
       title: 崇礼門の火災
-      summary: '600年にわたり戦乱を耐えてきた崇礼門の木造の楼閣が放火で燃え、夜のうちに上層が崩れ落ちました。国中が見守ったこの火災のあと、職人たちが5年をかけて門を復旧しました。'
+      summary: '600年にわたり戦乱を耐えてきた崇礼門の木造の楼閣が炎に包まれ、夜のうちに上層が崩れ落ちました。国中が見守ったこの火災のあと、職人たちが5年をかけて門を復旧しました。'
     zh-Hans:
       title: 崇礼门火灾
-      summary: 历经六百年战乱而幸存的崇礼门木构门楼遭人纵火，上层在一夜之间坍塌。这场举国关注的大火之后，工匠们用五年时间修复了城门。
+      summary: 历经六百年战乱而幸存的崇礼门木构门楼陷入火海，上层在一夜之间坍塌。这场举国关注的大火之后，工匠们用五年时间修复了城门。
     es:
       title: Arde Sungnyemun
-      summary: Un incendio provocado derribó el piso superior de Sungnyemun, la puerta de madera que había resistido seis siglos de guerras. El país la vio arder durante la noche, y los artesanos dedicaron después cinco años a restaurarla.
+      summary: Un incendio derribó el piso superior de Sungnyemun, la puerta de madera que había resistido seis siglos de guerras. El país la vio arder durante la noche, y los artesanos dedicaron después cinco años a restaurarla.
     pt:
       title: Sungnyemun em chamas
-      summary: Um incêndio criminoso derrubou o andar superior de Sungnyemun, o portão de madeira que resistira a seis séculos de guerras. O país o viu queimar noite adentro, e artesãos passaram depois cinco anos a restaurá-lo.
+      summary: Um incêndio derrubou o andar superior de Sungnyemun, o portão de madeira que resistira a seis séculos de guerras. O país o viu queimar noite adentro, e artesãos passaram depois cinco anos a restaurá-lo.
     vi:
       title: Cổng Sungnyemun bốc cháy
-      summary: Một vụ phóng hỏa làm sập tầng trên vọng lâu gỗ của Sungnyemun, công trình đã trụ vững qua sáu thế kỷ binh lửa. Cả nước dõi theo đám cháy suốt đêm, và các nghệ nhân mất năm năm để phục dựng cổng.
+      summary: Một trận hỏa hoạn làm sập tầng trên vọng lâu gỗ của Sungnyemun, công trình đã trụ vững qua sáu thế kỷ binh lửa. Cả nước dõi theo đám cháy suốt đêm, và các nghệ nhân mất năm năm để phục dựng cổng.
     th:
       title: ไฟไหม้ประตูซุงนเยมุน
-      summary: การวางเพลิงทำให้ชั้นบนของหอประตูไม้ซุงนเยมุนซึ่งรอดสงครามมาหกศตวรรษพังลง คนทั้งประเทศเฝ้าดูเปลวไฟตลอดคืน และช่างฝีมือใช้เวลาห้าปีบูรณะประตูขึ้นใหม่
+      summary: เพลิงไหม้ทำให้ชั้นบนของหอประตูไม้ซุงนเยมุนซึ่งรอดสงครามมาหกศตวรรษพังลง คนทั้งประเทศเฝ้าดูเปลวไฟตลอดคืน และช่างฝีมือใช้เวลาห้าปีบูรณะประตูขึ้นใหม่
     id:
       title: Sungnyemun terbakar
-      summary: Kebakaran yang disengaja meruntuhkan tingkat atas Sungnyemun, gerbang kayu yang telah melewati enam abad peperangan. Seluruh negeri menyaksikannya terbakar sepanjang malam, dan para perajin lalu memugarnya selama lima tahun.
+      summary: Kebakaran meruntuhkan tingkat atas Sungnyemun, gerbang kayu yang telah melewati enam abad peperangan. Seluruh negeri menyaksikannya terbakar sepanjang malam, dan para perajin lalu memugarnya selama lima tahun.
 - id: 1438-heumgyeonggak-completed
   year: 1438
   calendar: gregorian

@@ -11,7 +11,7 @@
       summary: 나라 잃은 슬픔을 시 빼앗긴 들에도 봄은 오는가에 담은 이상화가 광복을 두 해 앞두고 세상을 떠났습니다. 그가 마지막 나날을 보낸 한옥은 대구 근대골목에 보존되어 있습니다.
     en:
       title: The poet Yi Sang-hwa dies
-      summary: Yi Sang-hwa, who voiced the grief of a colonised nation in the poem Does Spring Come to Stolen Fields, died two years before liberation. The house where he spent his last years is preserved on Daegu's Modern History Alley.
+      summary: Yi Sang-hwa, who voiced the grief of a colonised nation in the poem Does Spring Come to Stolen Fields, died two years before liberation. The house where he spent his last years is preserved on Daegu's Modern History Streets.
     ja:
       title: 詩人の李相和が死去
       summary: 国を失った悲しみを詩「奪われた野にも春は来るか」にうたった李相和が、解放の2年前に亡くなりました。晩年を過ごした家は、大邱の近代路地に保存されています。

@@ -1,35 +1,35 @@
-- id: 1931-campaign-for-yi-sun-sin-sites
-  year: 1931
+- id: 2009-jingwansa-flag-found
+  year: 2009
   calendar: gregorian
-  placeIds: [tour-125945]
+  placeIds: [tour-127220]
   source:
-    dataset: kowiki-article
-    reference: 현충사
+    dataset: khs
+    reference: '1121121420000'
   texts:
     ko:
-      title: 이순신 유적을 지킨 성금
-      summary: 이순신의 묘에 딸린 땅이 빚 때문에 경매에 넘어간다는 보도가 나오자 충무공 유적 보존회가 결성되었습니다. 일제 강점기에 전국에서 모인 성금으로 빚을 갚고 이듬해 현충사를 다시 세웠습니다.
+      title: 진관사 벽 속에서 나온 태극기
+      summary: 북한산 자락의 진관사에서 칠성각을 수리하던 중, 벽 속에 숨겨 둔 태극기와 1919년의 독립운동 신문들이 발견되었습니다. 일장기 위에 먹으로 태극과 사괘를 덧그린 이 깃발은 2021년 보물로 지정되었습니다.
     en:
-      title: Koreans rally to save Yi Sun-sin's land
-      summary: After newspapers reported that land attached to Admiral Yi Sun-sin's grave faced auction for debt, a preservation society was formed. Donations from across colonial Korea paid off the debt and rebuilt his shrine, Hyeonchungsa, the following year.
+      title: A flag is found in a temple wall
+      summary: Repairs at Jingwansa Temple, at the foot of Bukhansan, uncovered a Korean flag hidden in a wall with independence newspapers from 1919. Made by painting in ink over a Japanese flag, it was designated a Treasure in 2021.
     ja:
-      title: 李舜臣の遺跡を守った募金
-      summary: 李舜臣の墓に付属する土地が借金で競売にかけられると報じられ、遺跡の保存会が結成されました。植民地下の全国から集まった寄付で借金を返し、翌年には顕忠祠が再建されました。
+      title: 津寛寺の壁から見つかった太極旗
+      summary: 北漢山のふもとの津寛寺でお堂を修理していたところ、壁の中に隠された太極旗と1919年の独立運動の新聞が見つかりました。日章旗の上に墨で太極と四卦を描き重ねたこの旗は、2021年に宝物に指定されました。
     zh-Hans:
-      title: 捐款守护李舜臣遗迹
-      summary: 报纸披露李舜臣墓的附属土地因债务面临拍卖后，遗迹保存会随即成立。日据下的各地民众捐款还清了债务，并于次年重建显忠祠。
+      title: 津宽寺墙中发现太极旗
+      summary: 北汉山脚下的津宽寺修缮殿阁时，发现了藏在墙中的一面太极旗和1919年的独立运动报纸。这面旗是在日本国旗上用墨改绘而成的，2021年被指定为宝物。
     es:
-      title: Una colecta salva las tierras de Yi Sun-sin
-      summary: Al publicarse que las tierras de la tumba del almirante Yi Sun-sin iban a subastarse por deudas, se formó una sociedad de conservación. Donativos de toda la Corea colonial saldaron la deuda y reconstruyeron al año siguiente su santuario, Hyeonchungsa.
+      title: Una bandera en el muro de un templo
+      summary: Unas obras en el Templo Jingwansa, al pie de Bukhansan, sacaron a la luz una bandera coreana oculta en un muro junto con periódicos independentistas de 1919. Pintada con tinta sobre una bandera japonesa, fue declarada Tesoro en 2021.
     pt:
-      title: Doações salvam as terras de Yi Sun-sin
-      summary: Quando os jornais noticiaram que as terras do túmulo do almirante Yi Sun-sin iriam a leilão por dívidas, formou-se uma sociedade de preservação. Doações de toda a Coreia colonial quitaram a dívida e reergueram no ano seguinte seu santuário, Hyeonchungsa.
+      title: Uma bandeira na parede de um templo
+      summary: Uma reforma no Templo Jingwansa, ao pé do Bukhansan, revelou uma bandeira coreana escondida na parede com jornais independentistas de 1919. Pintada a nanquim sobre uma bandeira japonesa, ela foi declarada Tesouro em 2021.
     vi:
-      title: Quyên góp giữ đất của Yi Sun-sin
-      summary: Khi báo đưa tin đất hương hỏa của mộ Đô đốc Yi Sun-sin sắp bị đấu giá vì nợ, một hội bảo tồn được thành lập. Tiền quyên góp từ khắp đất nước thuộc địa đã trả hết nợ và dựng lại Đền Hyeonchungsa vào năm sau.
+      title: Lá cờ trong vách chùa
+      summary: Khi tu sửa Chùa Jingwansa dưới chân núi Bukhansan, người ta tìm thấy một lá cờ Thái cực giấu trong vách cùng những tờ báo của phong trào độc lập năm 1919. Được vẽ bằng mực đè lên cờ Nhật, lá cờ được công nhận là Bảo vật năm 2021.
     th:
-      title: เงินบริจาครักษาที่ดินของอีซุนชิน
-      summary: เมื่อมีข่าวว่าที่ดินของสุสานแม่ทัพอีซุนชินจะถูกประมูลใช้หนี้ จึงมีการตั้งสมาคมอนุรักษ์ขึ้น เงินบริจาคจากทั่วเกาหลียุคอาณานิคมใช้หนี้จนหมดและสร้างศาลฮยอนชุงซาขึ้นใหม่ในปีถัดมา
+      title: พบธงชาติในผนังวัด
+      summary: ระหว่างซ่อมแซมวัดชินกวันซาที่เชิงเขาพุกฮันซาน มีการพบธงชาติเกาหลีซ่อนอยู่ในผนังพร้อมหนังสือพิมพ์ของขบวนการเอกราชจาก ค.ศ. 1919 ธงผืนนี้วาดด้วยหมึกทับธงญี่ปุ่น และได้รับการขึ้นทะเบียนเป็นสมบัติล้ำค่าใน ค.ศ. 2021
     id:
-      title: Sumbangan menyelamatkan tanah Yi Sun-sin
-      summary: Setelah koran memberitakan tanah makam Laksamana Yi Sun-sin akan dilelang karena utang, sebuah perhimpunan pelestarian dibentuk. Sumbangan dari seluruh Korea yang terjajah melunasi utang itu dan membangun kembali kuilnya, Hyeonchungsa, pada tahun berikutnya.
+      title: Bendera ditemukan di dinding kuil
+      summary: Perbaikan Kuil Jingwansa di kaki Bukhansan menyingkap bendera Korea yang disembunyikan di dalam dinding bersama surat kabar gerakan kemerdekaan dari tahun 1919. Bendera yang dilukis dengan tinta di atas bendera Jepang ini ditetapkan sebagai Pusaka pada 2021.

@@ -1,3 +1,38 @@
+- id: 1972-south-north-joint-statement
+  year: 1972
+  calendar: gregorian
+  placeIds: [tour-127548]
+  source:
+    dataset: wikidata
+    reference: Q10854405
+  texts:
+    ko:
+      title: '7·4 남북 공동 성명'
+      summary: 남과 북이 분단 뒤 처음으로 자주, 평화, 민족 대단결이라는 통일 원칙에 합의했다고 함께 발표했습니다. 같은 해 파주에는 북에 고향을 둔 사람들을 위한 임진각이 세워졌습니다.
+    en:
+      title: The two Koreas issue a joint statement
+      summary: 'For the first time since division, Seoul and Pyongyang agreed on principles for reunification: independence, peace and national unity. That same year Imjingak was built in Paju for people cut off from homes in the North.'
+    ja:
+      title: 南北共同声明の発表
+      summary: 南北が分断後初めて、自主、平和、民族大団結という統一の原則に合意したと発表しました。同じ年、坡州には北に故郷を持つ人々のための臨津閣が建てられました。
+    zh-Hans:
+      title: 南北发表联合声明
+      summary: 南北双方自分裂以来首次就自主、和平、民族大团结的统一原则达成一致。同年，坡州为故乡在北方的人们建起了临津阁。
+    es:
+      title: Comunicado conjunto de las dos Coreas
+      summary: 'Por primera vez desde la división, Seúl y Pionyang acordaron principios para la reunificación: independencia, paz y unidad nacional. Ese año se construyó Imjingak, en Paju, para quienes no podían volver a su hogar en el Norte.'
+    pt:
+      title: Comunicado conjunto das duas Coreias
+      summary: 'Pela primeira vez desde a divisão, Seul e Pyongyang acordaram princípios para a reunificação: independência, paz e unidade nacional. No mesmo ano, Imjingak foi erguido em Paju para quem não podia voltar à terra natal no Norte.'
+    vi:
+      title: Hai miền ra tuyên bố chung
+      summary: 'Lần đầu kể từ khi chia cắt, Seoul và Bình Nhưỡng nhất trí các nguyên tắc thống nhất: tự chủ, hòa bình và đại đoàn kết dân tộc. Cùng năm ấy, Imjingak được xây ở Paju cho những người có quê ở miền Bắc.'
+    th:
+      title: สองเกาหลีออกแถลงการณ์ร่วม
+      summary: โซลและเปียงยางตกลงหลักการรวมชาติเป็นครั้งแรกนับแต่แบ่งประเทศ ได้แก่ การพึ่งตนเอง สันติภาพ และเอกภาพของชนชาติ ปีเดียวกันมีการสร้างอิมจินกักในพาจูเพื่อผู้พลัดถิ่นจากภาคเหนือ
+    id:
+      title: Kedua Korea mengeluarkan pernyataan bersama
+      summary: 'Untuk pertama kalinya sejak terbelah, Seoul dan Pyongyang menyepakati asas penyatuan: kemandirian, perdamaian, dan persatuan bangsa. Pada tahun yang sama Imjingak dibangun di Paju bagi mereka yang terpisah dari kampung di Utara.'
 - id: 1762-prince-sado-confined
   year: 1762
   calendar: gregorian
@@ -34,41 +69,6 @@
     id:
       title: Pangeran Sado dikurung dalam peti beras
       summary: Di Istana Changgyeonggung, Raja Yeongjo mencopot putranya, Sado, dan mengurungnya dalam peti beras hingga meninggal delapan hari kemudian. Putra Sado, Raja Jeongjo, kelak memindahkan makamnya ke Yungneung sekarang.
-- id: 1972-south-north-joint-statement
-  year: 1972
-  calendar: gregorian
-  placeIds: [tour-127548]
-  source:
-    dataset: wikidata
-    reference: Q10854405
-  texts:
-    ko:
-      title: '7·4 남북 공동 성명'
-      summary: 남과 북이 분단 뒤 처음으로 자주, 평화, 민족 대단결이라는 통일 원칙에 합의했다고 함께 발표했습니다. 같은 해 파주에는 북에 고향을 둔 사람들을 위한 임진각이 세워졌습니다.
-    en:
-      title: The two Koreas issue a joint statement
-      summary: 'For the first time since division, Seoul and Pyongyang agreed on principles for reunification: independence, peace and national unity. That same year Imjingak was built in Paju for people cut off from homes in the North.'
-    ja:
-      title: 南北共同声明の発表
-      summary: 南北が分断後初めて、自主、平和、民族大団結という統一の原則に合意したと発表しました。同じ年、坡州には北に故郷を持つ人々のための臨津閣が建てられました。
-    zh-Hans:
-      title: 南北发表联合声明
-      summary: 南北双方自分裂以来首次就自主、和平、民族大团结的统一原则达成一致。同年，坡州为故乡在北方的人们建起了临津阁。
-    es:
-      title: Comunicado conjunto de las dos Coreas
-      summary: 'Por primera vez desde la división, Seúl y Pionyang acordaron principios para la reunificación: independencia, paz y unidad nacional. Ese año se construyó Imjingak, en Paju, para quienes no podían volver a su hogar en el Norte.'
-    pt:
-      title: Comunicado conjunto das duas Coreias
-      summary: 'Pela primeira vez desde a divisão, Seul e Pyongyang acordaram princípios para a reunificação: independência, paz e unidade nacional. No mesmo ano, Imjingak foi erguido em Paju para quem não podia voltar à terra natal no Norte.'
-    vi:
-      title: Hai miền ra tuyên bố chung
-      summary: 'Lần đầu kể từ khi chia cắt, Seoul và Bình Nhưỡng nhất trí các nguyên tắc thống nhất: tự chủ, hòa bình và đại đoàn kết dân tộc. Cùng năm ấy, Imjingak được xây ở Paju cho những người có quê ở miền Bắc.'
-    th:
-      title: สองเกาหลีออกแถลงการณ์ร่วม
-      summary: โซลและเปียงยางตกลงหลักการรวมชาติเป็นครั้งแรกนับแต่แบ่งประเทศ ได้แก่ การพึ่งตนเอง สันติภาพ และเอกภาพของชนชาติ ปีเดียวกันมีการสร้างอิมจินกักในพาจูเพื่อผู้พลัดถิ่นจากภาคเหนือ
-    id:
-      title: Kedua Korea mengeluarkan pernyataan bersama
-      summary: 'Untuk pertama kalinya sejak terbelah, Seoul dan Pyongyang menyepakati asas penyatuan: kemandirian, perdamaian, dan persatuan bangsa. Pada tahun yang sama Imjingak dibangun di Paju bagi mereka yang terpisah dari kampung di Utara.'
 - id: 1936-ssanggyesa-earthquake
   year: 1936
   calendar: gregorian

@@ -4,7 +4,7 @@
   placeIds: [tour-126681]
   source:
     dataset: web
-    reference: https://aju.news/537164.html
+    reference: http://kids.donga.com/?ptype=article&no=20190707152742784750&psub=news&gbn=03
   texts:
     ko:
       title: 무령왕릉이 열리다

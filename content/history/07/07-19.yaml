@@ -4,7 +4,7 @@
   placeIds: [tour-126509]
   source:
     dataset: annals
-    reference: wza_14407019_002
+    reference: wzb_10007019_001
   texts:
     ko:
       title: 고종, 황위에서 밀려나다

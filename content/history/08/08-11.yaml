@@ -11,8 +11,8 @@
       title: 성균관 유생들, 학교를 비우다
       summary: 성균관이 추천한 인재를 조정이 등용하지 않자 유생들이 항의의 뜻으로 학교를 비우고 나갔습니다. 공관이라 불린 이런 집단행동은 임금도 무시하기 어려운 조선식 동맹 휴학이었습니다.
     en:
-      title: Students walk out of Sungkyunkwan
-      summary: Students emptied the national academy in protest after the personnel ministry ignored the candidates their school had recommended for office. Such walkouts from Sungkyunkwan were an accepted form of dissent that even kings found hard to ignore.
+      title: Students walk out of Seonggyungwan
+      summary: Students emptied the national academy in protest after the personnel ministry ignored the candidates their school had recommended for office. Such walkouts from Seonggyungwan were an accepted form of dissent that even kings found hard to ignore.
     ja:
       title: 成均館の学生が一斉退去
       summary: 成均館の推薦した人材が登用されなかったことに抗議し、学生たちが学舎を空にしました。こうした集団行動は、王でさえ無視しにくい意思表示の方法でした。
@@ -20,17 +20,17 @@
       title: 成均馆儒生空馆抗议
       summary: 因朝廷没有任用成均馆推荐的人选，儒生们集体离校以示抗议。这种称为空馆的罢课，连国王也难以置之不理。
     es:
-      title: Los estudiantes abandonan Sungkyunkwan
-      summary: Los alumnos vaciaron la academia nacional porque el ministerio ignoró a los candidatos que la escuela había recomendado. Estas huelgas de Sungkyunkwan eran una protesta aceptada que ni los reyes podían desoír fácilmente.
+      title: Los estudiantes abandonan Seonggyungwan
+      summary: Los alumnos vaciaron la academia nacional porque el ministerio ignoró a los candidatos que la escuela había recomendado. Estas huelgas de Seonggyungwan eran una protesta aceptada que ni los reyes podían desoír fácilmente.
     pt:
-      title: Estudantes abandonam Sungkyunkwan
-      summary: Os alunos esvaziaram a academia nacional porque o ministério ignorou os candidatos recomendados pela escola. Essas greves de Sungkyunkwan eram um protesto aceito que nem os reis ignoravam com facilidade.
+      title: Estudantes abandonam Seonggyungwan
+      summary: Os alunos esvaziaram a academia nacional porque o ministério ignorou os candidatos recomendados pela escola. Essas greves de Seonggyungwan eram um protesto aceito que nem os reis ignoravam com facilidade.
     vi:
-      title: Nho sinh Sungkyunkwan bãi khóa
-      summary: Nho sinh đồng loạt rời trường quốc học vì triều đình không bổ dụng người do trường tiến cử. Những cuộc bãi khóa như vậy ở Sungkyunkwan là cách phản đối mà nhà vua cũng khó làm ngơ.
+      title: Nho sinh Seonggyungwan bãi khóa
+      summary: Nho sinh đồng loạt rời trường quốc học vì triều đình không bổ dụng người do trường tiến cử. Những cuộc bãi khóa như vậy ở Seonggyungwan là cách phản đối mà nhà vua cũng khó làm ngơ.
     th:
       title: นักศึกษาซองคยุนกวานผละเรียน
       summary: นักศึกษาพากันออกจากสำนักศึกษาหลวงเพื่อประท้วงที่ราชสำนักไม่แต่งตั้งผู้ที่สำนักเสนอชื่อ การผละเรียนเช่นนี้ของซองคยุนกวานเป็นวิธีคัดค้านที่แม้กษัตริย์ก็ยากจะเพิกเฉย
     id:
-      title: Pelajar Sungkyunkwan mogok
-      summary: Para pelajar mengosongkan akademi nasional karena kementerian mengabaikan calon pejabat usulan sekolah mereka. Aksi mogok di Sungkyunkwan adalah bentuk protes yang diakui dan sulit diabaikan raja sekalipun.
+      title: Pelajar Seonggyungwan mogok
+      summary: Para pelajar mengosongkan akademi nasional karena kementerian mengabaikan calon pejabat usulan sekolah mereka. Aksi mogok di Seonggyungwan adalah bentuk protes yang diakui dan sulit diabaikan raja sekalipun.

@@ -10,7 +10,7 @@
       title: 강우규, 새 총독에게 폭탄을 던지다
       summary: 예순이 넘은 강우규가 서울에 도착한 새 총독 사이토의 마차에 폭탄을 던졌으나, 총독은 무사했고 주변에서 사상자가 났습니다. 이듬해 순국한 그의 동상이 현장인 옛 서울역 앞에 서 있습니다.
     en:
-      title: A bomb greets the new governor-general
+      title: Kang U-gyu attacks the new governor-general
       summary: Kang U-gyu, an activist in his sixties, threw a bomb at the arriving Japanese governor-general, missing him but causing casualties nearby. Executed the next year, he is commemorated by a statue at the scene, outside old Seoul Station.
     ja:
       title: 姜宇奎、新総督に爆弾を投げる
@@ -19,10 +19,10 @@
       title: 姜宇奎向新任总督投弹
       summary: 年过六旬的姜宇奎向刚到任的日本总督投掷炸弹，总督无恙，周围有人伤亡。他次年被处死，铜像立在事发地旧首尔站前。
     es:
-      title: Una bomba recibe al gobernador general
+      title: Kang U-gyu ataca al nuevo gobernador general
       summary: El sexagenario Kang U-gyu lanzó una bomba al nuevo gobernador japonés, que salió ileso, aunque hubo víctimas alrededor. Ejecutado al año siguiente, tiene una estatua en el lugar, ante la antigua estación de Seúl.
     pt:
-      title: Uma bomba recebe o governador-geral
+      title: Kang U-gyu ataca o novo governador-geral
       summary: O sexagenário Kang U-gyu lançou uma bomba contra o novo governador japonês, que saiu ileso, mas houve vítimas ao redor. Executado no ano seguinte, tem uma estátua no local, diante da antiga estação de Seul.
     vi:
       title: Kang U-gyu ném bom tân toàn quyền
@@ -31,5 +31,5 @@
       title: คังอูกยูขว้างระเบิดใส่ข้าหลวงใหญ่
       summary: คังอูกยูวัยหกสิบเศษขว้างระเบิดใส่ข้าหลวงใหญ่ญี่ปุ่นคนใหม่ ซึ่งรอดมาได้ แต่คนรอบข้างบาดเจ็บล้มตาย เขาถูกประหารในปีถัดมา และมีรูปปั้นอยู่ที่เกิดเหตุหน้าสถานีโซลเดิม
     id:
-      title: Bom menyambut gubernur jenderal baru
+      title: Kang U-gyu menyerang gubernur jenderal baru
       summary: Kang U-gyu, pejuang berusia enam puluhan, melempar bom ke gubernur jenderal Jepang yang baru tiba; sasarannya selamat, tetapi jatuh korban di sekitarnya. Ia dieksekusi setahun kemudian, dan patungnya berdiri di depan Stasiun Seoul lama.

@@ -1,35 +1,35 @@
-- id: 936-death-of-gyeon-hwon
-  year: 936
-  calendar: lunar
-  placeIds: [tour-1627027]
+- id: 1945-japanese-surrender-in-seoul
+  year: 1945
+  calendar: gregorian
+  placeIds: [tour-126508]
   source:
-    dataset: kowiki-article
-    reference: 견훤
+    dataset: kowiki-day-page
+    reference: '09-09'
   texts:
     ko:
-      title: 견훤, 세상을 떠나다
-      summary: 아들에게 쫓겨난 뒤 고려 편에 서서 자신이 세운 후백제를 무너뜨린 견훤이 황산의 절에서 숨을 거두었습니다. 논산에 전하는 그의 무덤은 옛 도읍 전주를 바라보고 있습니다.
+      title: 조선총독부, 항복 문서에 서명하다
+      summary: 마지막 조선 총독과 일본군 지휘관들이 서울에서 항복 문서에 서명해 38선 이남의 통치권이 미군에 넘어갔습니다. 조인식이 열린 총독부 청사는 경복궁 안에 있었으며, 1990년대에 철거되었습니다.
     en:
-      title: Gyeon Hwon dies as his kingdom falls
-      summary: Gyeon Hwon died at a temple just after helping Goryeo destroy Later Baekje, the state he had founded and lost to his son. The tomb attributed to him in Nonsan faces Jeonju, his old capital.
+      title: Japan's surrender is signed in Seoul
+      summary: The last Japanese governor-general and military commanders signed their surrender in Seoul, handing control south of the 38th parallel to American forces. The colonial headquarters where they met stood inside Gyeongbokgung Palace until its demolition in the 1990s.
     ja:
-      title: 甄萱が死去
-      summary: 息子に国を奪われ、高麗とともに自ら建てた後百済を滅ぼした甄萱が、寺で亡くなりました。論山に伝わる墓は、かつての都の全州を向いています。
+      title: ソウルで降伏文書に調印
+      summary: 最後の朝鮮総督と日本軍の司令官らがソウルで降伏文書に署名し、38度線以南の統治権がアメリカ軍に移りました。調印式が行われた総督府庁舎は景福宮の中にあり、1990年代に撤去されました。
     zh-Hans:
-      title: 甄萱去世
-      summary: 被儿子夺位后，甄萱协助高丽灭掉自己建立的后百济，随即在寺中去世。论山相传为其墓的坟丘朝向故都全州。
+      title: 日方在首尔签署降书
+      summary: 末任朝鲜总督与日军指挥官在首尔签署降书，三八线以南的统治权移交给美军。举行签字仪式的总督府大楼位于景福宫内，已于二十世纪九十年代拆除。
     es:
-      title: Muere Gyeon Hwon
-      summary: Gyeon Hwon murió en un templo tras ayudar a Goryeo a destruir Baekje Posterior, el reino que fundó y le arrebató su hijo. La tumba que se le atribuye en Nonsan mira a Jeonju, su antigua capital.
+      title: Japón firma la rendición en Seúl
+      summary: El último gobernador general japonés y los mandos militares firmaron su rendición en Seúl y cedieron a las fuerzas estadounidenses el control al sur del paralelo 38. La sede colonial donde se reunieron se alzó dentro del Palacio Gyeongbokgung hasta su demolición en los años noventa.
     pt:
-      title: Morre Gyeon Hwon
-      summary: Gyeon Hwon morreu num templo após ajudar Goryeo a destruir Baekje Posterior, o reino que fundara e perdera para o filho. O túmulo atribuído a ele em Nonsan volta-se para Jeonju, sua antiga capital.
+      title: O Japão assina a rendição em Seul
+      summary: O último governador-geral japonês e os comandantes militares assinaram a rendição em Seul, entregando às forças americanas o controle ao sul do paralelo 38. A sede colonial onde se reuniram ficou dentro do Palácio Gyeongbokgung até ser demolida, na década de 1990.
     vi:
-      title: Gyeon Hwon qua đời
-      summary: Gyeon Hwon mất trong một ngôi chùa sau khi giúp Goryeo diệt Hậu Baekje, nước ông lập rồi bị con cướp ngôi. Ngôi mộ được cho là của ông ở Nonsan hướng về cố đô Jeonju.
+      title: Nhật ký văn kiện đầu hàng tại Seoul
+      summary: Viên toàn quyền Nhật cuối cùng và các tư lệnh quân đội ký văn kiện đầu hàng tại Seoul, trao quyền kiểm soát phía nam vĩ tuyến 38 cho quân đội Mỹ. Phủ toàn quyền, nơi diễn ra lễ ký, nằm trong Cung điện Gyeongbokgung cho đến khi bị phá dỡ vào thập niên 1990.
     th:
-      title: คยอนฮวอนสวรรคต
-      summary: คยอนฮวอนสวรรคตในวัดหลังช่วยโครยอทำลายแพ็กเจยุคหลัง อาณาจักรที่ทรงตั้งขึ้นและถูกโอรสชิงไป สุสานที่เชื่อว่าเป็นของพระองค์ในนนซันหันสู่ชอนจู เมืองหลวงเก่า
+      title: ญี่ปุ่นลงนามยอมจำนนที่โซล
+      summary: ข้าหลวงใหญ่ญี่ปุ่นคนสุดท้ายและผู้บัญชาการทหารลงนามยอมจำนนที่โซล โดยมอบอำนาจปกครองพื้นที่ใต้เส้นขนานที่ 38 ให้กองทัพสหรัฐ อาคารที่ทำการข้าหลวงใหญ่ซึ่งใช้จัดพิธีตั้งอยู่ในพระราชวังคยองบกกุงจนถูกรื้อถอนในช่วงทศวรรษ 1990
     id:
-      title: Gyeon Hwon wafat
-      summary: Gyeon Hwon wafat di sebuah kuil setelah membantu Goryeo menghancurkan Baekje Akhir, kerajaan yang ia dirikan lalu direbut putranya. Makam yang diyakini miliknya di Nonsan menghadap Jeonju, bekas ibu kotanya.
+      title: Jepang menandatangani penyerahan di Seoul
+      summary: Gubernur jenderal Jepang terakhir dan para panglima militer menandatangani penyerahan diri di Seoul, mengalihkan kendali di selatan garis lintang 38 kepada pasukan Amerika. Gedung pemerintahan kolonial tempat upacara itu berdiri di dalam Istana Gyeongbokgung hingga dibongkar pada tahun 1990-an.

@@ -3,8 +3,8 @@
   calendar: gregorian
   placeIds: [tour-129790]
   source:
-    dataset: wikidata
-    reference: Q12600580
+    dataset: kowiki-day-page
+    reference: '09-11'
   texts:
     ko:
       title: 임시정부, 하나로 합치다

@@ -1,35 +1,36 @@
-- id: 1996-first-busan-film-festival
-  year: 1996
+- id: 1458-tripitaka-copies-presented
+  year: 1458
   calendar: gregorian
-  placeIds: [tour-1957694]
+  lunarDate: { year: 1458, month: 7, day: 27 }
+  placeIds: [tour-126175]
   source:
-    dataset: tourapi
-    reference: '127488'
+    dataset: annals
+    reference: wga_10407027_003
   texts:
     ko:
-      title: 제1회 부산국제영화제 개막
-      summary: 작지만 권위 있는 영화제를 내세운 부산국제영화제가 첫 막을 올렸습니다. 관객이 몰려든 자갈치시장 건너편 남포동 극장가는 영화인들의 손도장이 깔린 광장이 되었습니다.
+      title: 새로 찍은 대장경을 바치다
+      summary: 해인사에서 경전 인쇄를 감독한 관리가 새로 찍은 대장경 세 벌을 불심 깊은 세조에게 바쳤습니다. 이때 쓰인 팔만여 장의 고려 목판은 지금도 해인사에 보관되어 있습니다.
     en:
-      title: The first Busan film festival opens
-      summary: Busan launched the international film festival that would grow into one of Asia's most important. The cinema streets of Nampo-dong, across from Jagalchi Market, filled with fans and became a square paved with filmmakers' handprints.
+      title: New copies of the Tripitaka for King Sejo
+      summary: The official supervising the printing of scriptures at Haeinsa Temple presented three new sets of the Buddhist canon to the devout King Sejo. The more than eighty thousand Goryeo woodblocks used to print them are still kept at the temple.
     ja:
-      title: 第一回釜山国際映画祭が開幕
-      summary: 後にアジア有数となる釜山国際映画祭が初めて開かれました。観客であふれたチャガルチ市場向かいの南浦洞の映画街は、映画人の手形が並ぶ広場になりました。
+      title: 新たに刷った大蔵経を献上
+      summary: 海印寺で経典の印刷を監督した役人が、新しく刷った大蔵経三部を信仰の篤い世祖に献上しました。このとき使われた八万枚余りの高麗時代の版木は、今も海印寺に保管されています。
     zh-Hans:
-      title: 首届釜山国际电影节开幕
-      summary: 日后跻身亚洲重要影展的釜山国际电影节首次举办。札嘎其市场对面的南浦洞影院街挤满观众，后来成了铺有电影人手印的广场。
+      title: 新印大藏经进献世祖
+      summary: 在海印寺监督印经的官员，将三部新印的大藏经进献给笃信佛教的世祖。当时所用的八万多块高丽经板，至今仍保存在海印寺。
     es:
-      title: Primer festival de cine de Busan
-      summary: Busan estrenó el festival que llegaría a ser uno de los grandes de Asia. La zona de cines de Nampo-dong, frente al mercado Jagalchi, se llenó de público y hoy luce huellas de cineastas.
+      title: Nuevas copias del Tripitaka para el rey Sejo
+      summary: El funcionario que supervisaba la impresión de escrituras en el Templo Haeinsa entregó tres juegos nuevos del canon budista al devoto rey Sejo. Las más de ochenta mil planchas de madera de Goryeo con que se imprimieron siguen en el templo.
     pt:
-      title: Primeiro festival de cinema de Busan
-      summary: Busan estreou o festival que se tornaria um dos maiores da Ásia. A área de cinemas de Nampo-dong, diante do mercado Jagalchi, lotou e virou uma praça com marcas de mãos de cineastas.
+      title: Novas cópias do Tripitaka para o rei Sejo
+      summary: O funcionário que supervisionava a impressão de escrituras no Templo Haeinsa entregou três novos conjuntos do cânone budista ao devoto rei Sejo. As mais de oitenta mil matrizes de madeira de Goryeo usadas na impressão continuam no templo.
     vi:
-      title: Liên hoan phim Busan đầu tiên
-      summary: Busan khai mạc liên hoan phim về sau thuộc hàng quan trọng nhất châu Á. Phố rạp Nampo-dong đối diện chợ Jagalchi chật kín khán giả và trở thành quảng trường lát dấu tay các nhà làm phim.
+      title: Dâng Đại tạng kinh mới in lên vua Sejo
+      summary: Viên quan giám sát việc in kinh ở Chùa Haeinsa dâng ba bộ Đại tạng kinh mới in lên vua Sejo, một người sùng đạo Phật. Hơn tám mươi nghìn mộc bản thời Goryeo dùng để in vẫn được lưu giữ tại chùa.
     th:
-      title: เทศกาลภาพยนตร์ปูซานครั้งแรก
-      summary: ปูซานเปิดเทศกาลภาพยนตร์ที่ต่อมาเป็นงานสำคัญของเอเชีย ย่านโรงหนังนัมโพดงตรงข้ามตลาดชากัลชีแน่นไปด้วยผู้ชม และกลายเป็นลานประดับรอยมือคนทำหนัง
+      title: ถวายพระไตรปิฎกฉบับพิมพ์ใหม่
+      summary: ขุนนางผู้ควบคุมการพิมพ์คัมภีร์ที่วัดแฮอินซาถวายพระไตรปิฎกที่พิมพ์ใหม่สามชุดแด่พระเจ้าเซโจผู้ทรงเลื่อมใสในพุทธศาสนา แม่พิมพ์ไม้สมัยโครยอกว่าแปดหมื่นแผ่นที่ใช้พิมพ์ยังคงเก็บรักษาไว้ที่วัดแห่งนี้
     id:
-      title: Festival film Busan pertama
-      summary: Busan membuka festival film yang kelak menjadi salah satu yang terpenting di Asia. Kawasan bioskop Nampo-dong di seberang Pasar Jagalchi dipadati penonton dan menjadi alun-alun berhias cap tangan sineas.
+      title: Cetakan baru Tripitaka untuk Raja Sejo
+      summary: Pejabat yang mengawasi pencetakan kitab di Kuil Haeinsa mempersembahkan tiga set baru kanon Buddha kepada Raja Sejo yang taat beragama. Lebih dari delapan puluh ribu papan kayu zaman Goryeo yang dipakai untuk mencetaknya masih tersimpan di kuil itu.

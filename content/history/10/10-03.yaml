@@ -4,7 +4,7 @@
   placeIds: [tour-127802]
   source:
     dataset: web
-    reference: http://www.hynews.kr/news/view_OLD.php?idx=16463
+    reference: https://wowtv.co.kr/NewsCenter/News/Read?articleId=A201509170015
   texts:
     ko:
       title: 양력으로 맞은 첫 개천절

@@ -3,8 +3,8 @@
   calendar: gregorian
   placeIds: [tour-1849416]
   source:
-    dataset: wikidata
-    reference: Q623792
+    dataset: kowiki-day-page
+    reference: '10-17'
   texts:
     ko:
       title: '10월 유신 선포'

@@ -1,36 +1,36 @@
-- id: 1306-death-of-an-hyang
-  year: 1306
+- id: 1620-gyeongungung-halls-dismantled
+  year: 1620
   calendar: gregorian
-  lunarDate: { year: 1306, month: 9, day: 12 }
-  placeIds: [tour-126201]
+  lunarDate: { year: 1620, month: 10, day: 3 }
+  placeIds: [tour-126509]
   source:
-    dataset: kowiki-article
-    reference: 안향
+    dataset: annals
+    reference: woa_11210003_007
   texts:
     ko:
-      title: 성리학을 들여온 안향, 세상을 떠나다
-      summary: 원나라에서 주자의 책을 들여오고 장학 기금을 마련한 고려의 학자 안향이 세상을 떠났습니다. 고향에 세운 그의 사당은 훗날 한국 최초의 서원인 소수서원이 되었습니다.
+      title: 경운궁 전각을 헐게 하다
+      summary: 광해군이 경운궁의 전각을 헐어 나온 목재와 기와를 왕실 재정을 맡은 내수사로 보내라고 명했습니다. 오늘날의 덕수궁인 이곳은 1897년 고종이 옮겨 오면서 다시 큰 궁궐이 되었습니다.
     en:
-      title: The scholar An Hyang dies
-      summary: An Hyang, who brought Zhu Xi's Neo-Confucian writings from Yuan China and set up a scholarship fund, died. A shrine later built for him in his home district grew into Sosu Seowon, the first of Korea's Confucian shrine academies.
+      title: Halls come down at Gyeongungung
+      summary: King Gwanghaegun ordered the timber and tiles from halls dismantled at Gyeongungung to be sent to the royal treasury. Known today as Deoksugung, it became a major palace again only when Gojong moved there in 1897.
     ja:
-      title: 朱子学を伝えた安珦が死去
-      summary: 元から朱子の書をもたらし、奨学基金を設けた高麗の学者、安珦が亡くなりました。故郷に建てられた祠堂は、後に韓国初の書院である紹修書院となりました。
+      title: 慶運宮の殿閣を取り壊す
+      summary: 光海君は、慶運宮の殿閣を取り壊して出た木材と瓦を、王室の財政を担う役所に送るよう命じました。現在の徳寿宮であるこの宮が再び大きな宮殿となるのは、1897年に高宗が移ってからのことです。
     zh-Hans:
-      title: 学者安珦去世
-      summary: 从元朝引入朱子著作并设立助学基金的高丽学者安珦辞世。后人在他故乡修建的祠堂，发展成韩国第一所书院绍修书院。
+      title: 拆除庆运宫殿阁
+      summary: 光海君下令，将拆除庆运宫殿阁所得的木材和瓦片送往掌管王室财政的内需司。这里就是今天的德寿宫，直到1897年高宗迁入，才再度成为重要宫殿。
     es:
-      title: Muere el erudito An Hyang
-      summary: Murió An Hyang, que trajo de la China Yuan los textos de Zhu Xi y creó un fondo de becas. El santuario erigido en su tierra dio origen a Sosu Seowon, primera academia santuario confuciana de Corea.
+      title: Se desmontan pabellones de Gyeongungung
+      summary: El rey Gwanghaegun ordenó enviar a la tesorería real la madera y las tejas de los pabellones desmontados en Gyeongungung. Conocido hoy como Deoksugung, no volvió a ser un gran palacio hasta que Gojong se instaló allí en 1897.
     pt:
-      title: Morre o erudito An Hyang
-      summary: Morreu An Hyang, que trouxe da China Yuan os textos de Zhu Xi e criou um fundo de bolsas. O santuário erguido em sua terra deu origem a Sosu Seowon, primeira academia santuário confuciana da Coreia.
+      title: Pavilhões de Gyeongungung são desmontados
+      summary: O rei Gwanghaegun mandou enviar ao tesouro real a madeira e as telhas dos pavilhões desmontados em Gyeongungung. Hoje chamado Deoksugung, ele só voltou a ser um grande palácio quando Gojong se mudou para lá, em 1897.
     vi:
-      title: Học giả An Hyang qua đời
-      summary: An Hyang, người mang sách Chu Hi từ nhà Nguyên về và lập quỹ khuyến học, qua đời. Đền thờ ông ở quê sau này phát triển thành Sosu Seowon, thư viện Nho học đầu tiên của Hàn Quốc.
+      title: Tháo dỡ điện các ở Gyeongungung
+      summary: Vua Gwanghaegun ra lệnh chuyển gỗ và ngói từ các điện bị tháo dỡ ở Gyeongungung về kho của hoàng gia. Nơi này, nay là Cung điện Deoksugung, chỉ trở lại thành một cung điện lớn khi vua Gojong dời đến vào năm 1897.
     th:
-      title: ปราชญ์อันฮยังถึงแก่กรรม
-      summary: อันฮยัง ผู้นำตำราของจูซีมาจากจีนสมัยหยวนและตั้งกองทุนการศึกษา ถึงแก่กรรม ศาลที่สร้างให้เขาในบ้านเกิดกลายเป็นโซซูซอวอน สำนักขงจื๊อแบบซอวอนแห่งแรกของเกาหลี
+      title: รื้อตำหนักในพระราชวังคยองอุนกุง
+      summary: พระเจ้าควังแฮกุนมีรับสั่งให้ส่งไม้และกระเบื้องจากตำหนักที่รื้อในพระราชวังคยองอุนกุงไปยังพระคลังของราชวงศ์ วังแห่งนี้ซึ่งปัจจุบันคือท็อกซูกุงกลับมาเป็นพระราชวังสำคัญอีกครั้งเมื่อพระเจ้าโคจงย้ายมาประทับใน ค.ศ. 1897
     id:
-      title: Cendekiawan An Hyang wafat
-      summary: An Hyang, yang membawa karya Zhu Xi dari Tiongkok Yuan dan mendirikan dana beasiswa, wafat. Kuil untuknya di kampung halaman berkembang menjadi Sosu Seowon, akademi Konfusius berkuil pertama di Korea.
+      title: Balai-balai Gyeongungung dibongkar
+      summary: Raja Gwanghaegun memerintahkan agar kayu dan genting dari balai yang dibongkar di Gyeongungung dikirim ke perbendaharaan kerajaan. Istana yang kini bernama Deoksugung ini baru kembali menjadi istana besar ketika Gojong pindah ke sana pada 1897.

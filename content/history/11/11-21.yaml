@@ -1,7 +1,7 @@
 - id: 1896-independence-gate-begun
   year: 1896
   calendar: gregorian
-  placeIds: [tour-130152]
+  placeIds: [tour-127425, tour-130152]
   source:
     dataset: kowiki-article
     reference: 독립문

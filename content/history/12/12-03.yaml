@@ -46,7 +46,7 @@
       summary: 한옥 성당이 불탄 이듬해, 같은 자리에 새로 지은 서양식 벽돌 성당에서 첫 미사가 열렸습니다. 두 첨탑이 솟은 계산성당은 지금 대구 근대골목의 상징입니다.
     en:
       title: First Mass at Daegu's Gyesan Cathedral
-      summary: A year after their Korean-style church burned down, Daegu's Catholics held their first Mass in the brick building that replaced it. Its twin spires are now a landmark on the city's Modern History Street walk.
+      summary: A year after their Korean-style church burned down, Daegu's Catholics held their first Mass in the brick building that replaced it. Its twin spires are now a landmark on the city's Modern History Streets.
     ja:
       title: 大邱の桂山聖堂で初ミサ
       summary: 韓屋の聖堂が焼けた翌年、同じ場所に建てられたれんがの聖堂で初のミサが行われました。二つの尖塔は、今では大邱近代路地の象徴です。

@@ -1,38 +1,3 @@
-- id: 1993-baekje-incense-burner-found
-  year: 1993
-  calendar: gregorian
-  placeIds: [tour-125987]
-  source:
-    dataset: web
-    reference: https://dangjin.grandculture.net/buyeo/toc/GC09000702?search=C1%2F1
-  texts:
-    ko:
-      title: 백제 금동대향로가 나오다
-      summary: 부여 왕릉원 옆 주차장 예정지를 조사하던 발굴단이 진흙 속에서 온전한 금동 향로를 건져 올렸습니다. 용이 받치고 봉황이 앉은 이 걸작이 나온 곳은 백제 왕실의 절터로 밝혀졌습니다.
-    en:
-      title: The Baekje incense burner is unearthed
-      summary: Surveying land for a parking lot beside the Buyeo royal tombs, archaeologists lifted an intact gilt-bronze incense burner from the mud. The masterpiece, borne by a dragon and topped by a phoenix, had lain in a forgotten royal temple.
-    ja:
-      title: 百済金銅大香炉が出土
-      summary: 扶余王陵園の隣の駐車場予定地で、調査団が泥の中から完全な金銅の香炉を取り上げました。竜が支え鳳凰をいただくこの傑作の出土地は、王室の寺の跡と判明しました。
-    zh-Hans:
-      title: 百济金铜大香炉出土
-      summary: 考古队勘察扶余王陵园旁的停车场用地时，从淤泥中取出一尊完好的鎏金铜香炉。这件龙托凤立的杰作，出土地后来被证实是王室寺院遗址。
-    es:
-      title: Aparece el incensario de Baekje
-      summary: Al sondear un futuro aparcamiento junto a las tumbas reales de Buyeo, se sacó del barro un incensario intacto de bronce dorado. La obra, con dragón y fénix, yacía en un templo real olvidado.
-    pt:
-      title: O incensário de Baekje é achado
-      summary: Ao sondar um futuro estacionamento junto aos túmulos reais de Buyeo, arqueólogos tiraram da lama um incensário intacto de bronze dourado. A obra, com dragão e fênix, jazia num templo real esquecido.
-    vi:
-      title: Phát hiện lư hương Baekje
-      summary: Khảo sát đất làm bãi xe cạnh khu lăng Buyeo, các nhà khảo cổ vớt từ bùn một lư hương đồng mạ vàng nguyên vẹn. Kiệt tác có rồng đỡ, phượng đậu ấy nằm trong nền một ngôi chùa hoàng gia.
-    th:
-      title: ขุดพบกระถางกำยานแพ็กเจ
-      summary: ขณะสำรวจที่ทำลานจอดรถข้างสุสานหลวงพูยอ นักโบราณคดียกกระถางกำยานสำริดกะไหล่ทองสภาพสมบูรณ์ขึ้นจากโคลน ผลงานรูปมังกรและหงส์นี้จมอยู่ในซากวัดหลวงที่ถูกลืม
-    id:
-      title: Pedupaan Baekje ditemukan
-      summary: Saat meneliti lahan parkir di samping makam kerajaan Buyeo, arkeolog mengangkat pedupaan perunggu bersepuh emas yang utuh dari lumpur. Mahakarya berhias naga dan feniks itu terpendam di bekas kuil kerajaan.
 - id: 1979-december-twelfth-mutiny
   year: 1979
   calendar: gregorian
@@ -68,3 +33,38 @@
     id:
       title: Pemberontakan militer 12 Desember
       summary: Perwira pimpinan Chun Doo-hwan menangkap kepala staf angkatan darat tanpa izin presiden dan menguasai militer. Kim O-rang dan Jeong Seon-yeop, yang gugur melawan, dimakamkan di Pemakaman Nasional Seoul.
+- id: 1993-baekje-incense-burner-found
+  year: 1993
+  calendar: gregorian
+  placeIds: [tour-125987]
+  source:
+    dataset: web
+    reference: https://dangjin.grandculture.net/buyeo/toc/GC09000702?search=C1%2F1
+  texts:
+    ko:
+      title: 백제 금동대향로가 나오다
+      summary: 부여 왕릉원 옆 주차장 예정지를 조사하던 발굴단이 진흙 속에서 온전한 금동 향로를 건져 올렸습니다. 용이 받치고 봉황이 앉은 이 걸작이 나온 곳은 백제 왕실의 절터로 밝혀졌습니다.
+    en:
+      title: The Baekje incense burner is unearthed
+      summary: Surveying land for a parking lot beside the Buyeo royal tombs, archaeologists lifted an intact gilt-bronze incense burner from the mud. The masterpiece, borne by a dragon and topped by a phoenix, had lain in a forgotten royal temple.
+    ja:
+      title: 百済金銅大香炉が出土
+      summary: 扶余王陵園の隣の駐車場予定地で、調査団が泥の中から完全な金銅の香炉を取り上げました。竜が支え鳳凰をいただくこの傑作の出土地は、王室の寺の跡と判明しました。
+    zh-Hans:
+      title: 百济金铜大香炉出土
+      summary: 考古队勘察扶余王陵园旁的停车场用地时，从淤泥中取出一尊完好的鎏金铜香炉。这件龙托凤立的杰作，出土地后来被证实是王室寺院遗址。
+    es:
+      title: Aparece el incensario de Baekje
+      summary: Al sondear un futuro aparcamiento junto a las tumbas reales de Buyeo, se sacó del barro un incensario intacto de bronce dorado. La obra, con dragón y fénix, yacía en un templo real olvidado.
+    pt:
+      title: O incensário de Baekje é achado
+      summary: Ao sondar um futuro estacionamento junto aos túmulos reais de Buyeo, arqueólogos tiraram da lama um incensário intacto de bronze dourado. A obra, com dragão e fênix, jazia num templo real esquecido.
+    vi:
+      title: Phát hiện lư hương Baekje
+      summary: Khảo sát đất làm bãi xe cạnh khu lăng Buyeo, các nhà khảo cổ vớt từ bùn một lư hương đồng mạ vàng nguyên vẹn. Kiệt tác có rồng đỡ, phượng đậu ấy nằm trong nền một ngôi chùa hoàng gia.
+    th:
+      title: ขุดพบกระถางกำยานแพ็กเจ
+      summary: ขณะสำรวจที่ทำลานจอดรถข้างสุสานหลวงพูยอ นักโบราณคดียกกระถางกำยานสำริดกะไหล่ทองสภาพสมบูรณ์ขึ้นจากโคลน ผลงานรูปมังกรและหงส์นี้จมอยู่ในซากวัดหลวงที่ถูกลืม
+    id:
+      title: Pedupaan Baekje ditemukan
+      summary: Saat meneliti lahan parkir di samping makam kerajaan Buyeo, arkeolog mengangkat pedupaan perunggu bersepuh emas yang utuh dari lumpur. Mahakarya berhias naga dan feniks itu terpendam di bekas kuil kerajaan.

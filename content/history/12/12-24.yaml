@@ -4,7 +4,7 @@
   placeIds: [tour-128191]
   source:
     dataset: web
-    reference: http://www.ksilbo.co.kr/news/articleView.html?idxno=481258
+    reference: https://www.yna.co.kr/view/AKR20130205175800057
   texts:
     ko:
       title: 천전리 암각화를 발견하다

@@ -4,7 +4,7 @@
   placeIds: [tour-128184]
   source:
     dataset: web
-    reference: https://www.usmbc.co.kr/NewsArticle/787705
+    reference: https://www.yna.co.kr/view/AKR20130205175800057
   texts:
     ko:
       title: 반구대 암각화를 발견하다
