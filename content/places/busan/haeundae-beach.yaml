@@ -20,7 +20,7 @@ texts:
     description: 韓国では、海雲台の人出がその夏のにぎわいの目安になります。約1.5キロの砂浜が高層ビルの真下に弧を描き、遠浅の浜は真夏にパラソルで埋まります。名前は、千年以上前にこの景色を愛した新羅の学者、崔致遠の号「海雲」に由来すると伝わります。冬にはホッキョクグマ水泳大会の参加者が冷たい海へ駆け込みます。西端の冬柏島まで歩けば、椿の木々の間から浜全体を振り返ることができます。
   zh-Hans:
     name: 海云台海水浴场
-    description: 韩国人常用海云台的人潮来衡量一个夏天有多热闹。约1.5公里的沙滩在高楼脚下划出弧线，因为水浅，盛夏时遮阳伞一望无际。相传一千多年前，新罗学者崔致远钟情于这片海岸，地名便取自他的号“海云”。到了冬天，北极熊冬泳大会的参加者会冲进冰冷的海里。向西走到冬柏岛，可以透过山茶树回望整个海湾。
+    description: 韩国人常用海云台的人潮来衡量一个夏天有多热闹。约1.5公里的沙滩在高楼脚下划出弧线，因为水浅，盛夏时遮阳伞一望无际。相传一千多年前，新罗学者崔致远钟情于这片海岸，地名便取自他的号“海云”。到了冬天，北极熊冬泳大会的参加者会冲进冰冷的海水。向西走到冬柏岛，可以透过山茶树回望整个海湾。
   es:
     name: Playa de Haeundae
     description: Los coreanos miden cada verano por el gentío de Haeundae. Cerca de kilómetro y medio de arena se curva al pie de los rascacielos, y sus aguas poco profundas la llenan de sombrillas. Se dice que el nombre viene de Choe Chi-won, erudito de Silla que admiró esta costa hace más de mil años y firmaba Haeun, Nube del Mar. En invierno, los nadadores del Oso Polar se lanzan a las olas. Camine al oeste hasta Dongbaekseom y contemple toda la bahía entre camelias.

@@ -7,6 +7,7 @@ importance: 2
 category: history
 placeType: museum
 era: modern
+closedWeekdays: [monday]
 texts:
   ko:
     name: 임시수도기념관

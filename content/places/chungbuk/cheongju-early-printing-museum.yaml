@@ -6,6 +6,7 @@ address: 충청북도 청주시 흥덕구 직지대로 713
 importance: 3
 category: culture
 placeType: museum
+closedWeekdays: [monday]
 texts:
   ko:
     name: 청주고인쇄박물관

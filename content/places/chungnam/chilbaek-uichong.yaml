@@ -8,6 +8,7 @@ category: history
 placeType: tomb
 designation: historic-site
 era: joseon
+closedWeekdays: [monday]
 texts:
   ko:
     name: 칠백의총

@@ -20,7 +20,7 @@ texts:
     description: 砂をひとつかみすると、細かく砕けた貝殻が混じっています。この砂浜が3.5キロメートル続く大川は西海岸最大の海水浴場で、1930年代からの保養地です。夏には保寧マッドフェスティバルを目当てに世界中から旅行者が集まり、泥だらけのまま海へ飛び込みます。遠浅で干満の差が大きく、引き潮のときは浜がぐっと広がります。夕方は島々の間に沈む日を眺めてから、海辺の店で貝焼きを味わってみてください。
   zh-Hans:
     name: 大川海水浴场
-    description: 抓起一把沙子，会发现里面满是细碎的贝壳。这样的沙滩绵延3.5公里，使大川成为西海岸最大的海水浴场，早在二十世纪三十年代就是度假地。夏天，保宁泥浆节吸引世界各地的游客，人们带着满身泥浆冲进海里。这里坡度平缓，潮差很大，退潮时海滩会宽出许多。傍晚看过太阳沉入群岛之间，不妨到海边的餐馆尝尝烤贝。
+    description: 抓起一把沙子，会发现里面满是细碎的贝壳。这样的沙滩绵延3.5公里，使大川成为西海岸最大的海水浴场，早在二十世纪三十年代就是度假地。夏天，保宁泥浆节吸引世界各地的游客，人们带着满身泥浆冲进大海。这里坡度平缓，潮差很大，退潮时海滩会宽出许多。傍晚看过太阳沉入群岛之间，不妨到海边的餐馆尝尝烤贝。
   es:
     name: Playa de Daecheon
     description: Tome un puñado de arena y verá que está llena de conchas trituradas. Se extiende 3,5 kilómetros y hace de Daecheon la mayor playa de baño de la costa oeste, lugar de veraneo desde los años treinta. En verano, el Festival del Barro de Boryeong atrae a viajeros de todo el mundo, que acaban enjuagándose en el mar. La pendiente es suave y las mareas, grandes, así que la playa se ensancha mucho en bajamar. Vea ponerse el sol entre las islas y pruebe después los mariscos asados en la mesa.

@@ -29,7 +29,7 @@ texts:
     name: Academia Confucionista Donam Seowon
     description: Kim Jang-saeng acreditava que o rito correto podia firmar uma sociedade abalada pela guerra, e seus discípulos fundaram esta academia em sua homenagem em 1634. Aqui se debatia como conduzir casamentos, funerais e cerimônias aos antepassados, e ela foi uma das 47 poupadas do fechamento em 1871. Observe as laterais de Eungdodang, o grande salão de aulas, onde telhadinhos avançam como sobrancelhas contra a chuva. Ao fundo, o muro do santuário traz caracteres decorativos que recomendam generosidade e estudo.
   vi:
-    name: Thư viện Nho giáo Donam Seowon
+    name: Học viện Nho giáo Donam Seowon
     description: Học giả Kim Jang-saeng tin rằng lễ nghi có thể ổn định một xã hội chao đảo vì chiến tranh, và năm 1634 các học trò lập ngôi trường này để tưởng nhớ ông. Đây là trung tâm bàn luận về hôn lễ, tang lễ và tế lễ, cũng là một trong 47 trường không bị đóng cửa năm 1871. Hãy nhìn hai đầu hồi giảng đường Eungdodang, nơi những mái nhỏ nhô ra như lông mày để che mưa. Tường đền thờ phía sau gắn các chữ trang trí khuyên người bao dung và chăm học.
   th:
     name: สำนักขงจื๊อโทนัมซอวอน

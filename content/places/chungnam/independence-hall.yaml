@@ -8,6 +8,7 @@ category: history
 placeType: museum
 era: modern
 isTop100: true
+closedWeekdays: [monday]
 texts:
   ko:
     name: 독립기념관

@@ -11,7 +11,7 @@ era: joseon
 texts:
   ko:
     name: 솔뫼성지
-    description: 솔뫼는 소나무가 우거진 작은 동산이라는 뜻입니다. 한국인 최초의 천주교 사제 김대건이 1821년 이곳에서 태어나, 가족이 박해를 피해 떠난 일곱 살 무렵까지 살았습니다. 그는 마카오에서 공부하고 1845년 상하이에서 사제품을 받았으나, 이듬해 스물다섯의 나이로 서울에서 순교했습니다. 1984년에는 성인의 반열에 올랐습니다. 복원된 기와집 생가 앞에서는 2014년 프란치스코 교황이 기도를 올렸습니다. 생가를 본 뒤에는 굽은 소나무 사이로 난 길을 따라 동상까지 걸어 보시기 바랍니다.
+    description: 솔숲이 덮은 나지막한 언덕이어서 솔뫼라 부릅니다. 한국인 최초의 천주교 사제 김대건이 1821년 이곳에서 태어나, 가족이 박해를 피해 떠난 일곱 살 무렵까지 살았습니다. 그는 마카오에서 공부하고 1845년 상하이에서 사제품을 받았으나, 이듬해 스물다섯의 나이로 서울에서 순교했습니다. 1984년에는 성인의 반열에 올랐습니다. 복원된 기와집 생가 앞에서는 2014년 프란치스코 교황이 기도를 올렸습니다. 생가를 본 뒤에는 굽은 소나무 사이로 난 길을 따라 동상까지 걸어 보시기 바랍니다.
   en:
     name: Solmoe Shrine
     description: Solmoe means a small hill of pines. Andrew Kim Dae-geon, the first Korean Catholic priest, was born here in 1821 and stayed until about seven, when his family fled persecution. He studied in Macau and was ordained in Shanghai in 1845, only to be executed in Seoul the next year, aged twenty-five. He was canonized in 1984. Pope Francis prayed before the restored, tile-roofed birthplace in 2014. Afterward, follow the path among the crooked pines to the priest's statue.

@@ -29,7 +29,7 @@ texts:
     name: Academia Confuciana Dodong Seowon
     description: 'Dodong significa que o Caminho chegou ao leste. A academia foi construída em 1605 em honra de Kim Goeng-pil, erudito que fazia questão de viver o que aprendia e morreu num expurgo. Depois de um ginkgo de quatrocentos anos, o pavilhão, o salão de aulas e o santuário se alinham diante do rio Nakdong. O portão interno é tão baixo que um letrado de chapéu precisava se curvar. Procure o humor em meio à disciplina: a base do salão é um mosaico de pedras encaixadas, com cabeças de dragão e bichinhos parecidos com esquilos.'
   vi:
-    name: Thư viện Nho giáo Dodong Seowon
+    name: Học viện Nho giáo Dodong Seowon
     description: 'Dodong nghĩa là Đạo đã đến phương đông. Trường được dựng năm 1605 để thờ Kim Goeng-pil, nhà nho chủ trương sống đúng điều mình học và mất trong một cuộc thanh trừng. Qua cây ngân hạnh bốn trăm tuổi, lầu cổng, giảng đường và đền thờ xếp thẳng hàng hướng ra sông Nakdong. Cổng trong thấp đến mức nho sinh đội mũ phải cúi đầu. Hãy tìm nét tinh nghịch giữa sự nghiêm cẩn: nền giảng đường ghép đá như vải chắp, có đầu rồng và những con thú nhỏ giống sóc.'
   th:
     name: สำนักขงจื๊อโทดงซอวอน

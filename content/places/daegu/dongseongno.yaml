@@ -19,7 +19,7 @@ texts:
     description: 大邱の人が「街で会おう」と言えば、たいてい東城路のことです。名前のとおり東の城壁があった道で、20世紀初めに大邱邑城を取り壊した跡に造られました。今は大邱駅から南へ洋服店やカフェ、映画館が続く歩行者通りで、夕方には野外ステージの周りで路上ライブが始まります。道の中央に帯状に敷かれた石は、消えた城壁の位置を示しています。小腹がすいたら西の西門市場へ足を延ばし、大邱名物の平たい餃子を味わってください。
   zh-Hans:
     name: 东城路
-    description: 大邱人说“市里见”，多半指的就是东城路。路如其名，这里原是大邱邑城的东城墙，20世纪初拆墙后辟为街道。如今它是一条从大邱站向南延伸的步行街，服装店、咖啡馆和电影院一家挨着一家，傍晚露天舞台周围常有街头表演。路中央那条石带，标出了消失的城墙所在。逛饿了，可以往西去西门市场，尝尝大邱特有的扁饺子。
+    description: 大邱人说“市里见”，多半指的就是东城路。路如其名，这里原是大邱邑城的东城墙，20世纪初城墙拆除之后，改建为街道。如今它是一条从大邱站向南延伸的步行街，服装店、咖啡馆和电影院一家挨着一家，傍晚露天舞台周围常有街头表演。路中央那条石带，标出了消失的城墙所在。逛饿了，可以往西去西门市场，尝尝大邱特有的扁饺子。
   es:
     name: Calle Dongseongno
     description: Cuando en Daegu alguien propone quedar en el centro, suele referirse a Dongseongno. El nombre significa calle de la Muralla Este, porque ocupa el lugar del muro oriental de la ciudad, derribado a principios del siglo veinte. Hoy es una vía peatonal de tiendas de ropa, cafés y cines que baja desde la estación de Daegu, con músicos junto al escenario al anochecer. Una franja de piedras marca la muralla desaparecida. Si tiene hambre, vaya al oeste, al mercado Seomun, y pruebe las empanadillas planas de Daegu.

@@ -7,6 +7,7 @@ importance: 3
 category: culture
 placeType: park
 era: modern
+closedWeekdays: [monday]
 texts:
   ko:
     name: 엑스포과학공원

@@ -16,7 +16,7 @@ texts:
     description: In Baekje times, the story goes, a mother saw an injured crane dip its wing in warm water and fly away, and used the same spring to heal her son's battle wounds. The fields of the legend are now a city district of hotels and bathhouses. The water rises through deep cracks in granite at 27 to 56 degrees Celsius, mildly alkaline and silky on the skin. The easiest way to try it is the outdoor footbath in the park. Wash your feet first, then take a seat among the neighbors.
   ja:
     name: 儒城温泉
-    description: 百済の時代、傷ついた鶴が温かい水に翼を浸して飛び去るのを見た母親が、戦で負傷した息子をその湯で治したと伝えられます。伝説の野原は、今ではホテルや浴場が並ぶ市街地になりました。湯は地下深くの花崗岩の割れ目から27度から56度で湧き、弱アルカリ性で肌に滑らかです。いちばん気軽に楽しめるのは、通り沿いの公園にある屋外の足湯です。先に足を洗ってから、地元の人の隣に腰を下ろしてみてください。
+    description: 百済の時代、傷ついた鶴が温かい水に翼を浸して飛び去るのを見た母親が、戦で負傷した息子をその湯で治したと伝えられます。伝説の野原は、今ではホテルや浴場が並ぶ市街地になりました。地下深くの花崗岩の割れ目を通って湧く湯は27度から56度あり、弱アルカリ性で肌に滑らかです。いちばん気軽に楽しめるのは、通り沿いの公園にある屋外の足湯です。先に足を洗ってから、地元の人の隣に腰を下ろしてみてください。
   zh-Hans:
     name: 儒城温泉
     description: 相传百济时代，一位母亲看见受伤的鹤把翅膀浸在温水里，随后振翅飞去，便用这泉水治好了儿子在战场上受的伤。传说中的原野，如今已是酒店和浴场林立的街区。泉水从地下深处的花岗岩裂隙中涌出，温度在27至56摄氏度之间，呈弱碱性，触感柔滑。最方便的体验方式是街心公园里的露天足浴池。请先把脚洗净，再坐到街坊们的身边。

@@ -8,6 +8,7 @@ category: history
 placeType: historic-site
 designation: scenic-site
 era: joseon
+closedWeekdays: [monday]
 texts:
   ko:
     name: 청령포

@@ -7,6 +7,7 @@ importance: 3
 category: culture
 placeType: gallery
 isTop100: true
+closedWeekdays: [monday]
 texts:
   ko:
     name: 뮤지엄 산

@@ -19,7 +19,7 @@ texts:
     description: 地元の人が今も中央市場と呼ぶ場所です。行き交う人が提げている箱の中身は、甘辛いたれをからめた鶏のから揚げ、タッカンジョンです。冷めてもおいしいため土産の定番となり、路地一本を専門店が埋めています。朝鮮戦争のとき北から逃れて住み着いた人々の料理もお試しください。太い腸詰めのアバイスンデと、卵をつけて焼いたイカの詰め物が代表です。塩辛や干物の店を過ぎて地下へ下りると、水槽から選んだ魚をその場で刺身にしてくれます。
   zh-Hans:
     name: 束草观光水产市场
-    description: 当地人至今仍叫它中央市场。来往游客手里提的盒子，装的是裹着甜辣酱的炸鸡块。它放凉了也好吃，因此成了伴手礼，专卖店占满了一整条巷子。也请尝尝朝鲜战争时从北方逃难来此定居的人们带来的风味，比如粗大的阿爸米肠，还有切片后裹蛋煎熟的鱿鱼米肠。走过卖鱼酱和海味干货的摊位，下到地下层，可以从水槽里挑活鱼，现切成生鱼片。
+    description: 当地人至今仍叫它中央市场。来往游客手里提的盒子，装的是裹着甜辣酱的炸鸡块。它放凉了也好吃，因此成了伴手礼，专卖店占满了一整条巷子。也请尝尝朝鲜战争时从北方逃难来此定居的人们带来的风味，比如粗大的阿爸米肠，还有切片后裹蛋煎熟的鱿鱼米肠。走过卖鱼酱和海味干货的摊位，下到地下层，可以从水箱里挑活鱼，现切成生鱼片。
   es:
     name: Mercado Turístico y Pesquero de Sokcho
     description: 'Los vecinos aún lo llaman Jungang, el mercado central. Las cajas que todos llevan contienen dakgangjeong, pollo frito con un glaseado dulce y picante que sabe bien frío y ocupa un callejón entero. Pruebe también la cocina de los refugiados del norte que se asentaron en Sokcho durante la guerra de Corea: la gruesa morcilla Abai y el calamar relleno, cortado y rebozado en huevo. Tras los puestos de salazones y pescado seco, una escalera baja al sótano, donde se elige el pez en el tanque y se sirve crudo.'

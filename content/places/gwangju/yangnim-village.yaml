@@ -19,7 +19,7 @@ texts:
     description: '20世紀初め、アメリカ人宣教師がこの丘に学校と病院を建て、楊林洞は光州が初めて西洋文化に出会う町になりました。今も角を曲がるたびに建物の表情が変わります。医師ウィルソンが暮らした灰色のれんがの家やオーウェン記念閣を、裕福な一家の韓屋である李章雨家屋と見比べてみてください。丘のふもとのペンギン村では、住民が壊れた時計や廃品で塀を飾っています。親しみのあるその名は、近所のお年寄りの体を揺らす歩き方から付きました。'
   zh-Hans:
     name: 杨林历史文化村
-    description: '20世纪初，美国传教士在这座山丘上创办学校和医院，杨林洞由此成为光州最早接触西方文化的窗口。直到今天，每转过一个街角，建筑的风貌都会不同。请把威尔逊医生住过的灰砖小楼和欧文纪念阁，与富裕人家的传统韩屋李章雨故居比较一番。山脚下的企鹅村里，居民用坏掉的钟表和各种旧物装点墙壁，这个亲切的名字来自村里一位老人摇摇摆摆的步态。'
+    description: '20世纪初，美国传教士在这座山丘上创办学校和医院，杨林洞由此成为光州最早接触西方文化的窗口。直到今天，每转过一个街角，建筑的风貌都会不同。请把威尔逊医生住过的灰砖小楼和欧文纪念阁，与富裕人家的传统韩屋李章雨故居比较一番。山脚下的企鹅村里，居民用坏掉的时钟和各种旧物装点墙壁，这个亲切的名字来自村里一位老人摇摇摆摆的步态。'
   es:
     name: Barrio Histórico y Cultural de Yangnim
     description: Cuando unos misioneros estadounidenses levantaron escuelas y un hospital en esta colina a principios del siglo veinte, Yangnim se convirtió en la primera ventana de Gwangju a Occidente. La arquitectura aún cambia en cada esquina. Compare la casa de ladrillo gris del doctor Wilson y el Salón Memorial Owen con la Casa Yi Jang-u, residencia tradicional de una familia acomodada. Al pie de la colina, los vecinos han cubierto los muros de la Aldea Pingüino con relojes rotos y otros trastos. El cariñoso nombre viene del andar bamboleante de un anciano del barrio.

@@ -29,7 +29,7 @@ texts:
     name: Academia Confuciana Byeongsan Seowon
     description: 'Muitos arquitetos a consideram a academia mais bela da Coreia. Ryu Seong-ryong, que depois chefiaria o governo nas invasões japonesas, trouxe a escola de seu clã para esta margem em 1572, e os alunos acrescentaram um santuário após sua morte. Foi uma das quarenta e sete poupadas nos fechamentos iniciados em 1868. Do salão de aulas, vire-se para o Mandaeru, um longo pavilhão sem paredes: seus sete vãos emolduram o rio Nakdong e os penhascos como um biombo. No verão, os resedás tingem o pátio de carmim.'
   vi:
-    name: Thư viện Nho giáo Byeongsan Seowon
+    name: Học viện Nho giáo Byeongsan Seowon
     description: 'Giới kiến trúc thường gọi đây là trường Nho học đẹp nhất Hàn Quốc. Ryu Seong-ryong, người sau này điều hành triều chính thời Nhật xâm lược, dời trường của dòng họ ra bờ sông này năm 1572, và học trò dựng đền thờ sau khi ông mất. Đây là một trong bốn mươi bảy trường được giữ lại qua đợt bãi bỏ từ năm 1868. Từ giảng đường, hãy quay nhìn lầu Mandaeru không vách: bảy gian đóng khung sông Nakdong và vách núi như bức bình phong. Giữa hè, hoa tử vi nhuộm đỏ khuôn viên.'
   th:
     name: สำนักขงจื๊อพยองซานซอวอน

@@ -29,7 +29,7 @@ texts:
     name: Academia Confuciana Dosan Seowon
     description: 'Yi Hwang, o rosto da nota de mil wons, deixou os cargos públicos para ensinar aqui. Também conhecido como Toegye, moldou o confucionismo coreano e influenciou eruditos no Japão. Veja a academia em duas partes. A pequena escola da frente é projeto dele: apenas cozinha, quarto e varanda. O salão de aulas e o santuário, atrás, foram acrescentados pelos discípulos em 1574, após sua morte. Do outro lado da água, um pavilhão sobre um monte redondo lembra um exame estatal especial realizado em sua homenagem.'
   vi:
-    name: Thư viện Nho giáo Dosan Seowon
+    name: Học viện Nho giáo Dosan Seowon
     description: Yi Hwang, nhân vật trên tờ một nghìn won, đã từ quan về đây dạy học. Với hiệu Toegye, ông định hình Nho học Hàn Quốc và ảnh hưởng cả đến học giả Nhật Bản. Bạn nên xem nơi này theo hai phần. Ngôi trường nhỏ phía trước do chính ông thiết kế, chỉ có bếp, một gian phòng và hiên. Giảng đường và đền thờ phía sau được học trò dựng năm 1574, sau khi ông mất. Bên kia mặt nước, nhà bia trên gò tròn ghi nhớ khoa thi đặc biệt mở để tôn vinh ông.
   th:
     name: สำนักขงจื๊อโทซานซอวอน

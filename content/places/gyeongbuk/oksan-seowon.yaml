@@ -29,7 +29,7 @@ texts:
     name: Academia Confuciana Oksan Seowon
     description: Foi fundada em 1572 em honra de Yi Eon-jeok, o filósofo da aldeia de Yangdong que abriu caminho para Yi Hwang. Um belo riacho corre logo ali fora, mas os prédios se fecham em torno do pátio, mantendo os olhos dos alunos nos livros. Esses livros foram bem guardados e incluem um exemplar completo do Samguk Sagi, a mais antiga crônica coreana preservada. A placa vigorosa do salão de aulas é do calígrafo Kim Jeong-hui. Na saída, descanse em Sesimdae, a rocha onde se lava a mente.
   vi:
-    name: Thư viện Nho giáo Oksan Seowon
+    name: Học viện Nho giáo Oksan Seowon
     description: Trường được lập năm 1572 để thờ Yi Eon-jeok, nhà nho quê làng Yangdong đã mở đường cho Yi Hwang. Ngay bên ngoài có dòng suối đẹp, nhưng các gian nhà khép kín quanh sân để học trò chỉ chú tâm vào sách. Sách ở đây cũng được giữ gìn cẩn thận, trong đó có trọn bộ Tam quốc sử ký, bộ sử cổ nhất còn lại của Hàn Quốc. Tấm biển nét bút mạnh mẽ ở giảng đường là của nhà thư pháp Kim Jeong-hui. Khi ra, hãy nghỉ chân trên Sesimdae, tảng đá gột rửa tâm hồn bên suối.
   th:
     name: สำนักขงจื๊ออกซานซอวอน

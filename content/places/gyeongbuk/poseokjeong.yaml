@@ -21,7 +21,7 @@ texts:
     description: 建物は失われ、アワビの殻の形をした石の水路だけが残っています。長さ22メートルの水路に杯を浮かべ、流れ着くまでに詩を詠んだといわれます。高低差はわずか6センチほどで、曲がり角で水が渦を巻き、杯がいつ届くか読めませんでした。927年、景哀王はここで後百済の甄萱に襲われて最期を迎え、新羅は8年後に滅びました。史書は宴の最中だったと記しますが、真冬だったことから、国のために祈っていたとみる研究者もいます。
   zh-Hans:
     name: 鲍石亭遗址
-    description: 亭子早已不存，只留下一条形似鲍鱼壳的石渠。据说当年人们在这条二十二米长的水道上曲水流觞，须在酒杯漂到面前之前吟成一首诗。水道落差只有约六厘米，弯处水流回旋，酒杯何时到来难以预料。927年，景哀王在此遭后百济甄萱突袭，随后丧命，八年后新罗灭亡。史书说他当时正在宴饮，但那时正值隆冬，有学者认为他其实是在为国祈祷。
+    description: 亭子早已不存，只留下一条形似鲍鱼壳的石渠。据说当年人们在这条二十二米长的水道上曲水流觞，须在酒杯漂到面前之前吟成一首诗。水道落差只有约六厘米，弯处水流打转，酒杯何时到来难以预料。927年，景哀王在此遭后百济甄萱突袭，随后丧命，八年后新罗灭亡。史书说他当时正在宴饮，但那时正值隆冬，有学者认为他其实是在为国祈祷。
   es:
     name: Sitio del pabellón Poseokjeong
     description: Del pabellón solo queda un canal de piedra con forma de concha de abulón. Se dice que los cortesanos hacían flotar copas por sus veintidós metros y componían un poema antes de que llegaran. El desnivel es de apenas seis centímetros, y los remolinos volvían imprevisible la espera. En 927, el rey Gyeongae estaba aquí cuando atacó Gyeon Hwon, de Baekje Posterior. El rey murió, y Silla acabó ocho años después. Las crónicas hablan de un banquete, pero, como era pleno invierno, algunos historiadores creen que rezaba por su país.

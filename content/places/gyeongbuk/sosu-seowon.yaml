@@ -29,7 +29,7 @@ texts:
     name: Academia Confuciana Sosu Seowon
     description: Aqui nasceram as academias confucianas privadas da Coreia. O magistrado Ju Se-bung ergueu um santuário a An Hyang, o erudito local que introduziu o neoconfucionismo no país, e abriu ao lado uma escola em 1543. Em 1550, a pedido de Yi Hwang, o rei concedeu o nome Sosu, tornando-a a primeira com reconhecimento real. Ainda não havia planta padrão, e os prédios se distribuem sem simetria. Entre os pinheiros da entrada, procure dois suportes de mastro em pedra, restos do templo budista que existiu aqui.
   vi:
-    name: Thư viện Nho giáo Sosu Seowon
+    name: Học viện Nho giáo Sosu Seowon
     description: Các trường Nho học tư của Hàn Quốc khởi nguồn từ đây. Quan quận Ju Se-bung lập đền thờ An Hyang, học giả địa phương đã đưa Tống Nho vào đất nước, rồi mở trường bên cạnh năm 1543. Năm 1550, theo lời tâu của Yi Hwang, vua ban tên Sosu, biến đây thành trường đầu tiên được triều đình công nhận. Vì chưa có khuôn mẫu, các gian nhà được bố trí tự do, không đối xứng. Giữa rừng thông ở lối vào, hãy tìm hai trụ đá đỡ cột phướn, dấu tích ngôi chùa từng ở đây.
   th:
     name: สำนักขงจื๊อโซซูซอวอน

@@ -19,7 +19,7 @@ texts:
     description: この洞窟を造ったのは自然ではなく、鉱夫たちです。日本統治下の1912年に開発され、徴用された朝鮮の人々もこの坑道で働きました。金、銀、銅、亜鉛を産出した鉱山は1972年に閉山し、約40年間はアミの塩辛の貯蔵庫でした。2011年に市が買い取り、今は光の演出や地下劇場、ワイン貯蔵庫があります。イルミネーションの合間に、壁に残る採掘の跡を探してください。真夏でも肌寒く階段が多いので、上着と歩きやすい靴が必要です。
   zh-Hans:
     name: 光明洞窟
-    description: 这座洞窟并非天然形成，而是矿工们凿出来的。它于1912年由日本殖民势力开发，被强征的朝鲜劳工也曾在坑道里劳作。矿山出产过金、银、铜和锌，1972年关闭后，约四十年间一直用来存放虾酱。2011年市政府将其买下，增设了灯光展示、地下剧场和葡萄酒窖。请在灯饰之间留意岩壁上的开采痕迹。洞内盛夏也很凉，台阶又多，最好带上外套，穿舒适的鞋。
+    description: 这座洞窟并非天然形成，而是矿工们凿出来的。它于1912年由日本殖民势力开发，被强征的朝鲜劳工也曾在坑道中劳作。矿山出产过金、银、铜和锌，1972年关闭后，约四十年间一直用来存放虾酱。2011年市政府将其买下，增设了灯光展示、地下剧场和葡萄酒窖。请在灯饰之间留意岩壁上的开采痕迹。洞内盛夏也很凉，台阶又多，最好带上外套，穿舒适的鞋。
   es:
     name: Cueva de Gwangmyeong
     description: 'Esta cueva es obra de mineros, no de la naturaleza. Se abrió en 1912 al servicio del Japón colonial, y en sus túneles trabajaron coreanos reclutados a la fuerza. Tras dar oro, plata, cobre y cinc, la mina cerró en 1972 y pasó unos cuarenta años almacenando camarones en salazón. La ciudad la compró en 2011 y añadió juegos de luces, un teatro subterráneo y una bodega. Busque entre las luces las marcas de la excavación. Hace frío incluso en verano y hay muchas escaleras: lleve chaqueta y buen calzado.'

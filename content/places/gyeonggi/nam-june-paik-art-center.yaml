@@ -6,6 +6,7 @@ address: 경기도 용인시 기흥구 백남준로 10
 importance: 2
 category: culture
 placeType: gallery
+closedWeekdays: [monday]
 texts:
   ko:
     name: 백남준아트센터

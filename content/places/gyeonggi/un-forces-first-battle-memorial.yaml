@@ -7,6 +7,7 @@ importance: 2
 category: history
 placeType: museum
 era: modern
+closedWeekdays: [monday]
 texts:
   ko:
     name: 유엔군 초전기념관

@@ -19,7 +19,7 @@ texts:
     description: 泗川沖の小島、草養島にあり、ケーブルカーで訪ねることもできる水族館です。暗い部屋が続く普通の水族館とは違い、動物に日の光が届くよう設計されています。水槽の水量は合わせて4000トンを超え、魚のほかカワウソやビーバー、爬虫類など約400種が暮らしています。水中で意外なほど軽やかに動くカバと、ほとんど動かない鳥、ハシビロコウを探してみてください。外に出ると、観覧車が海峡を見下ろしています。
   zh-Hans:
     name: 阿拉马鲁水族馆
-    description: 这座水族馆位于泗川近海的小岛草养岛上，可以乘缆车前往。一般的水族馆多是一间接一间的暗室，这里却特意让动物能晒到自然光。水槽总容量超过四千吨，约四百种动物中除了鱼类，还有水獭、河狸和爬行动物。请找一找在水下步履意外轻盈的河马，以及几乎一动不动的鲸头鹳。走出场馆，还有一座俯瞰海峡的摩天轮。
+    description: 这座水族馆位于泗川近海的小岛草养岛上，可以乘缆车前往。一般的水族馆多是一间接一间的暗室，这里却特意让动物能晒到自然光。水族箱总容量超过四千吨，约四百种动物中除了鱼类，还有水獭、河狸和爬行动物。请找一找在水下步履意外轻盈的河马，以及几乎一动不动的鲸头鹳。走出场馆，还有一座俯瞰海峡的摩天轮。
   es:
     name: Acuario Aramaru
     description: A este acuario se puede llegar en teleférico, pues está en Choyangdo, una islita frente a Sacheon. Si la mayoría son una sucesión de salas oscuras, este se diseñó para que los animales reciban luz natural. Sus tanques suman más de cuatro mil toneladas de agua, y entre sus cerca de cuatrocientas especies hay nutrias, castores y reptiles, además de peces. Busque al hipopótamo, de una ligereza sorprendente bajo el agua, y al picozapato, un ave que apenas se mueve. Fuera, una noria domina el estrecho.

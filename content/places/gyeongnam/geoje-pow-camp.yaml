@@ -8,6 +8,7 @@ category: history
 placeType: historic-site
 designation: provincial-heritage
 era: modern
+closedWeekdays: [tuesday]
 texts:
   ko:
     name: 거제도 포로수용소 유적공원

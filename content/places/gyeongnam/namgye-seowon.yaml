@@ -29,7 +29,7 @@ texts:
     name: Academia Confuciana Namgye Seowon
     description: 'Letrados locais fundaram em 1552 a segunda academia mais antiga da Coreia, em memória de Jeong Yeo-chang, pensador de Hamyang. Sua disposição, com as salas de estudo na frente e embaixo e o santuário atrás e no alto, serviu de modelo às posteriores. Ela queimou na invasão japonesa de 1597 e foi reconstruída aqui em 1612. Depois do pavilhão de entrada, note os dois tanques quadrados de lótus junto aos dormitórios. Suba então a escada íngreme do santuário e olhe para trás: os telhados descem rumo aos campos.'
   vi:
-    name: Thư viện Nho giáo Namgye Seowon
+    name: Học viện Nho giáo Namgye Seowon
     description: Năm 1552, nho sĩ địa phương lập ngôi trường cổ thứ hai của Hàn Quốc này để tưởng nhớ Jeong Yeo-chang, học giả quê Hamyang. Bố cục nơi học ở phía trước thấp, đền thờ ở phía sau cao đã thành khuôn mẫu cho các trường về sau. Trường bị đốt khi Nhật xâm lược năm 1597 và được dựng lại trên nền cũ năm 1612. Qua lầu cổng, hãy để ý hai ao sen vuông cạnh nhà nội trú. Sau đó leo bậc dốc lên đền và ngoái nhìn các lớp mái thấp dần về phía cánh đồng.
   th:
     name: สำนักขงจื๊อนัมกเยซอวอน

@@ -20,7 +20,7 @@ texts:
     description: 足元の土地は、一世代前まで干潟でした。海を埋め立てて松島国際都市を造る際、ニューヨークを手本に中心部を公園として残しました。園内を貫く水路を流れるのは海水で、韓国の公園では初めての試みです。水上タクシーやカヌーからは曲線を描くガラスの高層ビルを見上げられ、岸辺ではシカや、世界各国の仮面で作った造形作品に出会えます。夕暮れには丘の上の東屋に上り、明かりがともる街を眺めてください。
   zh-Hans:
     name: 松岛中央公园
-    description: 脚下的土地，一代人之前还是滩涂。填海建设松岛国际城时，规划者以纽约为范本，在正中央留出了一座公园。贯穿园区的水道里流的是海水，这在韩国的公园中尚属首例。乘水上出租车或独木舟，可以仰望线条弯曲的玻璃高楼；岸边则有梅花鹿，以及用世界各国面具组成的雕塑。黄昏时分，不妨登上小丘上的亭子，看城市亮起灯火。
+    description: 脚下的土地，一代人之前还是滩涂。填海建设松岛国际城时，规划者以纽约为范本，在正中央留出了一座公园。贯穿园区的水道中流的是海水，这在韩国的公园中尚属首例。乘水上出租车或独木舟，可以仰望线条弯曲的玻璃高楼；岸边则有梅花鹿，以及用世界各国面具组成的雕塑。黄昏时分，不妨登上小丘上的亭子，看城市亮起灯火。
   es:
     name: Parque Central de Songdo
     description: Hace una generación, el suelo que pisa era una llanura de marea. Al construir Songdo sobre terreno ganado al mar, sus urbanistas tomaron Nueva York como modelo y dejaron un parque en el centro. El canal lleva agua marina, algo inédito hasta entonces en un parque coreano. Desde un taxi acuático o una canoa se admiran las torres curvas de cristal, y en las orillas hay ciervos sika y una escultura de máscaras del mundo. Al anochecer, suba al pabellón Songhwajeong y vea cómo se ilumina la ciudad.

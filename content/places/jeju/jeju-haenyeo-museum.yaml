@@ -6,6 +6,7 @@ address: 제주특별자치도 제주시 구좌읍 해녀박물관길 26
 importance: 2
 category: culture
 placeType: museum
+closedWeekdays: [monday]
 texts:
   ko:
     name: 제주해녀박물관

@@ -20,7 +20,7 @@ texts:
     description: 名門に生まれた学者の金正喜は、1840年に政争に巻き込まれ、この風の強い村へ流されました。いばらの垣に囲まれた八年余りの間、島の若者を教えながら、力強く型破りな独自の書を磨きます。変わらず本を送り続けた弟子のために描いた歳寒図も、この時期の作品です。暮らした草ぶきの家は1948年に焼け、1984年に再建されました。隣の展示館は丸い窓が特徴で、歳寒図に描かれた家を思わせます。
   zh-Hans:
     name: 金正喜流放地
-    description: 出身名门的学者金正喜在1840年卷入政争，被流放到这个多风的村庄。在荆棘围篱中度过的八年多里，他教授岛上的年轻人，并锤炼出雄健奇崛的独特书风。《岁寒图》也作于此时，是画给一位始终为他寄书的弟子的。他住过的茅屋1948年被烧毁，1984年重建。请留意旁边开着圆窗的展馆，它的样子正像画中的小屋。
+    description: 出身名门的学者金正喜在1840年卷入政争，被流放到这个多风的村庄。在荆棘围篱中度过的八年多期间，他教授岛上的年轻人，并锤炼出雄健奇崛的独特书风。《岁寒图》也作于此时，是画给一位始终为他寄书的弟子的。他住过的茅屋1948年被烧毁，1984年重建。请留意旁边开着圆窗的展馆，它的样子正像画中的小屋。
   es:
     name: Lugar de exilio de Kim Jeong-hui
     description: Nacido en una familia ilustre, el erudito Kim Jeong-hui cayó víctima de las rivalidades de la corte en 1840 y fue desterrado a esta aldea ventosa. En más de ocho años tras un seto de espinos, enseñó a jóvenes de la isla y depuró su caligrafía audaz y singular. Aquí pintó también Sehando, un sobrio paisaje invernal, para un discípulo que nunca dejó de enviarle libros. La casa de paja ardió en 1948 y se reconstruyó en 1984. La galería vecina, con su ventana redonda, evoca la cabaña del cuadro.

@@ -1,7 +1,7 @@
 id: tour-126471
 region: jeju
-lat: 33.3879
-lng: 126.7998
+lat: 33.387853
+lng: 126.799817
 address: 제주특별자치도 서귀포시 표선면 성읍리
 importance: 3
 category: culture
@@ -21,7 +21,7 @@ texts:
     description: 済州島が三つの行政区に分かれていた時代、城邑は約500年にわたり南東部の中心地でした。城壁の中には役所と郷校が残り、草ぶきの家には今も人が暮らしています。どの家にも風に耐える知恵が見られます。壁は黒い玄武岩で低く積まれ、屋根は太い縄で格子状に縛られています。城門を守る石像のトルハルバン、ケヤキとエノキの古木、豚小屋を兼ねた外便所も探してみてください。民家の庭に入るときは、ひと声おかけください。
   zh-Hans:
     name: 城邑民俗村
-    description: 济州岛曾分为三个行政区，城邑在约五百年间一直是东南部的治所。城墙之内保留着官衙和乡校，茅草屋里至今有人居住。这里的房屋处处为防风而建：墙用黑色玄武岩砌得很低，屋顶用粗绳纵横捆牢。请找一找守在城门前的石头爷爷、村中的古榉树和古朴树，以及兼作猪圈的露天茅厕。进入私人院落之前，请先征得主人同意。
+    description: 济州岛曾分为三个行政区，城邑在约五百年间一直是东南部的治所。城墙之内保留着官衙和乡校，茅草屋里至今有人居住。这里的房屋处处为防风而建：墙用黑色玄武岩砌得很低，屋顶用粗绳纵横捆牢。请找一找守在城门前的石头爷爷、村中古老的榉树和朴树，以及兼作猪圈的露天茅厕。进入私人院落之前，请先征得主人同意。
   es:
     name: Aldea Tradicional de Seongeup
     description: 'Durante unos cinco siglos, cuando Jeju se dividía en tres distritos, Seongeup fue la cabecera del sureste. Sus murallas aún encierran la sede del magistrado, una escuela confuciana y casas de paja habitadas. Todo responde al viento: las viviendas son bajas, de basalto negro, con los techos amarrados por una red de cuerdas. Busque los abuelos de piedra que guardan las puertas, los viejos almeces y zelkovas y las letrinas que servían también de pocilga. Pida permiso antes de entrar en un patio particular.'

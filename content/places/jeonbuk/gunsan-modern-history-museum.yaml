@@ -14,7 +14,7 @@ texts:
     description: '1899년 개항한 군산은 호남평야의 쌀이 일본으로 실려 나가던 관문이었습니다. 옛 부두 곁의 이 박물관은 그 번영의 값을 누가 치렀는지 보여 줍니다. 1층에서 천 년에 걸친 서해 뱃길의 역사를 살핀 뒤 3층으로 올라가 보시기 바랍니다. 고무신 가게와 학교, 쌀 거래소가 늘어선 1930년대 거리가 재현되어 있고, 그 곁에 가난한 노동자의 토막집이 놓여 있습니다. 밖으로 나오면 옛 세관과 은행, 물때에 따라 오르내리는 뜬다리가 걸어갈 거리에 있습니다.'
   en:
     name: Gunsan Modern History Museum
-    description: Opened to foreign trade in 1899, Gunsan became the gateway through which rice from the Honam Plain left for Japan. This museum by the old docks shows who paid for the boom. After a thousand years of Yellow Sea shipping on the ground floor, go upstairs to a recreated 1930s street, where a rubber shoe shop, school and rice exchange stand near a labourer's hut. Outside, the former customs house, banks and floating piers that rise with the tide are all within walking distance.
+    description: Opened to foreign trade in 1899, Gunsan became the gateway through which rice from the Honam Plain left for Japan. This museum by the old docks shows who paid for the boom. The ground floor covers a thousand years of Yellow Sea shipping. Upstairs is a recreated 1930s street, where a rubber shoe shop, school and rice exchange stand near a labourer's hut. Outside, the former customs house, banks and floating piers that rise with the tide are all within walking distance.
   ja:
     name: 群山近代歴史博物館
     description: '1899年に開港した群山は、湖南平野の米が日本へ運び出される玄関口でした。旧埠頭のそばのこの博物館は、その繁栄の代償を誰が払ったのかを伝えています。1階で千年にわたる黄海の海運の歴史を見たら、上の階へどうぞ。ゴム靴店や学校、米の取引所が並ぶ1930年代の通りが再現され、そばには貧しい労働者の小屋があります。外に出れば、旧税関や銀行、潮の満ち引きで上下する浮き桟橋も歩いて回れます。'

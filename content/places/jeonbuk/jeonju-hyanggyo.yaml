@@ -8,6 +8,7 @@ category: history
 placeType: confucian-school
 designation: historic-site
 era: joseon
+closedWeekdays: [monday]
 texts:
   ko:
     name: 전주향교

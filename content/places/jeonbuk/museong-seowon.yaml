@@ -29,8 +29,8 @@ texts:
     name: Academia Confuciana Museong Seowon
     description: Quase todas as academias confucianas buscavam paisagens isoladas, mas esta fica no meio de uma aldeia. Nasceu de um santuário a Choe Chi-won, erudito de Silla que governou a região no século nono, e o rei lhe concedeu o nome em 1696. Depois do pavilhão de entrada, olhe através da sala de aulas aberta até a porta do santuário. Escapou do fechamento de academias no século dezenove, e em 1906 Choe Ik-hyeon reuniu aqui uma milícia contra o Japão. É uma das nove declaradas Patrimônio Mundial em 2019.
   vi:
-    name: Thư viện Nho giáo Museong Seowon
-    description: Phần lớn thư viện Nho giáo tìm nơi sơn thủy vắng vẻ, còn nơi này nằm ngay giữa làng. Khởi đầu là đền thờ Choe Chi-won, học giả Silla cai quản vùng này vào thế kỷ thứ chín, thư viện được vua ban tên năm 1696. Qua lầu cổng, bạn có thể nhìn xuyên giảng đường để ngỏ tới tận cửa đền. Nơi đây thoát lệnh dẹp bỏ thư viện ở thế kỷ mười chín, và năm 1906 là chỗ Choe Ik-hyeon dấy nghĩa binh chống Nhật. Đây là một trong chín thư viện được ghi danh Di sản Thế giới năm 2019.
+    name: Học viện Nho giáo Museong Seowon
+    description: Phần lớn học viện Nho giáo tìm nơi sơn thủy vắng vẻ, còn nơi này nằm ngay giữa làng. Khởi đầu là đền thờ Choe Chi-won, học giả Silla cai quản vùng này vào thế kỷ thứ chín, học viện được vua ban tên năm 1696. Qua lầu cổng, bạn có thể nhìn xuyên giảng đường để ngỏ tới tận cửa đền. Nơi đây thoát lệnh dẹp bỏ học viện ở thế kỷ mười chín, và năm 1906 là chỗ Choe Ik-hyeon dấy nghĩa binh chống Nhật. Đây là một trong chín học viện được ghi danh Di sản Thế giới năm 2019.
   th:
     name: สำนักขงจื๊อมูซองซอวอน
     description: สำนักขงจื๊อส่วนใหญ่ตั้งอยู่ในธรรมชาติอันสงบ แต่แห่งนี้อยู่กลางหมู่บ้าน มีที่มาจากศาลของชเวชีวอน ปราชญ์ชิลลาผู้ปกครองท้องถิ่นนี้ในศตวรรษที่เก้า และได้รับพระราชทานชื่อใน ค.ศ. 1696 เมื่อผ่านหอประตูเข้าไป จะมองทะลุหอบรรยายที่เปิดโล่งไปถึงประตูศาล สำนักรอดพ้นคำสั่งยุบในศตวรรษที่สิบเก้า และใน ค.ศ. 1906 ชเวอิกฮยอนได้รวมกองอาสาต่อต้านญี่ปุ่นที่นี่ นับเป็นหนึ่งในเก้าสำนักที่ขึ้นทะเบียนมรดกโลกเมื่อ ค.ศ. 2019

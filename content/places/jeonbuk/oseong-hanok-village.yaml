@@ -13,7 +13,7 @@ texts:
     description: 전주에서 차로 30분 남짓, 완주의 산비탈에 한옥 스무 채가량이 돌담을 따라 층층이 앉아 있습니다. 옛 마을처럼 보이지만 대부분 근래에 자리 잡은 집들이며, 그중에는 다른 고장의 고택을 해체해 옮겨 온 것도 있습니다. 못 대신 나무를 짜 맞추는 한옥이기에 가능한 일입니다. 지금은 갤러리와 찻집, 숙소로 쓰이고, 2019년 방탄소년단이 촬영한 뒤 널리 알려졌습니다. 마루에 앉아 처마와 기둥 사이에 담기는 종남산을 바라보시기 바랍니다.
   en:
     name: Oseong Hanok Village
-    description: About half an hour from Jeonju, some twenty traditional houses step up a Wanju hillside between stone walls. The village looks ancient, but most arrived recently, and several are old homes dismantled elsewhere and reassembled here, a move made possible by interlocking joints instead of nails. They now serve as galleries, teahouses and guesthouses, widely known since the band BTS filmed here in 2019. Take a seat on a wooden veranda and see how the eaves and pillars frame Mount Jongnamsan.
+    description: About half an hour from Jeonju, some twenty traditional houses step up a Wanju hillside between stone walls. The village looks ancient, but most of its houses arrived recently, and several are old homes dismantled elsewhere and reassembled here, a move made possible by interlocking joints instead of nails. They now serve as galleries, teahouses and guesthouses, widely known since the band BTS filmed here in 2019. Take a seat on a wooden veranda and see how the eaves and pillars frame Mount Jongnamsan.
   ja:
     name: オソン韓屋村
     description: 全州から車で30分ほど、完州の山の斜面に20軒ほどの韓屋が石垣に沿って段々に並んでいます。古い村に見えますが、多くは近年ここに建ったもので、ほかの土地の古民家を解体して移した家もあります。釘の代わりに木を組む韓屋だからできることです。今はギャラリーや茶房、宿として使われ、2019年にBTSが撮影に訪れてから広く知られるようになりました。縁側に腰を下ろし、軒と柱が切り取る終南山を眺めてみてください。

@@ -14,7 +14,7 @@ texts:
     description: 담양은 오랫동안 바구니와 부채, 참빗을 만들어 온 대나무의 고장입니다. 플라스틱에 죽세공이 밀려난 뒤, 2003년 약 16헥타르의 대밭 언덕이 걷는 숲으로 새로 문을 열었습니다. 여덟 갈래 산책로는 모두 합쳐 2킬로미터 남짓입니다. 잠시 멈춰 서면 댓잎 스치는 소리와 속 빈 줄기가 부딪치는 소리가 들립니다. 대나무 아래의 키 작은 나무는 차나무로, 댓잎의 이슬을 먹고 자란다 하여 그 차를 죽로차라 부릅니다. 전망대에서는 강둑의 관방제림이 내려다보입니다.
   en:
     name: Juknokwon Bamboo Forest
-    description: Damyang long lived from bamboo, making baskets, fans and fine combs. After plastic displaced the craft, this hillside of about sixteen hectares reopened in 2003 as a forest for walking. Its eight paths total a little over two kilometres. Stop for a moment to hear leaves rustle and hollow stems knock together overhead. The low shrubs beneath them are tea plants, said to drink the drops that fall from above, hence the name bamboo dew tea. The lookout faces Gwanbangjerim's old riverside trees.
+    description: Damyang long lived from bamboo, making baskets, fans and fine combs. After plastic displaced the craft, this hillside of about sixteen hectares opened in 2003 as a forest for walking. Its eight paths total a little over two kilometres. Stop for a moment to hear leaves rustle and hollow stems knock together overhead. The low shrubs beneath them are tea plants, said to drink the drops that fall from above, hence the name bamboo dew tea. The lookout faces Gwanbangjerim's old riverside trees.
   ja:
     name: 竹緑苑
     description: 潭陽は古くから、かごや扇、すき櫛を作ってきた竹の里です。竹細工がプラスチックに押されたのち、約16ヘクタールの竹山が2003年に散策の森として生まれ変わりました。八つの小道は合わせて2キロメートル余りです。少し立ち止まると、葉ずれの音や、中空の幹が触れ合う音が聞こえます。竹の下の低い木は茶の木で、竹の葉の露を受けて育つことから、そのお茶は竹露茶と呼ばれます。展望台からは、川沿いの官防堤林の古木を見渡せます。

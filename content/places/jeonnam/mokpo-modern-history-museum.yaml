@@ -8,6 +8,7 @@ category: history
 placeType: museum
 designation: historic-site
 era: korean-empire
+closedWeekdays: [monday]
 texts:
   ko:
     name: 목포근대역사관 1관

@@ -29,8 +29,8 @@ texts:
     name: Academia Confuciana Piram Seowon
     description: Kim In-hu foi preceptor do futuro rei Injong. Quando o discípulo morreu, com menos de um ano de reinado, ele ficou em sua Jangseong natal e nunca mais ocupou cargos. A academia fundada em sua honra em 1590 mudou-se para este terreno plano em 1672 e hoje é Patrimônio Mundial. Após o pavilhão de entrada, note que a sala de aulas lhe dá as costas, para que os alunos olhassem sempre o santuário do mestre. O pequeno Gyeongjanggak foi erguido para a matriz de madeira de uma pintura de bambu que Injong lhe deu.
   vi:
-    name: Thư viện Nho giáo Piram Seowon
-    description: Kim In-hu là thầy dạy vua Injong thuở còn là thế tử. Khi học trò qua đời sau chưa đầy một năm trị vì, ông ở lại quê nhà Jangseong và không bao giờ ra làm quan nữa. Thư viện lập năm 1590 để tôn vinh ông được dời về khu đất bằng này năm 1672, nay là Di sản Thế giới. Qua lầu cổng, bạn sẽ thấy giảng đường quay lưng ra ngoài, để học trò luôn hướng về đền thờ thầy. Gác nhỏ Gyeongjanggak trong sân được dựng để giữ bản khắc gỗ bức tranh trúc vua Injong tặng ông.
+    name: Học viện Nho giáo Piram Seowon
+    description: Kim In-hu là thầy dạy vua Injong thuở còn là thế tử. Khi học trò qua đời sau chưa đầy một năm trị vì, ông ở lại quê nhà Jangseong và không bao giờ ra làm quan nữa. Học viện lập năm 1590 để tôn vinh ông được dời về khu đất bằng này năm 1672, nay là Di sản Thế giới. Qua lầu cổng, bạn sẽ thấy giảng đường quay lưng ra ngoài, để học trò luôn hướng về đền thờ thầy. Gác nhỏ Gyeongjanggak trong sân được dựng để giữ bản khắc gỗ bức tranh trúc vua Injong tặng ông.
   th:
     name: สำนักขงจื๊อพีรัมซอวอน
     description: คิมอินฮูเป็นพระอาจารย์ของพระเจ้าอินจงครั้งยังเป็นรัชทายาท เมื่อศิษย์สวรรคตหลังครองราชย์ไม่ถึงปี ท่านก็อยู่ที่บ้านเกิดในชังซองและไม่รับราชการอีกเลย สำนักที่ตั้งขึ้นเป็นเกียรติแก่ท่านใน ค.ศ. 1590 ย้ายมายังที่ราบนี้ใน ค.ศ. 1672 และปัจจุบันเป็นมรดกโลก เมื่อผ่านหอประตูจะเห็นว่าหอบรรยายหันหลังให้ทางเข้า เพื่อให้ศิษย์หันหน้าสู่ศาลของอาจารย์เสมอ หอคยองจังกักหลังเล็กในลานสร้างไว้เก็บแม่พิมพ์ไม้ของภาพไผ่ที่พระเจ้าอินจงประทานแก่ท่าน

@@ -28,11 +28,11 @@ texts:
     name: Jardim Nacional da Baía de Suncheon
     description: 'Este jardim tem uma função prática: impede que a cidade avance sobre as áreas úmidas rio abaixo. Aberto para uma exposição internacional de jardins em 2013, tornou-se o primeiro jardim nacional da Coreia. Cerca de noventa hectares nas duas margens do rio Dongcheon reúnem jardins de vários países e canteiros renovados a cada estação. Comece pelo Jardim do Lago, projetado por Charles Jencks. Os morros gramados, com caminhos em espiral, representam os montes de Suncheon, e a ponte sobre a água simboliza o rio da cidade.'
   vi:
-    name: Vườn Quốc gia Vịnh Suncheon
+    name: Vườn cảnh quốc gia Vịnh Suncheon
     description: 'Khu vườn này có một nhiệm vụ thiết thực: ngăn thành phố lan về phía vùng đất ngập nước ở hạ lưu. Mở cửa cho triển lãm vườn quốc tế năm 2013, nơi đây trở thành vườn cảnh cấp quốc gia đầu tiên của Hàn Quốc. Khoảng chín mươi hecta hai bên sông Dongcheon quy tụ vườn của nhiều nước và các luống hoa thay theo mùa. Hãy bắt đầu từ Vườn Hồ do Charles Jencks thiết kế. Những đồi cỏ có lối đi xoắn ốc tượng trưng cho núi của Suncheon, còn cây cầu vắt qua hồ là dòng sông của thành phố.'
   th:
     name: สวนแห่งชาติอ่าวซุนชอน
     description: สวนแห่งนี้มีหน้าที่สำคัญคือกั้นไม่ให้เมืองขยายไปถึงพื้นที่ชุ่มน้ำปลายน้ำ เปิดครั้งแรกเพื่อจัดมหกรรมสวนนานาชาติใน ค.ศ. 2013 และต่อมาได้เป็นสวนแห่งชาติแห่งแรกของเกาหลี พื้นที่ราวเก้าสิบเฮกตาร์บนสองฝั่งลำน้ำทงชอนมีสวนของหลายประเทศและแปลงดอกไม้ที่เปลี่ยนตามฤดู แนะนำให้เริ่มที่สวนทะเลสาบซึ่งออกแบบโดยชาลส์ เจงส์ เนินหญ้าที่มีทางเดินวนเป็นเกลียวแทนภูเขาของซุนชอน ส่วนสะพานข้ามผืนน้ำแทนแม่น้ำที่ไหลผ่านเมือง
   id:
-    name: Taman Nasional Teluk Suncheon
+    name: Kebun Nasional Teluk Suncheon
     description: 'Taman ini punya tugas praktis: menahan kota agar tidak meluas ke lahan basah di hilir. Dibuka untuk pameran taman internasional pada 2013, tempat ini menjadi taman hias nasional pertama Korea. Lahan sekitar sembilan puluh hektare di kedua tepi Sungai Dongcheon memuat taman dari berbagai negara dan petak bunga yang berganti tiap musim. Mulailah dari Taman Danau rancangan Charles Jencks. Bukit-bukit rumput berjalur spiral melambangkan pegunungan Suncheon, sedangkan jembatan di atas air mewakili sungai yang membelah kota.'

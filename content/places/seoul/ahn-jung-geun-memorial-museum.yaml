@@ -6,6 +6,7 @@ address: 서울특별시 중구 소월로 91
 importance: 2
 category: history
 placeType: museum
+closedWeekdays: [monday]
 texts:
   ko:
     name: 안중근의사기념관

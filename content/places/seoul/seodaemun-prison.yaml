@@ -8,6 +8,7 @@ category: history
 placeType: museum
 designation: historic-site
 era: colonial-period
+closedWeekdays: [monday]
 texts:
   ko:
     name: 서대문형무소역사관

@@ -11,7 +11,7 @@ closedWeekdays: [monday]
 texts:
   ko:
     name: 전쟁기념관
-    description: 전시실에 들어가기 전에 양쪽 회랑을 먼저 걸어 보십시오. 검은 명비에 국군과 유엔군 전사자 20여만 명의 이름이 새겨져 있습니다. 1994년 옛 육군본부 자리에 문을 연 기념관은 고대부터의 전쟁사를 다루며, 그 중심은 1950년의 발발에서 1953년의 정전에 이르는 한국전쟁입니다. 야외에는 전차와 항공기가 늘어서 있습니다. 갈라진 돔 위에서 두 병사가 끌어안은 형제의 상은 남과 북의 군인으로 전장에서 만난 형제를 표현한 것입니다.
+    description: 전시실에 들어가기 전에 양쪽 회랑을 먼저 걸어 보십시오. 검은 비석을 가득 채운 것은 전사한 국군과 유엔군의 이름으로, 그 수가 20만을 넘습니다. 1994년 옛 육군본부 자리에 문을 연 기념관은 고대부터의 전쟁사를 다루며, 그 중심은 1950년의 발발에서 1953년의 정전에 이르는 한국전쟁입니다. 야외에는 전차와 항공기가 늘어서 있습니다. 갈라진 돔 위에서 두 병사가 끌어안은 형제의 상은 남과 북의 군인으로 전장에서 만난 형제를 표현한 것입니다.
   en:
     name: War Memorial of Korea
     description: 'Before entering, walk along the galleries on either side, where black tablets carry the names of some two hundred thousand fallen Korean and United Nations troops. Opened in 1994 on the former army headquarters site, the museum covers warfare since ancient times, but its heart is the Korean War, from the outbreak in 1950 to the 1953 armistice. Tanks and aircraft stand outside. Find the two soldiers embracing on a cracked dome: they are brothers who met in battle, one fighting for each Korea.'

@@ -28,7 +28,7 @@ texts:
     name: Jardim Nacional do Taehwagang
     description: No auge industrial de Ulsan, o Taehwa era chamado de rio morto. Anos de limpeza pela cidade e pelos moradores trouxeram os salmões de volta, e em 2019 estas margens se tornaram o segundo jardim nacional da Coreia. Seu coração é o Simnidaesup, um bambuzal que acompanha a água por cerca de quatro quilômetros. Lá dentro, o trânsito dá lugar às batidas dos caules ao vento. Garças fazem ninho no verão, e nos entardeceres de inverno dezenas de milhares de gralhas rodopiam sobre o bambu.
   vi:
-    name: Vườn quốc gia Taehwagang
+    name: Vườn cảnh quốc gia Taehwagang
     description: Thời Ulsan bùng nổ công nghiệp, Taehwa bị gọi là dòng sông chết. Sau nhiều năm thành phố và người dân làm sạch nước, cá hồi đã trở về, và năm 2019 bờ sông này thành khu vườn cấp quốc gia thứ hai của Hàn Quốc. Trung tâm là Simnidaesup, rừng tre chạy dọc sông khoảng bốn cây số. Bước vào trong, tiếng xe cộ nhường chỗ cho tiếng thân tre va nhau trong gió. Mùa hè cò trắng về làm tổ, còn chiều đông hàng vạn con quạ lượn vòng trên ngọn tre.
   th:
     name: สวนแห่งชาติแทฮวากัง
