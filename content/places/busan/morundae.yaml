@@ -12,7 +12,7 @@ texts:
     description: 낙동강이 바다와 만나는 자리에 솔숲으로 덮인 곶이 뻗어 있습니다. 16세기까지는 섬이었으나 강이 실어 온 모래가 쌓여 뭍과 이어졌습니다. 구름에 묻힌다는 이름 그대로, 안개가 짙은 날에는 자취를 감춥니다. 해안 절벽에는 백악기 말의 지층과 단층이 고스란히 드러나 있습니다. 이곳은 1592년 부산포 해전에서 이순신 함대의 선봉에 섰다가 전사한 정운 장군을 기리는 곳이기도 하여, 1798년에 세운 비가 남아 있습니다. 숲길을 따라 자갈 해변까지 걸어 보시기 바랍니다.
   en:
     name: Morundae
-    description: This pine-covered headland reaches out where the Nakdong River meets the sea. It was an island until the sixteenth century, when river sand tied it to the shore, and its name means sunk in clouds, because it vanishes on foggy days. The cliffs expose layers and faults from the late Cretaceous. A stele of 1798 honors Jeong Un, who died in the vanguard of Admiral Yi Sun-sin's fleet at the Battle of Busan in 1592. Follow the forest paths down to the pebble coves.
+    description: This pine-covered headland reaches out where the Nakdong River meets the sea. It was an island until the sixteenth century, when river sand tied it to the shore, and its name means sunk in clouds, because it vanishes on foggy days. The cliffs expose layers and faults from the late Cretaceous. A stele of 1798 honours Jeong Un, who died in the vanguard of Admiral Yi Sun-sin's fleet at the Battle of Busan in 1592. Follow the forest paths down to the pebble coves.
   ja:
     name: 没雲台
     description: 洛東江が海と出会う場所に、松林に覆われた岬が突き出しています。16世紀までは島でしたが、川の運ぶ砂で陸とつながりました。霧の日には雲に沈んで見えなくなることが名の由来です。海岸の崖には白亜紀末の地層や断層が現れています。1592年の釜山浦海戦で李舜臣艦隊の先鋒に立って戦死した鄭運をたたえる、1798年建立の碑も残ります。森の小道をたどって、小石の浜まで下りてみてください。

@@ -16,7 +16,7 @@ texts:
     description: 속리산 자락의 법주사는 553년에 창건되었다고 전하며, 이름은 부처의 가르침이 머무는 곳이라는 뜻입니다. 높이 33미터의 금빛 미륵불이 먼저 눈에 들어오지만, 그 앞의 오층 건물을 눈여겨보시기 바랍니다. 우리나라에 하나만 남은 옛 목탑인 팔상전으로, 안에는 부처의 생애를 여덟 장면으로 그린 그림이 있습니다. 가까이에는 사자 두 마리가 뒷발로 서서 받쳐 든 석등과 연꽃 모양의 커다란 돌 수조가 있으며, 셋 모두 국보입니다.
   en:
     name: Beopjusa Temple
-    description: Tradition dates this temple at the foot of Songnisan to 553, and its name means the place where the Buddha's teaching dwells. A golden Maitreya, 33 meters tall, catches the eye first, but give your time to the five-story building before it. Palsangjeon is Korea's only surviving historic wooden pagoda, and it holds eight paintings of the Buddha's life. Nearby, find a stone lantern held up by two lions on their hind legs, and a great lotus-shaped basin. All three are National Treasures.
+    description: Tradition dates this temple at the foot of Songnisan to 553, and its name means the place where the Buddha's teaching dwells. A golden Maitreya, 33 metres tall, catches the eye first, but give your time to the five-storey building before it. Palsangjeon is Korea's only surviving historic wooden pagoda, and it holds eight paintings of the Buddha's life. Nearby, find a stone lantern held up by two lions on their hind legs, and a great lotus-shaped basin. All three are National Treasures.
   ja:
     name: 法住寺
     description: 俗離山のふもとの法住寺は553年の創建と伝えられ、その名は仏の教えがとどまる場所を意味します。まず目に入るのは高さ33メートルの金色の弥勒仏ですが、その前の五層の建物をよくご覧ください。韓国にただ一つ残る古い木塔、捌相殿で、中には釈迦の生涯を描いた八つの絵があります。近くには二頭の獅子が後ろ足で立って支える石灯籠と、蓮の花をかたどった大きな石の水盤があり、三つとも国宝です。

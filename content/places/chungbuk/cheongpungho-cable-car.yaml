@@ -14,7 +14,7 @@ texts:
     description: 발아래 호수는 1985년 충주댐이 남한강을 막으면서 생겼습니다. 충주호라고도 하지만 제천 사람들은 물에 잠긴 옛 고을의 이름을 따 청풍호라고 부릅니다. 케이블카는 물태리에서 2.3킬로미터를 올라 약 10분 만에 해발 531미터의 비봉산 정상에 닿습니다. 봉황이 날아오르는 모습을 닮았다는 이 산은 호수에 거의 둘러싸여 있습니다. 전망대를 한 바퀴 돌아보시기 바랍니다. 골짜기마다 물이 들어차, 바다가 없는 충청북도에서 섬 많은 바다를 보는 듯합니다.
   en:
     name: Cheongpungho Lake Cable Car
-    description: The lake below formed in 1985, when Chungju Dam held back the Namhangang River. It is also known as Chungjuho, but people in Jecheon call it Cheongpungho after the old town it drowned. The cable car covers 2.3 kilometers in about ten minutes to the 531-meter summit of Bibongsan, the mountain of the flying phoenix. Walk right around the viewing deck. Water fills the valleys on almost every side, so this landlocked province seems to have its own sea of islands.
+    description: The lake below formed in 1985, when Chungju Dam held back the Namhangang River. It is also known as Chungjuho, but people in Jecheon call it Cheongpungho after the old town it drowned. The cable car covers 2.3 kilometres in about ten minutes to the 531-metre summit of Bibongsan, the mountain of the flying phoenix. Walk right around the viewing deck. Water fills the valleys on almost every side, so this landlocked province seems to have its own sea of islands.
   ja:
     name: 清風湖畔ケーブルカー
     description: 眼下の湖は、1985年に忠州ダムが南漢江をせき止めて生まれました。忠州湖とも呼ばれますが、堤川の人々は水に沈んだ古い町の名から清風湖と呼びます。ゴンドラは2.3キロメートルを約十分で上り、標高531メートルの飛鳳山の頂に着きます。鳳凰が飛び立つ姿に似るというこの山は、ほぼ湖に囲まれています。展望台をひと回りしてみてください。谷という谷に水が入り込み、海のない忠清北道で多島海を眺めているようです。

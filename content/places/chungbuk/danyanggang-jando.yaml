@@ -14,7 +14,7 @@ texts:
     description: 잔도는 길을 낼 수 없는 벼랑에 선반처럼 매단 길을 말합니다. 단양 사람들이 단양강이라 부르는 남한강 가의 이 암벽도 예전에는 다가가기 어려웠습니다. 지금은 1.2킬로미터의 길이 거의 오르내림 없이 이어져, 한쪽으로는 바위틈의 나무를, 다른 쪽으로는 강물을 보며 걷습니다. 군데군데 격자 바닥 아래로 수면이 보이고 가까운 철교로는 기차가 지나갑니다. 길 끝은 만천하스카이워크 입구로 이어지며, 저녁에는 조명이 강물에 비칩니다.
   en:
     name: Danyanggang Cliff Walk
-    description: A jando is a path hung like a shelf from a cliff too steep for a road. This one follows a once inaccessible rock face above the Namhangang, which people here call the Danyang River. It runs almost level for 1.2 kilometers, with trees rooted in crevices on one side and open water on the other. Gratings let you look straight down, and trains rumble over the bridge nearby. The far end leads to Mancheonha Skywalk, and in the evening lights trace the route across the water.
+    description: A jando is a path hung like a shelf from a cliff too steep for a road. This one follows a once inaccessible rock face above the Namhangang, which people here call the Danyang River. It runs almost level for 1.2 kilometres, with trees rooted in crevices on one side and open water on the other. Gratings let you look straight down, and trains rumble over the bridge nearby. The far end leads to Mancheonha Skywalk, and in the evening lights trace the route across the water.
   ja:
     name: 丹陽江桟道
     description: 桟道とは、道をつけられない崖に棚のように架けた道のことです。地元で丹陽江と呼ばれる南漢江沿いのこの岩壁も、かつては近づきにくい場所でした。今は1.2キロメートルの道がほぼ平らに続き、片側に岩の割れ目の木々を、反対側に川を見ながら歩けます。ところどころ格子の床から水面がのぞき、近くの鉄橋を列車が渡ります。道の先は満天下スカイウォークの入口に通じ、夜には明かりが川面に映ります。

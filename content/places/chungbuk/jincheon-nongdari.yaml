@@ -15,7 +15,7 @@ texts:
     description: 붉은 돌을 물고기 비늘처럼 포개 쌓은 이 다리는 고려 초에 임 장군이 놓았다고 전합니다. 석회를 전혀 바르지 않았는데도 수많은 장마를 견뎠습니다. 돌 틈으로 물이 빠져나가고, 큰물이 지면 낮은 다리 위로 그냥 넘어가기 때문입니다. 약 94미터를 건너는 동안 두툼한 교각 사이에 걸친 스물여덟 칸의 돌판을 세어 보시기 바랍니다. 건너편 언덕의 정자에서 내려다보면 커다란 지네가 물을 건너는 듯하고, 고개를 넘으면 초평저수지의 물가 길이 이어집니다.
   en:
     name: Nongdari Stone Bridge
-    description: Built of reddish stones overlapped like fish scales, this bridge is attributed to a General Im of the early Goryeo period. It has no mortar, yet it has withstood centuries of monsoons, because water slips through the gaps and floods simply pass over the top. As you cross its nearly 94 meters, count the twenty-eight spans between the thick piers. From the pavilion on the far hill, it looks like a giant centipede fording the stream. Over the rise, a boardwalk continues along Chopyeong Reservoir.
+    description: Built of reddish stones overlapped like fish scales, this bridge is attributed to a General Im of the early Goryeo period. It has no mortar, yet it has withstood centuries of monsoons, because water slips through the gaps and floods simply pass over the top. As you cross its nearly 94 metres, count the twenty-eight spans between the thick piers. From the pavilion on the far hill, it looks like a giant centipede fording the stream. Over the rise, a boardwalk continues along Chopyeong Reservoir.
   ja:
     name: 鎮川 籠橋
     description: 赤みを帯びた石を魚のうろこのように重ねたこの橋は、高麗の初めに林将軍が架けたと伝えられます。しっくいを一切使っていないのに、幾度もの梅雨に耐えてきました。水が石の隙間を抜け、増水すれば低い橋の上をそのまま越えていくからです。約94メートルを渡りながら、太い橋脚の間に架かる二十八の石板を数えてみてください。対岸の丘のあずまやから見ると大きなムカデが川を渡るようで、峠を越えると草坪貯水池の水辺の道が続きます。

@@ -14,7 +14,7 @@ texts:
     description: 상당은 백제 때 청주를 부르던 이름이고, 그 무렵에 이미 이 산에 흙으로 쌓은 성이 있었으리라 짐작합니다. 지금의 화강암 성벽은 1716년에 고쳐 쌓은 것으로, 4킬로미터 넘게 능선을 따라 골짜기 하나를 통째로 감쌉니다. 안에는 오래 버틸 수 있도록 연못 다섯 곳과 절 세 곳, 관아와 창고를 두었습니다. 잔디 비탈 위의 남문에서 성벽에 올라 서쪽으로 걸어 보시기 바랍니다. 청주 시내와 들판이 한눈에 들어와 이 성이 무엇을 지켰는지 알 수 있습니다.
   en:
     name: Sangdangsanseong Fortress
-    description: Sangdang was the Baekje name for Cheongju, and an earthen fort probably crowned this mountain even then. The present granite wall, rebuilt in 1716, follows the ridges for more than four kilometers to enclose a whole valley. Inside were five ponds, three temples, offices and storehouses, everything needed to outlast a siege. Climb the grassy slope to the south gate and follow the rampart westward. With the city and its plain spread below, you can see exactly what the garrison was guarding.
+    description: Sangdang was the Baekje name for Cheongju, and an earthen fort probably crowned this mountain even then. The present granite wall, rebuilt in 1716, follows the ridges for more than four kilometres to enclose a whole valley. Inside were five ponds, three temples, offices and storehouses, everything needed to outlast a siege. Climb the grassy slope to the south gate and follow the rampart westward. With the city and its plain spread below, you can see exactly what the garrison was guarding.
   ja:
     name: 上党山城
     description: 上党は百済の時代の清州の呼び名で、そのころすでにこの山には土の城があったと考えられています。今の花崗岩の城壁は1716年に築き直されたもので、尾根伝いに4キロメートル以上続き、谷を丸ごと囲んでいます。内側には長い籠城に備え、五つの池と三つの寺、役所や倉が置かれました。芝生の斜面の上の南門から城壁に上り、西へ歩いてみてください。清州の街と平野が一望でき、この城が何を守っていたのかがわかります。

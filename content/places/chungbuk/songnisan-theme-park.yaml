@@ -13,7 +13,7 @@ texts:
     description: 법주사로 가는 길목의 소나무 숲을 여러 높이에서 즐기도록 꾸민 곳입니다. 레일 위의 자전거로 나무 사이를 지나거나 집라인으로 골짜기를 건널 수 있습니다. 편하게 오르고 싶다면 왕복 866미터의 모노레일을 타고 산 위 전망대에서 속리산의 바위 능선을 바라보시기 바랍니다. 한 번에 스무 명 남짓만 타므로 먼저 자리를 잡아 두는 것이 좋습니다. 기다리는 동안에는 가까운 솔향공원과 자생식물원을 둘러볼 수 있고, 숲속 마을에서 하룻밤 묵을 수도 있습니다.
   en:
     name: Songnisan Theme Park
-    description: On the road to Beopjusa Temple, this park lets you enjoy a pine forest from several heights. Pedal among the trunks on a raised rail, or cross the valleys by zip line. For an easier ascent, a monorail makes an 866-meter round trip to a lookout facing the rocky crest of Songnisan. It carries only about twenty people, so secure your seat first. While you wait, wander through Solhyang Park, named for the scent of pines, and the native plant garden. A forest village offers overnight stays.
+    description: On the road to Beopjusa Temple, this park lets you enjoy a pine forest from several heights. Pedal among the trunks on a raised rail, or cross the valleys by zip line. For an easier ascent, a monorail makes an 866-metre round trip to a lookout facing the rocky crest of Songnisan. It carries only about twenty people, so secure your seat first. While you wait, wander through Solhyang Park, named for the scent of pines, and the native plant garden. A forest village offers overnight stays.
   ja:
     name: 俗離山テーマパーク
     description: 法住寺へ向かう道沿いの松林を、さまざまな高さから楽しめる場所です。レールの上の自転車で木々の間を進んだり、ジップラインで谷を渡ったりできます。楽に上りたい方は往復866メートルのモノレールに乗り、山上の展望台から俗離山の岩の稜線を眺めてください。一度に二十人ほどしか乗れないため、先に席を確保すると安心です。待ち時間には松の香りのソルヒャン公園や自生植物園を歩けるほか、森の村に泊まることもできます。

@@ -14,7 +14,7 @@ texts:
     description: 남한강과 달천이 만나는 이 솔숲 언덕에는 음악과 전쟁의 기억이 함께 있습니다. 6세기에 가야 출신 악사 우륵이 여기서 가야금을 탔다고 하여 탄금대라는 이름이 붙었습니다. 1592년에는 신립 장군이 아래 들판에서 강을 등지고 일본군에 맞섰다가 크게 패하고 강물에 몸을 던졌습니다. 그 소식에 선조는 한양을 떠났습니다. 조각과 비석 사이로 난 길을 따라 열두대 절벽까지 가 보시기 바랍니다. 장군이 활시위를 식히려 열두 번 오르내렸다는 바위입니다.
   en:
     name: Tangeumdae
-    description: This pine-covered bluff at the meeting of two rivers remembers both music and war. Its name, the zither-playing terrace, honors Ureuk, a sixth-century musician from Gaya said to have played the gayageum here. In 1592, General Sin Rip faced the Japanese army on the plain below with the river at his back. Defeated, he drowned himself, and the king fled Seoul at the news. Follow the path past the monuments to Yeoldudae, the cliff he supposedly descended twelve times to cool his bowstring.
+    description: This pine-covered bluff at the meeting of two rivers remembers both music and war. Its name, the zither-playing terrace, honours Ureuk, a sixth-century musician from Gaya said to have played the gayageum here. In 1592, General Sin Rip faced the Japanese army on the plain below with the river at his back. Defeated, he drowned himself, and the king fled Seoul at the news. Follow the path past the monuments to Yeoldudae, the cliff he supposedly descended twelve times to cool his bowstring.
   ja:
     name: 弾琴台
     description: 二つの川が出会うこの松の丘には、音楽と戦の記憶があります。六世紀に加耶出身の楽師、于勒がここで伽倻琴を弾いたと伝えられ、弾琴台の名がつきました。1592年には申砬将軍がふもとの野で川を背に日本軍と戦い、大敗して川に身を投げました。その知らせを受け、国王は都を離れました。石碑の間の道をたどり、ヨルトゥデと呼ばれる崖まで行ってみてください。将軍が弓の弦を冷やすため十二回上り下りしたと伝わる岩です。

@@ -14,7 +14,7 @@ texts:
     description: 둘레 1.8킬로미터의 이 호수는 우리나라에서 손꼽히게 오래된 저수지이며 지금도 아래 들판에 물을 댑니다. 삼한 시대에 처음 만들었다고도 하고, 신라의 악사 우륵이 둑을 쌓았다고도 합니다. 충청도를 호수의 서쪽이라는 뜻의 호서라고 부르는 것도 이곳에서 비롯되었다는 설이 있습니다. 제림이라 불리는 둑 위의 숲을 걸으며 물 쪽으로 몸을 기울인 수백 년 된 소나무와 버드나무를 보시기 바랍니다. 영호정과 경호루를 지나면 넘친 물이 골짜기로 떨어지는 폭포가 나옵니다.
   en:
     name: Uirimji Reservoir
-    description: This lake, 1.8 kilometers around, is one of Korea's oldest reservoirs, and it still waters the fields below. Some date it to before the Three Kingdoms; others credit the sixth-century musician Ureuk with damming the stream. The region's old name, Hoseo, meaning west of the lake, is sometimes traced to it. Stroll along the wooded embankment, where willows and centuries-old pines lean toward the water. Beyond the two pavilions, Yeonghojeong and Gyeonghoru, the overflow plunges into a ravine as a waterfall.
+    description: This lake, 1.8 kilometres around, is one of Korea's oldest reservoirs, and it still waters the fields below. Some date it to before the Three Kingdoms; others credit the sixth-century musician Ureuk with damming the stream. The region's old name, Hoseo, meaning west of the lake, is sometimes traced to it. Stroll along the wooded embankment, where willows and centuries-old pines lean toward the water. Beyond the two pavilions, Yeonghojeong and Gyeonghoru, the overflow plunges into a ravine as a waterfall.
   ja:
     name: 義林池
     description: 周囲1.8キロメートルのこの湖は韓国でも指折りの古い貯水池で、今も下の田を潤しています。三韓の時代に造られたとも、六世紀の楽師、于勒が堤を築いたともいわれます。忠清道を湖の西という意味で湖西と呼ぶのは、この池に由来するという説もあります。堤の上の林を歩き、水のほうへ身を傾ける樹齢数百年の松や柳をご覧ください。映湖亭と鏡湖楼を過ぎると、あふれた水が谷へ落ちる滝に出ます。

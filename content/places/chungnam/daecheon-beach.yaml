@@ -14,7 +14,7 @@ texts:
     description: 모래를 한 줌 쥐어 보면 잘게 부서진 조개껍데기가 섞여 있습니다. 이런 백사장이 3.5킬로미터나 이어지는 대천은 서해안에서 가장 큰 해수욕장으로, 1930년대부터 휴양지였습니다. 여름이면 보령머드축제를 찾은 세계 각지의 여행자들이 진흙투성이가 되어 바다로 뛰어듭니다. 경사가 완만하고 조수 차가 커서 썰물 때에는 해변이 훨씬 넓어집니다. 저녁에는 섬들 사이로 지는 해를 본 뒤, 바닷가 식당에서 조개구이를 맛보시기 바랍니다.
   en:
     name: Daecheon Beach
-    description: Pick up a handful of sand and you will find it full of finely crushed shells. It runs for 3.5 kilometers, making Daecheon the largest bathing beach on the west coast, and a resort since the 1930s. In summer, the Boryeong Mud Festival brings travelers from around the world, who end up rinsing off in the sea. The slope is gentle and the tides are big, so the beach widens greatly at low water. Watch the sun set among the islands, then try shellfish grilled at your table.
+    description: Pick up a handful of sand and you will find it full of finely crushed shells. It runs for 3.5 kilometres, making Daecheon the largest bathing beach on the west coast, and a resort since the 1930s. In summer, the Boryeong Mud Festival brings travellers from around the world, who end up rinsing off in the sea. The slope is gentle and the tides are big, so the beach widens greatly at low water. Watch the sun set among the islands, then try shellfish grilled at your table.
   ja:
     name: 大川海水浴場
     description: 砂をひとつかみすると、細かく砕けた貝殻が混じっています。この砂浜が3.5キロメートル続く大川は西海岸最大の海水浴場で、1930年代からの保養地です。夏には保寧マッドフェスティバルを目当てに世界中から旅行者が集まり、泥だらけのまま海へ飛び込みます。遠浅で干満の差が大きく、引き潮のときは浜がぐっと広がります。夕方は島々の間に沈む日を眺めてから、海辺の店で貝焼きを味わってみてください。

@@ -15,7 +15,7 @@ texts:
     description: 전쟁으로 흔들린 사회를 예로 바로 세울 수 있다고 믿은 학자 김장생을 기려, 제자들이 1634년에 세운 서원입니다. 혼례와 상례, 제사를 어떻게 치를지 따지는 예학의 중심지였고, 1871년 전국의 서원이 헐릴 때에도 남은 47곳 가운데 하나입니다. 가장 큰 건물인 강당 응도당의 옆면을 보시기 바랍니다. 비바람을 막는 작은 지붕이 눈썹처럼 달려 있습니다. 안쪽 사당의 담장에는 너그러움과 배움을 권하는 글자가 무늬처럼 박혀 있습니다.
   en:
     name: Donam Seowon Confucian Academy
-    description: Kim Jang-saeng believed that proper ritual could steady a society shaken by war, and his students founded this academy in his honor in 1634. It became a center for debating how weddings, funerals and ancestral rites should be conducted, and was one of only 47 academies spared from closure in 1871. Look at the ends of Eungdodang, the great lecture hall, where little roofs project like eyebrows against the rain. The shrine wall behind bears decorative characters that urge generosity and learning.
+    description: Kim Jang-saeng believed that proper ritual could steady a society shaken by war, and his students founded this academy in his honour in 1634. It became a centre for debating how weddings, funerals and ancestral rites should be conducted, and was one of only 47 academies spared from closure in 1871. Look at the ends of Eungdodang, the great lecture hall, where little roofs project like eyebrows against the rain. The shrine wall behind bears decorative characters that urge generosity and learning.
   ja:
     name: 遯巌書院
     description: 戦乱で揺らいだ社会は礼によって立て直せると信じた学者、金長生をたたえ、弟子たちが1634年に建てた書院です。婚礼や葬礼、祭祀のあり方を論じる礼学の中心地で、1871年に全国の書院が廃されたときにも残された47か所の一つです。最も大きな講堂、凝道堂の側面をご覧ください。雨風を防ぐ小さな屋根が眉のように付いています。奥の祠堂の塀には、寛容と学びを説く文字が模様のようにはめ込まれています。

@@ -15,7 +15,7 @@ texts:
     description: 서해안에 들끓던 왜구를 막으려고 15세기에 쌓은 성으로, 230여 년 동안 충청도 육군의 사령부였습니다. 둘레 약 1.8킬로미터의 성벽은 아래에 큰 돌을 놓고 위로 갈수록 작은 돌을 올렸으며, 밖에는 가시 많은 탱자나무를 둘러 심었습니다. 지금은 아이들이 연을 날리는 잔디밭이지만 19세기에는 많은 천주교 신자가 여기에 갇혔다가 처형되었습니다. 무지개 모양의 남문으로 들어가, 신자들을 매달았다고 전하는 옥사 앞 회화나무 앞에 잠시 서 보시기 바랍니다.
   en:
     name: Haemieupseong Walled Town
-    description: Built in the fifteenth century against pirate raids on the west coast, this fortress was the army headquarters of Chungcheong Province for some 230 years. Its 1.8-kilometer wall rises from large stones to small, and was once ringed with thorny orange trees. Children now fly kites on the lawns, but in the nineteenth century many Catholics were imprisoned here and executed. Enter by the arched south gate and pause at the old pagoda tree outside the jail, from whose branches the prisoners are said to have been hung.
+    description: Built in the fifteenth century against pirate raids on the west coast, this fortress was the army headquarters of Chungcheong Province for some 230 years. Its 1.8-kilometre wall rises from large stones to small, and was once ringed with thorny orange trees. Children now fly kites on the lawns, but in the nineteenth century many Catholics were imprisoned here and executed. Enter by the arched south gate and pause at the old pagoda tree outside the jail, from whose branches the prisoners are said to have been hung.
   ja:
     name: 海美邑城
     description: 西海岸を荒らす倭寇に備えて十五世紀に築かれ、230年余り忠清道の陸軍司令部が置かれた城です。周囲約1.8キロメートルの城壁は下に大きな石、上ほど小さな石を積み、外側にはとげの多いカラタチを巡らせていました。今は子どもがたこを揚げる芝生ですが、十九世紀には多くのカトリック信者がここに捕らえられ、処刑されました。アーチ形の南門から入り、信者をつるしたと伝わる獄舎の前のエンジュの木のそばで足を止めてみてください。

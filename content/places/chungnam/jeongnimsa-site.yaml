@@ -15,7 +15,7 @@ texts:
     description: 백제 도읍 한복판에 있던 절은 사라지고 이 탑만 1,400년 가까이 제자리를 지키고 있습니다. 목탑을 짓던 솜씨를 돌로 옮긴 탑이어서 모서리에는 기둥을 세웠고, 얇고 넓은 지붕돌은 끝이 처마처럼 살짝 들려 있습니다. 1층 몸돌을 자세히 보면 희미한 글자가 보입니다. 660년 백제를 무너뜨린 당나라 장수 소정방이 새기게 한 승전 기록입니다. 정림사라는 이름은 1028년에 만든 기와에서 나왔으며, 백제 때의 이름은 알 수 없습니다.
   en:
     name: Jeongnimsa Temple Site and Pagoda
-    description: "The temple at the heart of Baekje's capital has vanished, but its five-story pagoda has stood here for some fourteen centuries. Its builders translated carpentry into stone: notice the corner pillars and the thin, wide roofs that lift at the tips like eaves. Look closely at the lowest story for faint writing. It is a victory inscription left by Su Dingfang, the Tang general who conquered Baekje in 660. The name Jeongnimsa comes from a tile dated 1028; what Baekje called the temple is unknown."
+    description: "The temple at the heart of Baekje's capital has vanished, but its five-storey pagoda has stood here for some fourteen centuries. Its builders translated carpentry into stone: notice the corner pillars and the thin, wide roofs that lift at the tips like eaves. Look closely at the lowest storey for faint writing. It is a victory inscription left by Su Dingfang, the Tang general who conquered Baekje in 660. The name Jeongnimsa comes from a tile dated 1028; what Baekje called the temple is unknown."
   ja:
     name: 定林寺址五層石塔
     description: 百済の都の中心にあった寺は失われ、この塔だけがおよそ1,400年同じ場所に立っています。木塔の技を石に移した塔で、四隅には柱を立て、薄く広い屋根石は軒のように先がわずかに反っています。初層をよく見ると、かすかな文字があります。660年に百済を滅ぼした唐の将軍、蘇定方が刻ませた戦勝の記録です。定林寺という名は1028年の瓦から判明したもので、百済時代の寺の名はわかっていません。

@@ -15,7 +15,7 @@ texts:
     description: 굽이치는 개울이 절을 둘로 나누어, 남쪽은 수행하는 곳이고 다리 건너 북쪽은 예불하는 곳입니다. 640년 자장이 세웠다고 전하며, 골이 깊어 예부터 난리를 피할 땅으로 꼽혔습니다. 훗날 독립운동을 이끈 김구도 젊은 시절 이곳에 숨어 승려로 지냈습니다. 마당의 오층석탑 꼭대기를 올려다보시기 바랍니다. 티베트 불탑을 닮은 청동 장식은 원나라와 교류한 흔적입니다. 그 뒤로 두 불전의 지붕이 층층이 겹치며, 신록이 돋는 봄에 특히 아름답습니다.
   en:
     name: Magoksa Temple
-    description: 'A winding stream divides this monastery, with meditation to the south and worship across the bridge to the north. The monk Jajang is said to have founded it in 640, in a valley long counted as a refuge from war. Kim Gu, later a leader of the independence movement, hid here as a young monk. Look up at the five-story pagoda: its bronze crown, shaped like a Tibetan stupa, recalls contact with Yuan China. Two main halls rise behind it, finest amid the fresh leaves of spring.'
+    description: 'A winding stream divides this monastery, with meditation to the south and worship across the bridge to the north. The monk Jajang is said to have founded it in 640, in a valley long counted as a refuge from war. Kim Gu, later a leader of the independence movement, hid here as a young monk. Look up at the five-storey pagoda: its bronze crown, shaped like a Tibetan stupa, recalls contact with Yuan China. Two main halls rise behind it, finest amid the fresh leaves of spring.'
   ja:
     name: 麻谷寺
     description: 曲がりくねる小川が境内を二つに分け、南は修行の場、橋を渡った北は礼拝の場になっています。640年に慈蔵が開いたと伝えられ、谷が深いため昔から戦乱を避けられる地とされてきました。のちに独立運動を率いた金九も、若いころここに身を隠して僧として暮らしました。庭の五層石塔の頂を見上げてください。チベットの仏塔に似た青銅の飾りは、元との交流の名残です。その後ろには二つの仏殿の屋根が重なり、新緑の春は格別です。

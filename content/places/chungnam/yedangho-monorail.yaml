@@ -13,7 +13,7 @@ texts:
     description: 걷는 것과 비슷한 속도로 호숫가 언덕을 도는 스물네 명 정원의 작은 열차입니다. 1,320미터를 약 22분에 걸쳐 달리는데, 산악 열차 방식이어서 비탈을 오르내릴 때에는 제법 가파르게 느껴집니다. 숲과 조각공원을 지나는 동안 나무 사이로 예당호가 나타났다 사라집니다. 높은 구간에 이르면 호수 쪽을 보시기 바랍니다. 다리 위에서는 알기 어려운 출렁다리의 전체 모습이 드러납니다. 언덕길이 부담스러운 어르신이나 아이와 함께 타기에 좋습니다.
   en:
     name: Yedangho Monorail
-    description: This little train carries twenty-four passengers around the lakeside hills at about walking pace. The 1,320-meter circuit takes some twenty-two minutes, and because it is built like a mountain railway, the climbs and descents can feel surprisingly steep. Yedangho Lake slips in and out of view as you pass through woods and a sculpture park. On the higher stretches, look toward the water for the full outline of the suspension bridge. It is an easy way to share the scenery with children or older companions.
+    description: This little train carries twenty-four passengers around the lakeside hills at about walking pace. The 1,320-metre circuit takes some twenty-two minutes, and because it is built like a mountain railway, the climbs and descents can feel surprisingly steep. Yedangho Lake slips in and out of view as you pass through woods and a sculpture park. On the higher stretches, look toward the water for the full outline of the suspension bridge. It is an easy way to share the scenery with children or older companions.
   ja:
     name: 礼唐湖モノレール
     description: 歩くほどの速さで湖畔の丘を巡る、定員二十四人の小さな列車です。1,320メートルを約二十二分かけて走りますが、登山鉄道の方式なので、上り下りは思いのほか急に感じられます。森や彫刻公園を抜ける間、木々の向こうに礼唐湖が見え隠れします。高い区間に来たら、湖のほうをご覧ください。橋の上ではわからない、つり橋の全体の姿が現れます。坂道がつらい年配の方や子どもと一緒に乗るのにも向いています。

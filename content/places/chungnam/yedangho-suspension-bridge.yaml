@@ -14,7 +14,7 @@ texts:
     description: 바다처럼 넓은 이 호수는 예산과 당진의 논에 물을 대려고 만든 저수지로, 두 고장의 첫 글자를 따서 이름을 지었습니다. 물 위로 402미터를 이어지는 다리는 걸음을 옮길 때마다 가볍게 흔들립니다. 건너기 전에 물가에서 전체 모습을 보시기 바랍니다. 높이 64미터의 흰 주탑과 양쪽으로 펼친 케이블이 예산의 상징인 황새가 날개를 편 모습을 닮았습니다. 호수에는 낚시 좌대가 점점이 떠 있고, 분수가 가동되는 저녁에는 음악에 맞춰 물줄기가 솟습니다.
   en:
     name: Yedangho Suspension Bridge
-    description: "This sea-like lake is a reservoir built to water the rice fields of Yesan and Dangjin, and its name joins their first syllables. The footbridge runs 402 meters over the water, swaying gently as you walk. Before crossing, view it from the shore: the white 64-meter tower and spreading cables resemble a stork, the emblem of Yesan, opening its wings. Anglers' huts float here and there on the lake, and on evenings when the fountain plays, its jets rise to music and colored light."
+    description: "This sea-like lake is a reservoir built to water the rice fields of Yesan and Dangjin, and its name joins their first syllables. The footbridge runs 402 metres over the water, swaying gently as you walk. Before crossing, view it from the shore: the white 64-metre tower and spreading cables resemble a stork, the emblem of Yesan, opening its wings. Anglers' huts float here and there on the lake, and on evenings when the fountain plays, its jets rise to music and coloured light."
   ja:
     name: 礼唐湖つり橋
     description: 海のように広いこの湖は、礼山と唐津の水田を潤すために造られた貯水池で、二つの地名の頭文字から名づけられました。水の上に402メートル続く橋は、歩くたびに軽く揺れます。渡る前に、岸から全体を眺めてみてください。高さ64メートルの白い主塔と左右に広がるケーブルが、礼山の象徴であるコウノトリが翼を広げた姿に見えます。湖には釣り小屋が点々と浮かび、噴水が動く夜には音楽と光に合わせて水が噴き上がります。

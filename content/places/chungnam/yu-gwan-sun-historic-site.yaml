@@ -14,7 +14,7 @@ texts:
     description: '1919년 서울에서 만세 시위에 나섰던 이화학당 학생 유관순은 학교가 문을 닫자 고향으로 내려왔습니다. 뒷산에서 올린 봉화를 신호로 이튿날인 4월 1일 아우내 장터에 사람들이 모여 독립을 외쳤습니다. 일본 헌병의 진압으로 부모를 포함한 열아홉 명이 숨졌고, 열사도 고문 끝에 이듬해 감옥에서 세상을 떠났습니다. 서울의 무덤은 개발 과정에서 사라져, 1972년에 세운 이곳 사당이 추모의 자리가 되었습니다. 산길을 따라 봉화대와 생가까지 걸어 볼 수 있습니다.'
   en:
     name: Yu Gwan-sun Historic Site
-    description: In 1919, the schoolgirl Yu Gwan-sun joined the independence protests in Seoul, then came home when her school was closed. A beacon on this hill signaled the rally at Aunae market on the first of April. Japanese military police killed nineteen people, including both her parents, and she died in prison the next year after torture. Her grave in Seoul was lost to development, so this shrine, built in 1972, is where people remember her. A hill path leads to the beacon and her birthplace.
+    description: In 1919, the schoolgirl Yu Gwan-sun joined the independence protests in Seoul, then came home when her school was closed. A beacon on this hill signalled the rally at Aunae market on the first of April. Japanese military police killed nineteen people, including both her parents, and she died in prison the next year after torture. Her grave in Seoul was lost to development, so this shrine, built in 1972, is where people remember her. A hill path leads to the beacon and her birthplace.
   ja:
     name: 柳寛順烈士遺跡
     description: '1919年、ソウルで独立運動に加わった女学生の柳寛順は、学校が閉鎖されると故郷へ戻りました。裏山ののろしを合図に、4月1日、アウネの市場に人々が集まって独立を叫びました。日本の憲兵の鎮圧で両親を含む十九人が亡くなり、本人も拷問の末、翌年に獄中で世を去りました。ソウルの墓は開発の中で失われ、1972年に建てられたこの祠堂が追悼の場となっています。山道をたどると、のろし台と生家まで歩けます。'

@@ -13,7 +13,7 @@ texts:
     description: 금강이 바다와 만나는 어귀의 작은 섬이지만, 썰물이 되면 섬보다 훨씬 넓은 갯벌이 드러납니다. 2021년 세계유산이 된 한국의 갯벌 가운데 한 곳입니다. 호주와 시베리아를 오가는 도요새를 비롯해 100종이 넘는 철새가 여기서 먹이를 먹고 쉬어 갑니다. 밀물에 밀려 새들이 물가로 다가올 때가 관찰하기 좋으며, 겨울에는 붉은 부리의 검은머리물떼새 무리가 눈에 띕니다. 배편과 물때를 미리 확인하고, 새가 날아오르지 않도록 멀리서 지켜보시기 바랍니다.
   en:
     name: Yubudo Island and Seocheon Tidal Flat
-    description: Yubudo is a small island at the mouth of the Geumgang River, but low tide uncovers flats many times its size. They belong to Getbol, the Korean tidal flats inscribed as World Heritage in 2021. More than a hundred migratory species feed and rest here, including sandpipers traveling between Australia and Siberia. Watch as the rising tide pushes the birds toward shore, and in winter look for flocks of red-billed oystercatchers. Arrange your boat and check the tides beforehand, and keep far enough away that the birds stay settled.
+    description: Yubudo is a small island at the mouth of the Geumgang River, but low tide uncovers flats many times its size. They belong to Getbol, the Korean tidal flats inscribed as World Heritage in 2021. More than a hundred migratory species feed and rest here, including sandpipers travelling between Australia and Siberia. Watch as the rising tide pushes the birds toward shore, and in winter look for flocks of red-billed oystercatchers. Arrange your boat and check the tides beforehand, and keep far enough away that the birds stay settled.
   ja:
     name: 有父島と舒川干潟
     description: 錦江の河口にある小さな島ですが、潮が引くと島よりはるかに広い干潟が現れます。2021年に世界遺産となった韓国の干潟の一つです。オーストラリアとシベリアを行き来するシギをはじめ、百種を超える渡り鳥がここで餌をとり、羽を休めます。満ち潮に押されて鳥が岸へ近づくころが観察の好機で、冬には赤いくちばしのミヤコドリの群れが目を引きます。船と潮の時刻を事前に確かめ、鳥を飛び立たせないよう遠くから見守ってください。

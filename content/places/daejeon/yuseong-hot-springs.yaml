@@ -13,7 +13,7 @@ texts:
     description: 백제 때 한 어머니가 다친 학이 따뜻한 물에 날개를 적시고 날아가는 것을 보고, 전쟁에서 다쳐 돌아온 아들을 그 물로 낫게 했다고 전합니다. 전설 속의 들판은 이제 호텔과 목욕탕이 늘어선 도심이 되었습니다. 물은 땅속 깊은 화강암 틈에서 27도에서 56도로 솟으며, 약한 알칼리성이어서 살갗에 매끄럽게 느껴집니다. 가장 쉽게 즐기는 방법은 거리 공원의 야외 족욕장입니다. 먼저 발을 씻고 동네 사람들 곁에 앉아 보시기 바랍니다.
   en:
     name: Yuseong Hot Springs
-    description: In Baekje times, the story goes, a mother saw an injured crane dip its wing in warm water and fly away, and used the same spring to heal her son's battle wounds. The fields of the legend are now a city district of hotels and bathhouses. The water rises through deep cracks in granite at 27 to 56 degrees Celsius, mildly alkaline and silky on the skin. The easiest way to try it is the outdoor footbath in the park. Wash your feet first, then take a seat among the neighbors.
+    description: In Baekje times, the story goes, a mother saw an injured crane dip its wing in warm water and fly away, and used the same spring to heal her son's battle wounds. The fields of the legend are now a city district of hotels and bathhouses. The water rises through deep cracks in granite at 27 to 56 degrees Celsius, mildly alkaline and silky on the skin. The easiest way to try it is the outdoor footbath in the park. Wash your feet first, then take a seat among the neighbours.
   ja:
     name: 儒城温泉
     description: 百済の時代、傷ついた鶴が温かい水に翼を浸して飛び去るのを見た母親が、戦で負傷した息子をその湯で治したと伝えられます。伝説の野原は、今ではホテルや浴場が並ぶ市街地になりました。地下深くの花崗岩の割れ目を通って湧く湯は27度から56度あり、弱アルカリ性で肌に滑らかです。いちばん気軽に楽しめるのは、通り沿いの公園にある屋外の足湯です。先に足を洗ってから、地元の人の隣に腰を下ろしてみてください。

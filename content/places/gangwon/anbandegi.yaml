@@ -13,7 +13,7 @@ texts:
     description: 해발 1,100미터의 이 고원은 떡을 칠 때 받치는 우묵한 나무판인 안반을 닮아 이런 이름을 얻었습니다. 1965년부터 들어온 화전민들이 기계도 오르지 못하는 비탈에서 손으로 돌을 골라내며 약 200만 제곱미터의 밭을 일구었습니다. 늦여름이면 배추가 풍력발전기 아래 능선을 푸르게 덮고, 겨울에는 온통 눈밭이 됩니다. 달 없는 맑은 밤에는 은하수를 보러 오는 사람도 많습니다. 지금도 농사를 짓는 땅이니 길로만 다녀 주시기 바랍니다.
   en:
     name: Anbandegi Highlands
-    description: At 1,100 meters, this hollow plateau is named after the wooden board on which rice cakes are pounded. Settlers began clearing it in 1965, pulling stones by hand from slopes too steep for machines, until they had made about two hundred hectares of fields. In late summer, cabbages turn the ridges green beneath the wind turbines; in winter, snow covers everything. On clear, moonless nights people drive up to see the Milky Way. These are working farms, so please keep to the lanes.
+    description: At 1,100 metres, this hollow plateau is named after the wooden board on which rice cakes are pounded. Settlers began clearing it in 1965, pulling stones by hand from slopes too steep for machines, until they had made about two hundred hectares of fields. In late summer, cabbages turn the ridges green beneath the wind turbines; in winter, snow covers everything. On clear, moonless nights people drive up to see the Milky Way. These are working farms, so please keep to the lanes.
   ja:
     name: アンバンデギ
     description: 標高1,100メートルのこの高原は、餅をつくときに使うくぼんだ木の台、アンバンに似ていることから名づけられました。1965年から入植した人々が、機械も入れない斜面で石を手で取り除き、約200ヘクタールの畑を開きました。晩夏には白菜が風車の下の尾根を緑に染め、冬は一面の雪原になります。月のない晴れた夜には、天の川を見に来る人も少なくありません。今も耕作中の畑ですので、道から外れないようにしてください。

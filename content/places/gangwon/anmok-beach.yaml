@@ -13,7 +13,7 @@ texts:
     description: 강릉이 커피의 도시가 된 데에는 이 해변의 자판기가 한몫을 했습니다. 종이컵 커피 한 잔을 뽑아 들고 바다를 보러 오는 사람이 늘자, 횟집이 있던 자리에 카페와 로스터리가 하나둘 들어섰습니다. 지금은 모래밭을 따라 통유리 창이 줄지어 있어 추운 날에도 따뜻하게 파도를 볼 수 있습니다. 커피를 들고 남쪽으로 가면 강릉항 방파제와 빨간 등대가 나오고, 북쪽으로 가면 송정해변의 긴 솔숲이 이어집니다.
   en:
     name: Anmok Beach
-    description: Gangneung owes part of its fame as a coffee city to the vending machines that once lined this beach. So many people came to watch the sea with a paper cup in hand that cafés and roasters gradually replaced the raw fish restaurants. Today a row of tall windows faces the sand, so you can enjoy the waves even on a cold day. Carry your coffee south to the harbor breakwater and its red lighthouse, or north into the long pine grove of Songjeong Beach.
+    description: Gangneung owes part of its fame as a coffee city to the vending machines that once lined this beach. So many people came to watch the sea with a paper cup in hand that cafés and roasters gradually replaced the raw fish restaurants. Today a row of tall windows faces the sand, so you can enjoy the waves even on a cold day. Carry your coffee south to the harbour breakwater and its red lighthouse, or north into the long pine grove of Songjeong Beach.
   ja:
     name: 安木海岸
     description: 江陵がコーヒーの街になったのには、この浜に並んでいた自動販売機が一役買っています。紙コップを片手に海を眺めに来る人が増え、刺身店のあった場所にカフェや焙煎所が次々とできました。今では砂浜に沿って大きな窓が並び、寒い日でも暖かく波を眺められます。コーヒーを手に南へ歩けば江陵港の防波堤と赤い灯台に、北へ歩けば松亭海岸の長い松林に出ます。

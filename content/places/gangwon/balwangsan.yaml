@@ -13,7 +13,7 @@ texts:
     description: 해발 1,458미터의 발왕산은 등산화 없이도 오를 수 있는 높은 산입니다. 용평리조트에서 케이블카를 타면 2018년 올림픽 알파인 경기가 열린 산비탈 위로 약 18분 만에 정상부에 닿습니다. 스카이워크에서는 겹겹의 산줄기가, 맑은 날에는 동해까지 보입니다. 이어지는 완만한 나무 길에서는 살아 천 년, 죽어 천 년을 간다는 주목을 만납니다. 속이 텅 빈 채로도 푸른 잎을 내는 붉은 줄기를 살펴보시기 바랍니다. 겨울에는 가지마다 하얀 상고대가 핍니다.
   en:
     name: Balwangsan Cable Car and Ancient Yew Trail
-    description: At 1,458 meters, Balwangsan is a high mountain you can visit without hiking boots. The cable car from Yongpyong Resort takes about eighteen minutes, climbing the mountain that hosted Olympic alpine races in 2018. From the skywalk, ridges roll away toward the sea, visible on clear days. A gentle boardwalk then winds among yews, trees said to last a thousand years alive and a thousand more dead. Notice the hollow red trunks that still put out green needles. In winter, rime turns every branch white.
+    description: At 1,458 metres, Balwangsan is a high mountain you can visit without hiking boots. The cable car from Yongpyong Resort takes about eighteen minutes, climbing the mountain that hosted Olympic alpine races in 2018. From the skywalk, ridges roll away toward the sea, visible on clear days. A gentle boardwalk then winds among yews, trees said to last a thousand years alive and a thousand more dead. Notice the hollow red trunks that still put out green needles. In winter, rime turns every branch white.
   ja:
     name: 発王山ケーブルカーと千年イチイの森の道
     description: 標高1,458メートルの発王山は、登山靴がなくても訪ねられる高山です。龍平リゾートからゴンドラに乗ると、2018年の五輪でアルペン競技が行われた山を約十八分で上ります。スカイウォークからは幾重もの山並みが、晴れた日には海まで見えます。続く緩やかな木道では、生きて千年、死んで千年といわれるイチイに出会えます。中が空洞になっても緑の葉をつける赤い幹をご覧ください。冬には枝という枝が樹氷で白くなります。

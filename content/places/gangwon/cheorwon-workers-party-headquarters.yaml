@@ -15,7 +15,7 @@ texts:
     description: 삼팔선 북쪽에 있는 철원은 광복 뒤 한국전쟁 전까지 북한 땅이었습니다. 1946년에 지은 이 삼층 건물은 그때 노동당이 지역 당사로 쓰던 곳입니다. 주변은 번화한 시가지였지만 전쟁으로 거의 다 사라졌고, 휴전선이 그어지면서 이 자리는 남쪽에 속하게 되었습니다. 지붕이 무너진 벽에 빼곡한 총탄과 포탄 자국을 살펴보시기 바랍니다. 빈 창으로 하늘이 보이는 이 폐허는 이제 평화를 기원하는 음악회의 무대가 되기도 합니다.
   en:
     name: Cheorwon Workers' Party Headquarters
-    description: Cheorwon lies above the 38th parallel, so between liberation and the Korean War it belonged to the North. This three-story building, completed in 1946, housed the local branch of the ruling Workers' Party. A busy town once surrounded it, but the fighting erased almost everything, and the armistice line left the ruin in the South. Look at the scorched walls, pitted all over by bullets and shells. With sky showing through its empty windows, the building now sometimes serves as a backdrop for peace concerts.
+    description: Cheorwon lies above the 38th parallel, so between liberation and the Korean War it belonged to the North. This three-storey building, completed in 1946, housed the local branch of the ruling Workers' Party. A busy town once surrounded it, but the fighting erased almost everything, and the armistice line left the ruin in the South. Look at the scorched walls, pitted all over by bullets and shells. With sky showing through its empty windows, the building now sometimes serves as a backdrop for peace concerts.
   ja:
     name: 鉄原労働党舎
     description: 三十八度線の北にある鉄原は、解放から朝鮮戦争までの間、北側に属していました。1946年に完成したこの三階建ての建物は、当時の労働党の地方党舎です。まわりはにぎやかな市街地でしたが戦争でほとんど失われ、休戦ラインが引かれると、この場所は南側になりました。焼け焦げた壁一面に残る銃弾や砲弾の跡をご覧ください。窓の向こうに空が見えるこの廃墟は、今では平和を願う音楽会の舞台になることもあります。

@@ -13,7 +13,7 @@ texts:
     description: 대관령은 내륙과 동해안을 잇는 큰 고개로, 여름이 서늘하고 겨울에 눈이 많아 논 대신 풀밭이 펼쳐집니다. 이 목장은 1991년에 처음 양을 들였습니다. 울타리를 따라 난 산책로를 오르면 언덕의 작은 나무 움막을 지나 겹겹의 산줄기가 보이는 꼭대기에 닿습니다. 풀이 자라는 철에는 양들이 비탈에서 풀을 뜯고, 추운 철에는 축사에서 지냅니다. 내려오는 길에 건초를 손바닥에 올려 먹여 보시기 바랍니다. 바람이 세니 겉옷을 챙기는 것이 좋습니다.
   en:
     name: Daegwallyeong Sheep Farm
-    description: Daegwallyeong is the great pass between the interior and the east coast, where cool summers and deep snow favor pasture over rice fields. This farm brought in its first sheep in 1991. A fenced path climbs past a little wooden hut to a hilltop with views of ridge upon ridge. The flock grazes the slopes while the grass grows and spends the cold months in the barn. On your way down, offer them hay from an open palm. Bring an extra layer, as the wind is strong.
+    description: Daegwallyeong is the great pass between the interior and the east coast, where cool summers and deep snow favour pasture over rice fields. This farm brought in its first sheep in 1991. A fenced path climbs past a little wooden hut to a hilltop with views of ridge upon ridge. The flock grazes the slopes while the grass grows and spends the cold months in the barn. On your way down, offer them hay from an open palm. Bring an extra layer, as the wind is strong.
   ja:
     name: 大関嶺羊牧場
     description: 大関嶺は内陸と東海岸を結ぶ大きな峠で、夏は涼しく冬は雪深いため、水田の代わりに草地が広がります。この牧場が初めて羊を迎えたのは1991年です。柵に沿った散策路を上ると、小さな木の小屋を過ぎて、幾重もの山並みを望む頂に着きます。草の育つ季節には羊が斜面で草をはみ、寒い季節は畜舎で過ごします。下りる途中で、干し草を手のひらに載せて食べさせてみてください。風が強いので上着があると安心です。

@@ -15,7 +15,7 @@ texts:
     description: 섬강과 삼산천이 만나는 이 골짜기는 오랫동안 모래밭에서 물놀이하던 유원지였습니다. 이제는 많은 사람이 그 풍경을 공중에서 보러 옵니다. 먼저 높이 100미터에 걸린 길이 200미터의 출렁다리를 건너는데, 바닥이 격자여서 발밑으로 골짜기가 그대로 보입니다. 이어 절벽에 붙은 잔도를 지나면 길이가 두 배인 노란 울렁다리가 나옵니다. 소금산은 작은 금강산이라는 뜻입니다. 다리 위에서 잠시 멈춰 바위 벼랑을 휘감는 물길을 내려다보시기 바랍니다.
   en:
     name: Ganhyeon Sogeumsan Grand Valley
-    description: For generations, people came to this meeting of the Seomgang River and Samsancheon Stream to paddle from its sandbanks. Now most come to see it from the air. First is a suspension bridge 200 meters long and 100 meters high, with an open grating underfoot. A walkway fixed to the cliff then leads to a yellow bridge twice as long. Sogeumsan means little Geumgangsan, after Korea's most celebrated mountain. Stop midway and look down at the water curling around the crags to judge the comparison.
+    description: For generations, people came to this meeting of the Seomgang River and Samsancheon Stream to paddle from its sandbanks. Now most come to see it from the air. First is a suspension bridge 200 metres long and 100 metres high, with an open grating underfoot. A walkway fixed to the cliff then leads to a yellow bridge twice as long. Sogeumsan means little Geumgangsan, after Korea's most celebrated mountain. Stop midway and look down at the water curling around the crags to judge the comparison.
   ja:
     name: 艮峴観光地 小金山グランドバレー
     description: 蟾江と三山川が出会うこの谷は、長く砂の河原で水遊びをする行楽地でした。今は多くの人が、その景色を空中から見るために訪れます。まず渡るのは高さ100メートル、長さ200メートルのつり橋で、床が格子のため足元に谷が見えます。続いて崖に張り付いた桟道を進むと、二倍の長さの黄色い橋が現れます。小金山とは、名山の金剛山を小さくしたような山という意味です。橋の上で立ち止まり、岩壁を巡る流れを見下ろしてみてください。

@@ -13,7 +13,7 @@ texts:
     description: '1.8킬로미터에 이르는 이 백사장은 바다와 호수 사이에 놓여 있습니다. 파도가 실어 온 모래가 만의 입구를 막으면서 뒤편에 경포호가 생겼습니다. 옛 풍류객들은 이곳에 달이 다섯 개 뜬다고 했습니다. 하늘과 바다, 호수와 술잔, 그리고 마주 앉은 이의 눈동자에 하나씩입니다. 여름에는 피서객으로, 새해 첫날에는 해맞이 인파로 붐빕니다. 바닷바람이 셀 때는 솔숲으로 들어가 걷거나, 자전거를 빌려 호수를 한 바퀴 돌아 보시기 바랍니다.'
   en:
     name: Gyeongpo Beach
-    description: "These 1.8 kilometers of pale sand lie between the sea and a lake. Waves piled the sand across the mouth of a bay, leaving Gyeongpo Lagoon behind it. Poets liked to count five moons here: in the sky, the sea, the lake, the wine cup and a companion's eyes. Swimmers crowd the shore in summer, and sunrise watchers on New Year's morning. When the wind picks up, step into the sheltering pines, or rent a bicycle and circle the lake."
+    description: "These 1.8 kilometres of pale sand lie between the sea and a lake. Waves piled the sand across the mouth of a bay, leaving Gyeongpo Lagoon behind it. Poets liked to count five moons here: in the sky, the sea, the lake, the wine cup and a companion's eyes. Swimmers crowd the shore in summer, and sunrise watchers on New Year's morning. When the wind picks up, step into the sheltering pines, or rent a bicycle and circle the lake."
   ja:
     name: 鏡浦海水浴場
     description: '1.8キロメートルにわたるこの砂浜は、海と湖の間にあります。波が運んだ砂が入り江の口をふさぎ、背後に鏡浦湖ができました。昔の風流人は、ここには月が五つ昇ると言いました。空と海、湖と杯、そして向かい合う人の瞳に一つずつです。夏は海水浴客で、元日は初日の出を待つ人でにぎわいます。海風が強いときは松林の中を歩くか、自転車を借りて湖を一周してみてください。'

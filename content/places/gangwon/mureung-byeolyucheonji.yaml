@@ -13,7 +13,7 @@ texts:
     description: 거대한 계단처럼 깎인 산비탈은 자연이 아니라 사람이 만든 풍경입니다. 1968년부터 약 50년 동안 여기서 캐낸 석회석이 시멘트가 되어 전국의 집과 길을 지었습니다. 채굴이 끝난 구덩이에는 물이 차서 두 개의 호수가 생겼고, 석회 성분 때문에 에메랄드빛을 띱니다. 돌을 부수던 공장 건물은 전시 공간과 카페로 바뀌었습니다. 초여름에는 호숫가에 라벤더가 피며, 옛 채석장을 내달리는 놀이 기구도 있습니다. 전망대에 올라 산이 얼마나 깎여 나갔는지 가늠해 보시기 바랍니다.
   en:
     name: Mureung Byeolyucheonji Quarry Park
-    description: The mountainside here was cut into giant steps by people, not by nature. For some fifty years from 1968, its limestone became cement for the homes and roads of a fast-growing country. When quarrying ended, the pits were left as two lakes, colored emerald by minerals from the rock. The crushing plant now holds exhibitions and a café, rides sweep down the old workings, and lavender flowers by the water in early summer. Go up to the lookout to grasp how much of the mountain was carried away.
+    description: The mountainside here was cut into giant steps by people, not by nature. For some fifty years from 1968, its limestone became cement for the homes and roads of a fast-growing country. When quarrying ended, the pits were left as two lakes, coloured emerald by minerals from the rock. The crushing plant now holds exhibitions and a café, rides sweep down the old workings, and lavender flowers by the water in early summer. Go up to the lookout to grasp how much of the mountain was carried away.
   ja:
     name: 武陵別有天地
     description: 巨大な階段のように削られた山肌は、自然ではなく人がつくった景色です。1968年から約五十年間、ここで採れた石灰石がセメントとなり、各地の家や道路を築きました。採掘を終えた穴には水がたまって二つの湖ができ、石灰の成分でエメラルド色をしています。石を砕いていた工場は展示室とカフェになり、採石場跡を駆け下りる乗り物もあります。初夏には湖畔にラベンダーが咲きます。展望台に上り、どれほどの山が運び去られたのか確かめてみてください。

@@ -14,7 +14,7 @@ texts:
     description: 두타산과 청옥산 사이로 약 4킬로미터 이어지는 이 골짜기는 중국 옛이야기 속 이상향인 무릉도원에서 이름을 따왔습니다. 들머리에는 수백 명이 앉을 만한 너럭바위가 있습니다. 발밑을 살피면 옛 선비들이 새긴 이름과 시가 빼곡하고, 명필 양사언이 썼다는 글씨도 전합니다. 고려의 이승휴는 이 산자락에 살며 역사 서사시 제왕운기를 지었습니다. 삼화사를 지나 완만한 숲길을 끝까지 오르면 두 물줄기가 한 못으로 쏟아지는 쌍폭포와 용추폭포를 만납니다.
   en:
     name: Mureung Valley
-    description: This four-kilometer valley below Dutasan and Cheongoksan is named after the hidden peach blossom paradise of Chinese literature. Near the entrance, the stream slides over a granite slab large enough to seat hundreds. Look underfoot for names and poems carved by scholars on their outings, including lines attributed to the calligrapher Yang Sa-eon. The Goryeo writer Yi Seung-hyu composed his verse history of Korea in these hills. Beyond Samhwasa Temple, a gentle trail reaches twin falls pouring into one pool, with Yongchu Falls just above.
+    description: This four-kilometre valley below Dutasan and Cheongoksan is named after the hidden peach blossom paradise of Chinese literature. Near the entrance, the stream slides over a granite slab large enough to seat hundreds. Look underfoot for names and poems carved by scholars on their outings, including lines attributed to the calligrapher Yang Sa-eon. The Goryeo writer Yi Seung-hyu composed his verse history of Korea in these hills. Beyond Samhwasa Temple, a gentle trail reaches twin falls pouring into one pool, with Yongchu Falls just above.
   ja:
     name: 武陵渓谷
     description: 頭陀山と青玉山の間に約4キロメートル続くこの谷は、中国の物語の理想郷、武陵桃源にちなんで名づけられました。入口には数百人が座れるほどの一枚岩があります。足元には昔の文人が刻んだ名前や詩が並び、名筆家の楊士彦のものとされる文字も伝わります。高麗の李承休はこの山すそで歴史叙事詩「帝王韻紀」を書きました。三和寺を過ぎて緩やかな森の道を上ると、二筋の水が一つの淵に落ちる双瀑と、その上の龍湫の滝に出会えます。

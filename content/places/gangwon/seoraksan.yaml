@@ -13,7 +13,7 @@ texts:
     description: 설악은 눈 덮인 큰 산이라는 뜻으로, 희끗한 화강암 봉우리들은 여름에도 그 이름에 어울립니다. 최고봉인 대청봉은 1,708미터이며, 1982년 국내에서 처음으로 유네스코 생물권보전지역이 되었습니다. 지금 계신 곳은 동해를 마주한 외설악입니다. 케이블카로 권금성에 오르거나, 신흥사의 청동 대불을 지나 울산바위의 긴 계단에 도전할 수 있습니다. 편한 길을 원하시면 맑은 계곡을 따라 비선대까지 걸어 보시기 바랍니다.
   en:
     name: Seoraksan National Park
-    description: Seorak means snowy peak, and the pale granite ridges suit the name even in summer. The summit, Daecheongbong, reaches 1,708 meters, and in 1982 these mountains became the country's first UNESCO Biosphere Reserve. You are in Outer Seorak, the side that faces the sea. Ride the cable car to the crags of Gwongeumseong, or pass the great bronze Buddha of Sinheungsa Temple and tackle the long stairs of Ulsanbawi Rock. For a gentler walk, follow the clear stream to Biseondae.
+    description: Seorak means snowy peak, and the pale granite ridges suit the name even in summer. The summit, Daecheongbong, reaches 1,708 metres, and in 1982 these mountains became the country's first UNESCO Biosphere Reserve. You are in Outer Seorak, the side that faces the sea. Ride the cable car to the crags of Gwongeumseong, or pass the great bronze Buddha of Sinheungsa Temple and tackle the long stairs of Ulsanbawi Rock. For a gentler walk, follow the clear stream to Biseondae.
   ja:
     name: 雪岳山国立公園
     description: 雪岳とは雪をいただく高い山という意味で、白っぽい花崗岩の峰々は夏でもその名にふさわしい姿です。最高峰の大青峰は1,708メートルで、1982年に韓国で初めてユネスコの生物圏保存地域になりました。ここは海に面した外雪岳です。ロープウェイで権金城に上ることも、新興寺の青銅の大仏を過ぎて蔚山岩の長い階段に挑むこともできます。楽な道がよければ、澄んだ渓流に沿って飛仙台まで歩いてみてください。

@@ -13,7 +13,7 @@ texts:
     description: 깊은 골짜기라는 이름의 작은 포구 심곡에서 정동진까지, 절벽 아래로 약 3킬로미터의 바닷길이 이어집니다. 오랫동안 해안 경계를 서는 군인만 다니던 곳입니다. 바다 쪽으로 펼쳐진 땅이 부채를 닮아 바다부채길이라고 부릅니다. 머리 위의 평평한 언덕은 옛 바다 밑바닥이 솟아올라 생긴 해안단구입니다. 파도가 드나드는 철제 길을 걸으며 부채바위와, 투구 쓴 장수를 닮은 투구바위를 찾아보시기 바랍니다. 파도가 높은 날에는 길이 닫힙니다.
   en:
     name: Simgok Port and Jeongdong-Simgok Badabuchae Trail
-    description: From the little harbor of Simgok, whose name means deep valley, a walkway runs about three kilometers beneath the cliffs to Jeongdongjin. For decades, only soldiers on coastal patrol came this way. It is called the Sea Fan Trail because the land spreads into the water like an open fan. The flat hilltop overhead is a marine terrace, an ancient seabed lifted high above the waves. Look for Fan Rock, and for Helmet Rock with its warrior's profile. The path closes when the sea is rough.
+    description: From the little harbour of Simgok, whose name means deep valley, a walkway runs about three kilometres beneath the cliffs to Jeongdongjin. For decades, only soldiers on coastal patrol came this way. It is called the Sea Fan Trail because the land spreads into the water like an open fan. The flat hilltop overhead is a marine terrace, an ancient seabed lifted high above the waves. Look for Fan Rock, and for Helmet Rock with its warrior's profile. The path closes when the sea is rough.
   ja:
     name: 深谷港と正東深谷パダブチェキル
     description: 深い谷という名の小さな港、深谷から正東津まで、崖の下に約3キロメートルの遊歩道が続きます。長い間、海岸を警備する兵士だけが通った場所です。海へ広がる地形が扇に似ているため、海の扇の道と呼ばれます。頭上の平らな丘は、大昔の海底が隆起してできた海岸段丘です。波の寄せる道を歩きながら、扇岩や、かぶとをかぶった武将に似たかぶと岩を探してみてください。波の高い日は通行止めになります。

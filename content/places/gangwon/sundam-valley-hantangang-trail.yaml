@@ -13,7 +13,7 @@ texts:
     description: 먼 옛날 북쪽에서 흘러온 용암이 골짜기를 메웠고, 한탄강은 그 땅을 다시 깎아 깊은 협곡을 냈습니다. 순담에서는 물에 닳은 밝은 화강암과 흰 모래밭이 드러납니다. 2021년에 열린 주상절리길은 여기서 드르니까지 3.6킬로미터를 이어지며, 많은 구간이 절벽에 매달려 있습니다. 걸으면서 가로로 켜켜이 갈라진 화강암과, 용암이 식으며 세로 기둥이 된 검은 현무암을 비교해 보시기 바랍니다. 중간에는 강 위로 둥글게 나간 유리 전망대도 있습니다.
   en:
     name: Sundam Valley and Hantangang Columnar Joint Trail
-    description: Long ago, lava flowing from the north filled this valley, and the Hantangang River cut a new gorge through it. At Sundam, the water has exposed pale, polished granite and a rare patch of white sand. A trail opened in 2021 runs 3.6 kilometers from here to Deureuni, much of it hanging from the cliff. As you walk, compare the granite, split into horizontal sheets, with the dark basalt that cooled into upright columns. Along the way, a glass-floored lookout curves out over the river.
+    description: Long ago, lava flowing from the north filled this valley, and the Hantangang River cut a new gorge through it. At Sundam, the water has exposed pale, polished granite and a rare patch of white sand. A trail opened in 2021 runs 3.6 kilometres from here to Deureuni, much of it hanging from the cliff. As you walk, compare the granite, split into horizontal sheets, with the dark basalt that cooled into upright columns. Along the way, a glass-floored lookout curves out over the river.
   ja:
     name: 蓴潭渓谷と漢灘江柱状節理の道
     description: はるか昔、北から流れてきた溶岩が谷を埋め、漢灘江がその大地を再び削って深い峡谷をつくりました。蓴潭では、水に磨かれた明るい花崗岩と白い砂地が見られます。2021年に開通した遊歩道はここからトゥルニまで3.6キロメートル続き、多くの区間が崖に取り付けられています。歩きながら、横に層をなして割れた花崗岩と、溶岩が冷えて縦の柱になった黒い玄武岩を見比べてください。途中には川の上へ弧を描くガラスの展望台もあります。

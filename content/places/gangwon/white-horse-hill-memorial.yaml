@@ -13,7 +13,7 @@ texts:
     description: 철원 평야 너머로 보이는 높이 395미터의 나지막한 고지를 두고, 1952년 10월 국군 제9사단과 중국군 제38군이 열흘 동안 싸웠습니다. 주인이 거듭 바뀐 끝에 국군이 고지를 지켜 냈고, 그 덕분에 이 들판은 남쪽 땅으로 남았습니다. 포격으로 나무와 흙이 벗겨진 능선이 누운 흰 말처럼 보여 백마고지라는 이름이 붙었다고 합니다. 고지는 지금 비무장지대 안에 있어 갈 수 없습니다. 위령비와 기념관을 지나 언덕 끝까지 걸으면 그 모습을 바라볼 수 있습니다.
   en:
     name: White Horse Hill Memorial
-    description: For ten days in October 1952, South Korea's Ninth Division and China's Thirty-Eighth Army fought over a hill just 395 meters high. It changed hands again and again before the Koreans held it, keeping the Cheorwon plain in the South. Stripped bare by shelling, the ridge is said to have resembled a white horse lying down. The hill now lies out of reach inside the Demilitarized Zone. Walk past the monument to the dead and the small exhibition to see it across the fields.
+    description: For ten days in October 1952, South Korea's Ninth Division and China's Thirty-Eighth Army fought over a hill just 395 metres high. It changed hands again and again before the Koreans held it, keeping the Cheorwon plain in the South. Stripped bare by shelling, the ridge is said to have resembled a white horse lying down. The hill now lies out of reach inside the Demilitarized Zone. Walk past the monument to the dead and the small exhibition to see it across the fields.
   ja:
     name: 白馬高地慰霊碑と記念館
     description: '1952年10月、韓国軍第9師団と中国軍第38軍は、高さわずか395メートルの丘をめぐって十日間戦いました。何度も奪い合った末に韓国軍が守り抜き、鉄原平野は南側に残りました。砲撃で地肌がむき出しになった稜線が、横たわる白い馬のように見えたことが名の由来とされます。高地は今、非武装地帯の中にあって立ち入れません。慰霊碑と小さな記念館を過ぎて丘の端まで歩くと、田畑の向こうにその姿を望めます。'

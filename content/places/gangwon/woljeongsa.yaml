@@ -13,7 +13,7 @@ texts:
     description: 일주문에서 절까지 약 1킬로미터의 흙길에 전나무 1,700여 그루가 늘어서 있습니다. 눈이 쌓이면 발소리까지 잦아드는 길입니다. 643년 자장율사는 오대산을 지혜의 보살인 문수보살이 머무는 산으로 여겨 이곳에 절을 열었습니다. 전각은 한국전쟁 때 불타 다시 지었지만, 마당의 팔각구층석탑은 고려 시대부터 자리를 지켜 온 국보입니다. 층마다 모서리에 달린 풍경 소리에 귀 기울여 보시기 바랍니다. 탑 앞에 무릎 꿇은 보살상은 복제품이며 원본은 성보박물관에 있습니다.
   en:
     name: Woljeongsa Temple
-    description: Some 1,700 fir trees line the kilometer of earthen path from the first gate, a walk that snow makes almost silent. The monk Jajang founded the temple in 643, believing Odaesan to be the home of Manjusri, the Bodhisattva of Wisdom. Its halls burned in the Korean War, but the octagonal nine-story pagoda, a National Treasure from the Goryeo period, survived. Listen for the small bells at its corners. The bodhisattva kneeling before it is a copy; the original is in the temple museum.
+    description: Some 1,700 fir trees line the kilometre of earthen path from the first gate, a walk that snow makes almost silent. The monk Jajang founded the temple in 643, believing Odaesan to be the home of Manjusri, the Bodhisattva of Wisdom. Its halls burned in the Korean War, but the octagonal nine-storey pagoda, a National Treasure from the Goryeo period, survived. Listen for the small bells at its corners. The bodhisattva kneeling before it is a copy; the original is in the temple museum.
   ja:
     name: 月精寺
     description: 一柱門から約1キロメートルの土の道に、1,700本ほどのモミが立ち並びます。雪が積もると足音まで消える道です。643年、慈蔵律師は五台山を知恵の仏である文殊菩薩の住む山と考え、ここに寺を開きました。お堂は朝鮮戦争で焼けて再建されましたが、庭の八角九層石塔は高麗時代から残る国宝です。各層の角に下がる風鐸の音に耳を澄ませてください。塔の前にひざまずく菩薩像は複製で、実物は寺の博物館にあります。

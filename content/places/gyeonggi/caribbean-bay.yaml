@@ -13,7 +13,7 @@ texts:
     description: 용인의 산골짜기에 카리브해의 옛 항구를 옮겨 놓은 듯한 물놀이 공원입니다. 1996년 에버랜드 옆에 문을 열어 한국에 워터파크 문화를 퍼뜨렸습니다. 가장 유명한 곳은 폭 120미터의 파도 풀로, 뱃고동이 울리면 구명조끼를 입은 사람들이 일제히 큰 파도를 기다립니다. 급하게 떨어졌다 솟구치는 슬라이드를 탄 뒤에는 실내외를 오가는 유수 풀에서 쉬어 가십시오. 실내에는 스파와 사우나도 있습니다. 계절마다 여는 구역이 다르니 미리 확인하는 것이 좋습니다.
   en:
     name: Caribbean Bay
-    description: An old Caribbean harbor has been conjured up among the hills of Yongin. Opened beside Everland in 1996, it introduced Korea to the modern water park. The centerpiece is a wave pool 120 meters wide, where a ship's horn sounds and a crowd in life jackets braces for the next swell. After the plunging slides, recover on the lazy river, which drifts between indoors and out. There are spa pools and saunas inside as well. Different areas open in different seasons, so check before you go.
+    description: An old Caribbean harbour has been conjured up among the hills of Yongin. Opened beside Everland in 1996, it introduced Korea to the modern water park. The centrepiece is a wave pool 120 metres wide, where a ship's horn sounds and a crowd in life jackets braces for the next swell. After the plunging slides, recover on the lazy river, which drifts between indoors and out. There are spa pools and saunas inside as well. Different areas open in different seasons, so check before you go.
   ja:
     name: カリビアンベイ
     description: 龍仁の山あいに、カリブ海の古い港町を再現したプール施設です。1996年にエバーランドの隣に開業し、韓国にウォーターパークを広めました。目玉は幅120メートルの波のプールで、汽笛が鳴ると、ライフジャケット姿の人々が一斉に大波を待ち構えます。急降下するスライダーの後は、屋内外を巡る流れるプールでひと休みしてください。屋内にはスパやサウナもあります。季節によって開いているエリアが違うため、事前の確認をおすすめします。

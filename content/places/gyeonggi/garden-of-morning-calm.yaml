@@ -13,7 +13,7 @@ texts:
     description: 원예학자 한상경 교수가 한국의 아름다움을 담은 정원을 꿈꾸며 1996년 축령산 자락에 연 수목원입니다. 이름은 한국을 고요한 아침의 나라라고 부르던 데서 왔습니다. 스무 곳 남짓한 주제 정원은 곧은 선과 대칭 대신 산의 굴곡을 따르는 오솔길로 이어집니다. 화단을 한반도 모양으로 꾸민 하경정원을 내려다보고, 정자가 비치는 연못가에서 쉬어 가십시오. 둘레의 잣나무 숲은 사철 푸르고, 꽃이 없는 겨울에는 색색의 조명이 밤의 정원을 채웁니다.
   en:
     name: Garden of Morning Calm
-    description: Horticulture professor Han Sang-kyung dreamed of a garden that would express Korean beauty, and opened this one below Chungnyeongsan in 1996. Its name recalls an old description of Korea, the Land of the Morning Calm. Some twenty themed gardens are linked by paths that follow the mountain's curves instead of straight lines. Look down on the flower beds shaped like the Korean Peninsula, then rest by the pond with its reflected pavilion. The surrounding nut pines stay green all year, and in winter colored lights replace the flowers.
+    description: Horticulture professor Han Sang-kyung dreamed of a garden that would express Korean beauty, and opened this one below Chungnyeongsan in 1996. Its name recalls an old description of Korea, the Land of the Morning Calm. Some twenty themed gardens are linked by paths that follow the mountain's curves instead of straight lines. Look down on the flower beds shaped like the Korean Peninsula, then rest by the pond with its reflected pavilion. The surrounding nut pines stay green all year, and in winter coloured lights replace the flowers.
   ja:
     name: アチムゴヨ樹木園
     description: 園芸学者のハン・サンギョン教授が、韓国の美を表す庭を夢見て1996年に祝霊山の麓に開きました。名前は朝の静けさを意味し、韓国が静かな朝の国と呼ばれたことにちなみます。約20のテーマ庭園は、直線ではなく山の起伏に沿う小道で結ばれています。朝鮮半島の形をした花壇を見下ろしたら、東屋が映る池のほとりでひと休みしてください。周囲のチョウセンゴヨウの森は一年中緑で、冬には花に代わって色とりどりの光が庭を彩ります。

@@ -13,7 +13,7 @@ texts:
     description: 이 동굴은 자연이 아니라 광부들이 판 것입니다. 1912년 일제가 광물을 가져가려고 개발했고, 강제로 동원된 한국인들도 이 갱도에서 일했습니다. 금과 은, 구리, 아연을 캐던 광산은 1972년 문을 닫은 뒤 약 40년 동안 새우젓 창고로 쓰였습니다. 2011년 광명시가 사들여 지금은 빛의 터널과 지하 공연장, 와인 저장고가 들어서 있습니다. 화려한 조명 사이로 벽에 남은 채굴 흔적을 살펴보십시오. 한여름에도 서늘하고 계단이 많으니 겉옷과 편한 신발이 필요합니다.
   en:
     name: Gwangmyeong Cave
-    description: Miners, not nature, made this cave. Japanese colonial interests opened it in 1912, and conscripted Koreans were among those who labored in its tunnels. After yielding gold, silver, copper and zinc, the mine closed in 1972 and spent some forty years storing salted shrimp. The city bought it in 2011, adding light displays, an underground theater and a wine cellar. Look past the illuminations for the marks of mining on the walls. It is chilly even in midsummer, with many stairs, so bring a jacket and good shoes.
+    description: Miners, not nature, made this cave. Japanese colonial interests opened it in 1912, and conscripted Koreans were among those who laboured in its tunnels. After yielding gold, silver, copper and zinc, the mine closed in 1972 and spent some forty years storing salted shrimp. The city bought it in 2011, adding light displays, an underground theatre and a wine cellar. Look past the illuminations for the marks of mining on the walls. It is chilly even in midsummer, with many stairs, so bring a jacket and good shoes.
   ja:
     name: 光明洞窟
     description: この洞窟を造ったのは自然ではなく、鉱夫たちです。日本統治下の1912年に開発され、徴用された朝鮮の人々もこの坑道で働きました。金、銀、銅、亜鉛を産出した鉱山は1972年に閉山し、約40年間はアミの塩辛の貯蔵庫でした。2011年に市が買い取り、今は光の演出や地下劇場、ワイン貯蔵庫があります。イルミネーションの合間に、壁に残る採掘の跡を探してください。真夏でも肌寒く階段が多いので、上着と歩きやすい靴が必要です。

@@ -14,7 +14,7 @@ texts:
     description: 접경 가까운 파주의 골짜기에 화가와 작가, 음악가, 건축가 300여 명이 함께 만든 마을입니다. 이름은 이 고장 농부들이 부르던 노래의 후렴에서 따왔습니다. 주민들은 3층 넘게 짓지 않고 외벽에 페인트를 칠하지 않기로 약속했습니다. 그래서 콘크리트와 나무, 녹슨 철판이 제 빛깔을 드러내고, 길은 땅의 굴곡을 따라 휘어집니다. 많은 건물이 살림집이면서 화랑이나 책방, 작은 박물관을 겸합니다. 정해진 순서는 없으니 마음이 끌리는 문부터 열어 보십시오.
   en:
     name: Heyri Art Village
-    description: Some three hundred painters, writers, musicians and architects created this village together, in a valley near the border. Its name comes from the refrain of a local farming song. The members agreed to build no higher than three stories and to leave their walls unpainted, so concrete, timber and rusted steel show their own colors along lanes that bend with the land. Many buildings are both a home and a gallery, bookshop or small museum. There is no set route; start with whichever door intrigues you.
+    description: Some three hundred painters, writers, musicians and architects created this village together, in a valley near the border. Its name comes from the refrain of a local farming song. The members agreed to build no higher than three storeys and to leave their walls unpainted, so concrete, timber and rusted steel show their own colours along lanes that bend with the land. Many buildings are both a home and a gallery, bookshop or small museum. There is no set route; start with whichever door intrigues you.
   ja:
     name: ヘイリ芸術村
     description: 境界線に近い坡州の谷に、画家や作家、音楽家、建築家ら約300人が共同で造った村です。名前は、地元の農作業歌のはやし言葉に由来します。住民は、三階より高く建てないこと、外壁にペンキを塗らないことを取り決めました。そのためコンクリートや木、さびた鉄板が素材の色を見せ、道は地形に沿って曲がります。多くの建物が住まいであると同時に、画廊や書店、小さな博物館を兼ねています。順路はありませんので、気になる扉から開けてみてください。

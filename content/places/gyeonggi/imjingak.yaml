@@ -14,7 +14,7 @@ texts:
     description: 군사분계선에서 남쪽으로 약 7킬로미터, 북에 고향을 둔 사람들을 위해 1972년에 세운 곳입니다. 명절이면 실향민들이 망배단에서 북녘 가족을 향해 절을 올립니다. 그 뒤의 자유의 다리로는 1953년 정전 뒤 만 명이 넘는 포로가 돌아왔습니다. 총탄 자국으로 뒤덮인 증기기관차는 반세기 넘게 비무장지대에 버려져 있던 것입니다. 소망을 적은 리본이 매달린 철조망 너머로 임진강을 바라보십시오. 나란한 두 철교 가운데 하나는 전쟁 때 끊어져 교각만 남았습니다.
   en:
     name: Imjingak
-    description: About seven kilometers south of the Military Demarcation Line, Imjingak was built in 1972 for people whose hometowns lie in the North. On holidays, they bow toward their families at the Mangbaedan altar. Behind it is Freedom Bridge, crossed by over ten thousand returning prisoners after the 1953 armistice. The bullet-riddled locomotive lay abandoned in the Demilitarized Zone for half a century. Look past the ribbons on the fence to the Imjin River, where war reduced one of two railway bridges to bare piers.
+    description: About seven kilometres south of the Military Demarcation Line, Imjingak was built in 1972 for people whose hometowns lie in the North. On holidays, they bow toward their families at the Mangbaedan altar. Behind it is Freedom Bridge, crossed by over ten thousand returning prisoners after the 1953 armistice. The bullet-riddled locomotive lay abandoned in the Demilitarized Zone for half a century. Look past the ribbons on the fence to the Imjin River, where war reduced one of two railway bridges to bare piers.
   ja:
     name: 臨津閣
     description: 軍事境界線の南約7キロにあり、北に故郷を持つ人々のために1972年に建てられました。旧正月や秋夕には、望拝壇で北の家族に向かって礼をする姿が見られます。その奥の自由の橋は、1953年の休戦後に一万人を超える捕虜が渡って帰った橋です。弾痕だらけの蒸気機関車は、半世紀にわたり非武装地帯に放置されていました。願いのリボンが結ばれた鉄条網の向こうに臨津江を望んでください。二本の鉄橋のうち一本は、戦争で橋脚だけになりました。

@@ -13,7 +13,7 @@ texts:
     description: 이 작은 섬으로 가는 찻길은 바다가 열어 줍니다. 하루 두 번 썰물이 되면 갯벌 사이로 2킬로미터 남짓한 도로가 드러났다가 밀물에 다시 잠깁니다. 섬 북쪽의 빨간 등대에서 절벽을 따라 놓인 산책로를 걸으면 해변이 나오고, 남쪽 끝에는 매바위가 솟아 있습니다. 서쪽 바닷가에는 조개구이집이 늘어서 있으며 젖은 갯벌에 번지는 노을이 특히 아름답습니다. 길이 열리는 시각은 날마다 다르니, 들어가기 전에 나올 시간까지 꼭 확인하십시오.
   en:
     name: Jebudo Island
-    description: The sea decides when you can drive to this little island. Twice a day the tide draws back to reveal a road of about two kilometers across the mudflats, then covers it again. From the red lighthouse in the north, a boardwalk follows the cliffs to the beach, and the Falcon Rocks rise at the southern tip. Grilled clam restaurants line the western shore, where sunset spreads across the wet flats. Crossing times change daily, so check your return before you set out.
+    description: The sea decides when you can drive to this little island. Twice a day the tide draws back to reveal a road of about two kilometres across the mudflats, then covers it again. From the red lighthouse in the north, a boardwalk follows the cliffs to the beach, and the Falcon Rocks rise at the southern tip. Grilled clam restaurants line the western shore, where sunset spreads across the wet flats. Crossing times change daily, so check your return before you set out.
   ja:
     name: 済扶島
     description: この小さな島へ車で渡れる時間は、海が決めます。一日二回、潮が引くと干潟の間に約2キロの道が現れ、満ちると再び沈みます。北の赤い灯台から崖沿いの遊歩道を進むと浜に出て、南の端には鷹岩がそびえています。西の海岸には貝焼きの店が並び、ぬれた干潟に広がる夕焼けが見事です。道が通れる時刻は毎日変わりますので、渡る前に帰りの時間まで必ず確かめてください。

@@ -15,7 +15,7 @@ texts:
     description: 이 산성은 전쟁이 나면 수도를 대신하도록 만든 곳이어서, 성안에 행궁과 종묘의 신주를 모실 사당까지 갖추었습니다. 신라의 옛 성터에 1624년부터 다시 쌓았고, 곧 시험대에 올랐습니다. 1636년 병자호란이 일어나자 인조는 청나라 군대에 포위된 채 한겨울 47일을 버티다 항복했습니다. 약 12킬로미터의 성벽에는 여러 시대의 축성 기술이 남아 있어 2014년 세계유산이 되었습니다. 소나무 길을 따라 왕이 성을 나선 서문까지 걸으면 서울이 발아래 펼쳐집니다.
   en:
     name: Namhansanseong Fortress
-    description: This mountain fortress was an emergency capital, complete with a palace and an ancestral shrine. Rebuilt from 1624 on Silla foundations, it was soon put to the test. During the Qing invasion of 1636, King Injo held out here for forty-seven winter days before surrendering. Its twelve kilometers of walls preserve building techniques from many centuries, earning World Heritage status in 2014. Follow the pine-shaded path to the West Gate, through which the defeated king left, and all of Seoul opens out below you.
+    description: This mountain fortress was an emergency capital, complete with a palace and an ancestral shrine. Rebuilt from 1624 on Silla foundations, it was soon put to the test. During the Qing invasion of 1636, King Injo held out here for forty-seven winter days before surrendering. Its twelve kilometres of walls preserve building techniques from many centuries, earning World Heritage status in 2014. Follow the pine-shaded path to the West Gate, through which the defeated king left, and all of Seoul opens out below you.
   ja:
     name: 南漢山城
     description: この山城は非常時の首都として造られ、城内に行宮や王室の廟まで備えていました。新羅の城跡に1624年から築き直され、ほどなく試練を迎えます。1636年に清が侵攻すると、仁祖は真冬の47日間ここに籠城した末に降伏しました。約12キロの城壁には各時代の築城技術が残り、2014年に世界遺産となりました。松林の道をたどり、敗れた王が城を出た西門まで歩くと、眼下にソウルの街が広がります。

@@ -13,7 +13,7 @@ texts:
     description: 예전에는 제부도에 가려면 썰물을 기다려야 했지만, 이 케이블카는 물때와 상관없이 바다를 건넙니다. 전곡항에서 섬까지의 거리는 2.12킬로미터입니다. 출발하면 먼저 요트의 하얀 돛대들이 발아래로 멀어지고, 이어 구불구불한 바닷길과 작은 누에섬, 풍력 발전기가 눈에 들어옵니다. 일부 객실은 바닥이 투명합니다. 섬에서 몇 시간을 보내고 해 질 무렵 돌아와 보십시오. 갈 때는 바다였던 곳이 올 때는 금빛 갯벌로 바뀌어 있을지도 모릅니다.
   en:
     name: Seohaerang Jebudo Cable Car
-    description: Reaching Jebudo once meant waiting for low tide, but this cable car crosses whatever the sea is doing. It runs 2.12 kilometers from Jeongok Harbor to the island. First the white masts of the marina drop away below you, then the winding tidal road, little Nueseom islet and its wind turbines come into view. Some cabins have transparent floors. Spend a few hours on the island and ride back near sunset, and the water you crossed may have turned into golden mudflats.
+    description: Reaching Jebudo once meant waiting for low tide, but this cable car crosses whatever the sea is doing. It runs 2.12 kilometres from Jeongok Harbor to the island. First the white masts of the marina drop away below you, then the winding tidal road, little Nueseom islet and its wind turbines come into view. Some cabins have transparent floors. Spend a few hours on the island and ride back near sunset, and the water you crossed may have turned into golden mudflats.
   ja:
     name: ソヘラン済扶島海上ケーブルカー
     description: かつて済扶島へ行くには干潮を待つ必要がありましたが、このケーブルカーは潮に関係なく海を渡ります。前谷港から島までは2.12キロです。出発するとヨットの白いマストが足元に遠ざかり、曲がりくねった海の道や小さなヌエ島、風力発電機が見えてきます。床が透明なゴンドラもあります。島で数時間を過ごし、夕暮れ時に戻ってみてください。行きには海だった所が、帰りには金色の干潟に変わっているかもしれません。

@@ -17,7 +17,7 @@ texts:
     description: 정조는 아버지 사도세자의 무덤을 가까이 옮긴 뒤, 1794년부터 1796년까지 이 성곽 도시를 건설했습니다. 학자 정약용이 무거운 돌을 드는 거중기를 고안했고, 일꾼들은 품삯을 받았습니다. 공사 기록이 워낙 상세해 한국전쟁으로 부서진 부분도 그대로 되살릴 수 있었으며, 1997년 세계유산이 되었습니다. 돌과 벽돌로 쌓은 성벽은 6킬로미터 가까이 이어집니다. 다 걷기 어렵다면 일곱 개의 수문이 있는 화홍문과 연못 위의 정자 방화수류정부터 찾아보십시오.
   en:
     name: Suwon Hwaseong Fortress
-    description: King Jeongjo built this walled city between 1794 and 1796, after moving the tomb of his father, Prince Sado, nearby. The scholar Jeong Yak-yong devised a hoist for the heavy stones, and the laborers were paid wages. Construction records were so detailed that Korean War damage could be faithfully repaired, and World Heritage listing followed in 1997. The stone and brick walls run nearly six kilometers. If time is short, start with Hwahongmun, the seven-arched water gate, and Banghwasuryujeong, the pavilion above the pond.
+    description: King Jeongjo built this walled city between 1794 and 1796, after moving the tomb of his father, Prince Sado, nearby. The scholar Jeong Yak-yong devised a hoist for the heavy stones, and the labourers were paid wages. Construction records were so detailed that Korean War damage could be faithfully repaired, and World Heritage listing followed in 1997. The stone and brick walls run nearly six kilometres. If time is short, start with Hwahongmun, the seven-arched water gate, and Banghwasuryujeong, the pavilion above the pond.
   ja:
     name: 水原華城
     description: 正祖は父、思悼世子の墓を近くに移した後、1794年から1796年にかけてこの城郭都市を築きました。学者の丁若鏞が重い石を吊り上げる機械を考案し、働く人々には賃金が支払われました。工事の記録が非常に詳しかったため、朝鮮戦争で壊れた部分も忠実に復元でき、1997年に世界遺産となりました。石と煉瓦の城壁は6キロ近く続きます。時間がなければ、七つのアーチを持つ水門の華虹門と、池を見下ろす訪花随柳亭から訪ねてください。

@@ -15,7 +15,7 @@ texts:
     description: 들판에 놓인 거대한 돌 탁자는 청동기 시대의 무덤입니다. 이 부근리 고인돌은 높이가 2.6미터이고, 길이 6미터가 넘는 덮개돌을 비스듬히 기운 받침돌 두 개가 떠받치고 있습니다. 기계 없이 이런 돌을 옮기려면 수많은 사람이 필요했을 테니, 그들을 움직일 지배자가 있었다는 증거로 여겨집니다. 강화의 고인돌은 2000년 고창, 화순의 유적과 함께 세계유산이 되었습니다. 한 바퀴 돌며 트인 양 끝을 살펴보십시오. 본래는 판석으로 막혀 무덤방을 이루었던 것으로 보입니다.
   en:
     name: Ganghwa Dolmen Site
-    description: The giant stone table in this field is a Bronze Age tomb. The Bugeun-ri dolmen stands 2.6 meters high, its capstone, over six meters long, resting on two leaning slabs. Moving such stones without machines took many hands, which suggests a ruler able to command them. Ganghwa's dolmens joined the World Heritage List in 2000, together with those of Gochang and Hwasun. Walk all the way around and look through the open ends. Further slabs probably once closed them to form a burial chamber.
+    description: The giant stone table in this field is a Bronze Age tomb. The Bugeun-ri dolmen stands 2.6 metres high, its capstone, over six metres long, resting on two leaning slabs. Moving such stones without machines took many hands, which suggests a ruler able to command them. Ganghwa's dolmens joined the World Heritage List in 2000, together with those of Gochang and Hwasun. Walk all the way around and look through the open ends. Further slabs probably once closed them to form a burial chamber.
   ja:
     name: 江華支石墓遺跡
     description: 野原に立つ巨大な石のテーブルは、青銅器時代の墓です。この富近里の支石墓は高さ2.6メートルで、長さ6メートルを超える蓋石を、傾いた二枚の石が支えています。機械なしでこれほどの石を運ぶには大勢の手が必要で、人々を動かせる支配者がいた証しと考えられています。江華の支石墓は2000年、高敞、和順の遺跡とともに世界遺産になりました。ひと回りして、開いた両端をのぞいてください。もとは板石でふさがれ、墓室になっていたとみられます。

@@ -13,7 +13,7 @@ texts:
     description: 이 섬에서 북한 땅까지는 바다 건너 2.6킬로미터입니다. 한국전쟁 때 맞은편 황해도 연백에서 잠시 피란 온 사람들은 끝내 돌아가지 못했고, 고향의 장터를 본떠 대룡시장을 만들었습니다. 2014년 다리가 놓이기까지 외따로 떨어져 있던 탓에 좁은 골목에는 옛 간판과 다방이 그대로 남았습니다. 처마 밑의 제비집도 찾아보십시오. 주민들은 제비를 고향에서 온 손님처럼 아낍니다. 화개산에 오르면 북녘 들판이 보입니다. 군 검문소를 지나니 신분증을 챙기십시오.
   en:
     name: Gyodongdo Island
-    description: North Korea lies just 2.6 kilometers across the water. People who fled here from Yeonbaek during the Korean War could never return, and they built Daeryong Market in the image of the one back home. Isolation until a bridge opened in 2014 preserved its narrow lanes, old signs and tearooms. Look under the eaves for the nests of swallows, which residents cherish as visitors from their hometown. From Hwagaesan you can see the northern fields. Bring identification, because the road passes a military checkpoint.
+    description: North Korea lies just 2.6 kilometres across the water. People who fled here from Yeonbaek during the Korean War could never return, and they built Daeryong Market in the image of the one back home. Isolation until a bridge opened in 2014 preserved its narrow lanes, old signs and tearooms. Look under the eaves for the nests of swallows, which residents cherish as visitors from their hometown. From Hwagaesan you can see the northern fields. Bring identification, because the road passes a military checkpoint.
   ja:
     name: 喬桐島
     description: この島から北朝鮮までは、海を挟んでわずか2.6キロです。朝鮮戦争の際に対岸の延白から避難した人々は帰れなくなり、故郷の市場をまねて大龍市場をつくりました。2014年に橋が架かるまで孤立していたため、狭い路地には昔の看板や喫茶店が残っています。軒下のツバメの巣も探してください。住民は故郷からの客のようにツバメを大切にしています。華蓋山からは北の田畑が見えます。軍の検問所を通るので、身分証をお持ちください。

@@ -14,7 +14,7 @@ texts:
     description: 한국인이 즐겨 먹는 짜장면의 고향이 바로 이 언덕입니다. 인천항이 열린 이듬해인 1884년 청나라 조계가 들어섰고, 바다 건너 산둥에서 온 상인과 노동자들이 고향의 국수를 가져왔습니다. 그 국수가 점점 검고 달콤해진 내력은 옛 음식점 공화춘 건물의 짜장면박물관에서 볼 수 있습니다. 인천역 앞의 패루를 지나 붉은 간판 사이를 오르면, 이주민의 후손들이 잇는 가게가 나옵니다. 화덕 벽에 붙여 구운 만두와 속이 텅 빈 공갈빵도 맛보십시오.
   en:
     name: Incheon Chinatown
-    description: This hillside is the home of jajangmyeon, Korea's beloved black bean noodles. A Chinese concession was established in 1884, a year after the port opened, and merchants and laborers from Shandong brought their cooking across the sea. A museum in the former Gonghwachun restaurant tells how the dish grew darker and sweeter. Pass through the archway opposite Incheon Station and climb among red signs to shops run by the settlers' descendants. Try the dumplings baked on oven walls, and the crisp, completely hollow bread.
+    description: This hillside is the home of jajangmyeon, Korea's beloved black bean noodles. A Chinese concession was established in 1884, a year after the port opened, and merchants and labourers from Shandong brought their cooking across the sea. A museum in the former Gonghwachun restaurant tells how the dish grew darker and sweeter. Pass through the archway opposite Incheon Station and climb among red signs to shops run by the settlers' descendants. Try the dumplings baked on oven walls, and the crisp, completely hollow bread.
   ja:
     name: 仁川チャイナタウン
     description: 韓国の国民食チャジャンミョンの故郷が、この丘です。仁川開港の翌年、1884年に清の租界が置かれ、海の向こうの山東から来た商人や労働者が故郷の麺を伝えました。その麺が黒く甘くなっていった経緯は、旧料理店の共和春を使った博物館で分かります。仁川駅前の牌楼をくぐり、赤い看板の間を上ると、移住者の子孫が営む店が並びます。窯の壁に貼り付けて焼くまんじゅうや、中が空っぽのぱりっとしたパンも味わってみてください。

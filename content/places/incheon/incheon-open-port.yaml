@@ -13,7 +13,7 @@ texts:
     description: '1883년 항구가 열리자 작은 포구 제물포는 바깥세상이 조선으로 들어오는 문이 되었습니다. 여러 나라가 조계를 두었고, 은행과 호텔, 서양식 공원이 잇달아 생겼습니다. 그때의 일본 은행 건물들은 지금 박물관이 되었고, 붉은 벽돌 창고들은 예술가의 작업실과 전시장으로 쓰입니다. 청나라와 일본의 조계를 가르던 돌계단을 꼭 찾아보십시오. 양옆의 석등과 건물 양식이 서로 다릅니다. 계단 위로 계속 오르면 항구가 내려다보이는 자유공원입니다.'
   en:
     name: Incheon Open Port Street
-    description: When its port opened in 1883, the village of Jemulpo became the outside world's door into Korea. Foreign powers laid out concessions, and banks, a hotel and a Western-style park soon followed. The Japanese banks of that era are now museums, and red brick warehouses serve as artists' studios and galleries. Be sure to find the stone stairway that divided the Chinese and Japanese concessions, with different lanterns and architecture on each side. Keep climbing and you will reach Jayu Park, overlooking the harbor.
+    description: When its port opened in 1883, the village of Jemulpo became the outside world's door into Korea. Foreign powers laid out concessions, and banks, a hotel and a Western-style park soon followed. The Japanese banks of that era are now museums, and red brick warehouses serve as artists' studios and galleries. Be sure to find the stone stairway that divided the Chinese and Japanese concessions, with different lanterns and architecture on each side. Keep climbing and you will reach Jayu Park, overlooking the harbour.
   ja:
     name: 仁川開港場通り
     description: '1883年の開港で、小さな港だった済物浦は外の世界が朝鮮へ入る玄関になりました。各国が租界を置き、銀行やホテル、西洋式の公園が次々と生まれました。当時の日本の銀行は今では博物館に、赤煉瓦の倉庫は芸術家のアトリエや展示場になっています。清と日本の租界を分けていた石段をぜひ探してください。左右で石灯籠も建物の様式も異なります。そのまま上っていけば、港を見下ろす自由公園に着きます。'

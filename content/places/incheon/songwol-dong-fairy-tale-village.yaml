@@ -14,7 +14,7 @@ texts:
     description: 송월동이라는 이름은 소나무 사이로 보이는 달에서 왔습니다. 1883년 개항 뒤 독일인을 비롯한 외국인들이 살던 부촌이었지만, 세월이 흘러 젊은이들이 떠나면서 빈집이 늘었습니다. 동네는 담과 지붕을 동화로 꾸미며 활기를 되찾았습니다. 열한 개의 골목에서 도로시와 빨간 모자, 한국 전래 동화의 주인공들을 만날 수 있습니다. 전봇대와 가스 계량기가 어떻게 그림의 일부가 되었는지 살펴보십시오. 알록달록한 문 안에는 주민이 살고 있으니 사진은 조용히 찍어 주십시오.
   en:
     name: Songwol-dong Fairy Tale Village
-    description: Songwol-dong is named for the moon seen through pine trees. After the port opened in 1883, Germans and other foreigners made it a wealthy quarter, but in time young people left and houses stood empty. The neighborhood revived itself by covering its walls in stories. Eleven themed lanes introduce Dorothy, Little Red Riding Hood and the heroes of Korean folk tales. Notice how utility poles and gas meters have been worked into the pictures. People live behind the colorful doors, so take your photographs quietly.
+    description: Songwol-dong is named for the moon seen through pine trees. After the port opened in 1883, Germans and other foreigners made it a wealthy quarter, but in time young people left and houses stood empty. The neighbourhood revived itself by covering its walls in stories. Eleven themed lanes introduce Dorothy, Little Red Riding Hood and the heroes of Korean folk tales. Notice how utility poles and gas metres have been worked into the pictures. People live behind the colourful doors, so take your photographs quietly.
   ja:
     name: 松月洞童話村
     description: 松月洞という名は、松の間から見える月に由来します。1883年の開港後はドイツ人など外国人が住む裕福な地区でしたが、やがて若者が去り、空き家が増えました。そこで壁を物語で彩り、街はにぎわいを取り戻しました。11のテーマの路地で、ドロシーや赤ずきん、韓国の昔話の主人公に出会えます。電柱やガスメーターが絵の一部になっている工夫にもご注目ください。色鮮やかな扉の奥には住民が暮らしていますので、撮影はお静かにお願いします。

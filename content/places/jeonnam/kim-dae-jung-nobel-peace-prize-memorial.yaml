@@ -14,7 +14,7 @@ texts:
     description: 납치와 투옥, 사형 선고를 견뎌 낸 야당 정치인이 대통령이 되고, 2000년에는 한국인 최초의 노벨상 수상자가 되었습니다. 신안의 섬에서 태어난 김대중은 이곳 목포에서 학교를 다니고 정치의 기반을 닦았습니다. 노벨위원회는 민주주의와 인권을 위한 사십여 년의 노력과 첫 남북정상회담으로 이어진 화해 정책을 높이 평가했습니다. 네 개의 전시실은 수상의 배경과 그의 생애, 재임 오 년을 차례로 보여 줍니다. 관람 뒤에는 항구가 보이는 삼학도 공원을 걸어 보시기 바랍니다.
   en:
     name: Kim Dae-jung Nobel Peace Prize Memorial
-    description: An opposition leader who survived kidnapping, prison and a death sentence went on to become president and, in 2000, Korea's first Nobel laureate. Born on a nearby island, Kim Dae-jung went to school in Mokpo and built his political base here. The prize honored four decades of work for democracy and human rights, and the reconciliation that led to the first summit between the Koreas. Four galleries cover the award, his life and his five years in office. Afterward, stroll through harborside Samhakdo Park.
+    description: An opposition leader who survived kidnapping, prison and a death sentence went on to become president and, in 2000, Korea's first Nobel laureate. Born on a nearby island, Kim Dae-jung went to school in Mokpo and built his political base here. The prize honoured four decades of work for democracy and human rights, and the reconciliation that led to the first summit between the Koreas. Four galleries cover the award, his life and his five years in office. Afterward, stroll through harbourside Samhakdo Park.
   ja:
     name: 金大中ノーベル平和賞記念館
     description: 拉致や投獄、死刑判決を乗り越えた野党の指導者が大統領となり、2000年には韓国人初のノーベル賞受賞者となりました。近くの島に生まれた金大中は、ここ木浦で学び、政治の地盤を築きました。受賞の理由は、四十年余りにわたる民主主義と人権のための活動と、初の南北首脳会談につながった和解への努力です。四つの展示室が、受賞の背景と生涯、在任五年間を紹介します。見学の後は、港に面した三鶴島公園を歩いてみてください。

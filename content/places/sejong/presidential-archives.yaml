@@ -13,7 +13,7 @@ texts:
     description: 호숫가의 이 유리 정육면체는 나라의 도장인 국새를 넣어 두는 함을 본뜬 건물입니다. 역대 대통령이 남긴 기록을 그만큼 소중히 지킨다는 뜻으로, 2016년에 전시관을 열었습니다. 선거 벽보와 연설문, 결재 문서를 따라가면 전쟁과 권위주의 통치를 거쳐 민주주의에 이른 현대사가 보입니다. 의전 차량과 외국 정상에게서 받은 선물, 청와대 집무실을 재현한 공간도 있습니다. 대통령들의 초상 앞에서는 가까이 다가가 보시기 바랍니다. 얼굴이 연설에서 뽑은 글자들로 이루어져 있습니다.
   en:
     name: Presidential Archives Exhibition Hall
-    description: "This glass cube beside the lake is modeled on the box that holds the state seal, a sign of how carefully the presidents' records are kept. Its galleries opened in 2016. Election posters, speeches and signed papers trace the country's path through war and authoritarian rule to democracy. You can also see an official limousine, gifts from foreign leaders and a replica of the Blue House office. Step close to the presidential portraits: each face is made of words taken from that leader's speeches."
+    description: "This glass cube beside the lake is modelled on the box that holds the state seal, a sign of how carefully the presidents' records are kept. Its galleries opened in 2016. Election posters, speeches and signed papers trace the country's path through war and authoritarian rule to democracy. You can also see an official limousine, gifts from foreign leaders and a replica of the Blue House office. Step close to the presidential portraits: each face is made of words taken from that leader's speeches."
   ja:
     name: 大統領記録展示館
     description: 湖畔に立つこのガラスの立方体は、国の印である国璽を納める箱をかたどっています。歴代大統領の記録をそれほど大切に守るという意味で、展示館は2016年に開館しました。選挙ポスターや演説文、決裁文書をたどると、戦争と権威主義の統治を経て民主主義に至る現代史が見えてきます。公用車や外国首脳からの贈り物、青瓦台の執務室を再現した部屋もあります。大統領の肖像には近づいてみてください。顔が演説から選んだ文字でできています。

@@ -14,7 +14,7 @@ texts:
     description: 깊은 산속이 아니라 정부청사 곁에 자리한, 우리나라 첫 도심형 국립수목원입니다. 2020년에 문을 열어 바깥의 나무들은 젊은 도시와 함께 자라는 중입니다. 붓꽃의 꽃잎 세 장을 본뜬 유리 온실에서는 한겨울에도 지중해의 올리브나무와 열대의 야자나무 사이를 걸을 수 있습니다. 밖으로 나오면 창덕궁 후원을 본떠 연못과 정자를 놓은 전통 정원과 분재원이 이어집니다. 길이 평탄해 유모차나 휠체어로 둘러보기에도 좋습니다.
   en:
     name: Sejong National Arboretum
-    description: Korea's first national arboretum in a city center lies beside government ministries rather than deep in the hills. It opened in 2020, so the trees outside are growing up with the young city. The glasshouse, shaped like three iris petals, lets you walk from Mediterranean olives to tropical palms even in midwinter. Outdoors, seek out the bonsai collection and the traditional garden, whose pond and pavilions are modeled on those of Changdeokgung Palace. Level paths make the grounds easy for strollers and wheelchairs.
+    description: Korea's first national arboretum in a city centre lies beside government ministries rather than deep in the hills. It opened in 2020, so the trees outside are growing up with the young city. The glasshouse, shaped like three iris petals, lets you walk from Mediterranean olives to tropical palms even in midwinter. Outdoors, seek out the bonsai collection and the traditional garden, whose pond and pavilions are modelled on those of Changdeokgung Palace. Level paths make the grounds easy for strollers and wheelchairs.
   ja:
     name: 国立世宗樹木園
     description: 山奥ではなく政府庁舎のそばにある、韓国初の都市型の国立樹木園です。2020年の開園で、屋外の木々は若い街とともに育っているところです。アヤメの三枚の花びらをかたどったガラスの温室では、真冬でも地中海のオリーブや熱帯のヤシの間を歩けます。外には、昌徳宮の後苑にならって池とあずまやを配した伝統庭園や盆栽園が続きます。道が平らなので、ベビーカーや車いすでも楽に回れます。

@@ -13,7 +13,7 @@ texts:
     description: '1960년 3월의 부정 선거에 항의해 4월 19일 학생과 시민들이 거리로 나섰고, 경찰은 그들에게 총을 쏘았습니다. 일주일 뒤 이승만 대통령이 물러났으며, 그 저항의 정신은 오늘날 헌법 전문에 적혀 있습니다. 북한산 아래 이 묘지에는 그때 숨진 이들과 뒤에 세상을 떠난 부상자, 공로자들이 잠들어 있습니다. 연못을 지나 높은 화강암 기념탑 뒤로 가면 묘역이 나옵니다. 묘비의 생년월일을 읽어 보십시오. 많은 이가 아직 십 대의 학생이었습니다.'
   en:
     name: April 19 National Cemetery
-    description: On April 19, 1960, students and citizens marched against the rigged election of the previous month, and police opened fire. A week later, President Syngman Rhee stepped down, and the uprising is honored today in the preamble to the constitution. This cemetery below Bukhansan holds those who were killed, along with participants who died in later years. Pass the pond and the tall granite pillars of the memorial to reach the graves. Read the dates on the headstones, and you will see how many were still teenagers.
+    description: On April 19, 1960, students and citizens marched against the rigged election of the previous month, and police opened fire. A week later, President Syngman Rhee stepped down, and the uprising is honoured today in the preamble to the constitution. This cemetery below Bukhansan holds those who were killed, along with participants who died in later years. Pass the pond and the tall granite pillars of the memorial to reach the graves. Read the dates on the headstones, and you will see how many were still teenagers.
   ja:
     name: 国立四・一九民主墓地
     description: '1960年4月19日、前月の不正選挙に抗議する学生と市民が街に出て、警察はそれに発砲しました。一週間後に李承晩大統領は退陣し、この抵抗の精神は今も憲法の前文に記されています。北漢山の麓のこの墓地には、当時の犠牲者と、後年亡くなった参加者が眠っています。池を過ぎ、高い花崗岩の柱が並ぶ記念塔の奥へ進むと墓域です。墓碑の生没年を読んでみてください。多くがまだ十代だったことが分かります。'

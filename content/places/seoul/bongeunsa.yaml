@@ -12,7 +12,7 @@ texts:
     description: 길 건너는 코엑스의 빌딩 숲이지만 문 안에서는 목탁 소리가 들립니다. 794년에 창건되었다고 전하는 이 절은 1498년 가까운 성종의 능을 돌보는 사찰로 커졌고, 유교 국가 조선에서 선종의 중심이 되었습니다. 판전에는 화엄경을 비롯한 불경 목판 3천여 장이 보관되어 있습니다. 아이가 쓴 듯 꾸밈없는 그 현판은 명필 김정희가 세상을 떠나기 직전에 남긴 글씨입니다. 거대한 미륵불 뒤편 언덕에 오르면 부처의 어깨 너머로 강남이 펼쳐집니다.
   en:
     name: Bongeunsa Temple
-    description: The towers of Gangnam stand across the street, yet inside this gate you hear monks chanting. Traditionally founded in 794, Bongeunsa was enlarged in 1498 to serve King Seongjong's nearby tomb, and became the center of Zen Buddhism in Confucian Joseon. The Panjeon hall stores more than three thousand woodblocks of scripture. Its signboard, almost childlike in its plainness, was brushed by the master calligrapher Kim Jeong-hui just before his death. Climb behind the giant stone Maitreya to see the skyline over the Buddha's shoulder.
+    description: The towers of Gangnam stand across the street, yet inside this gate you hear monks chanting. Traditionally founded in 794, Bongeunsa was enlarged in 1498 to serve King Seongjong's nearby tomb, and became the centre of Zen Buddhism in Confucian Joseon. The Panjeon hall stores more than three thousand woodblocks of scripture. Its signboard, almost childlike in its plainness, was brushed by the master calligrapher Kim Jeong-hui just before his death. Climb behind the giant stone Maitreya to see the skyline over the Buddha's shoulder.
   ja:
     name: 奉恩寺
     description: 通りの向かいは江南のビル街ですが、門の内には読経の声が響きます。794年の創建と伝わり、1498年に近くの成宗の陵を守る寺として拡張され、儒教国家の朝鮮で禅宗の中心となりました。板殿には、三千枚を超える経典の版木が納められています。子どもの字のように飾り気のないその扁額は、名筆の金正喜が亡くなる直前に書いたものです。巨大な石の弥勒像の裏手に上ると、仏の肩越しに高層ビル群を望めます。

@@ -13,7 +13,7 @@ texts:
     description: 지하철과 버스로 닿는 국립공원은 세계에서도 드뭅니다. 서울 북쪽에 솟은 화강암 봉우리 가운데 가장 높은 백운대는 해발 약 836미터이고, 그 옆의 매끈한 인수봉에는 암벽 등반가들이 매달립니다. 능선에는 전쟁 때 왕이 피할 수 있도록 1711년에 쌓은 산성이 이어지고, 골짜기에는 백여 곳의 절과 암자가 있습니다. 정상 부근은 가파른 바윗길이므로 접지력 좋은 신발이 필요합니다. 가볍게 걷고 싶다면 산자락을 도는 둘레길을 택하십시오.
   en:
     name: Bukhansan National Park
-    description: Few national parks can be reached by subway and city bus. Of the granite peaks rising over northern Seoul, the highest is Baegundae, at about 836 meters, while rock climbers cling to the smooth dome of Insubong beside it. A fortress wall built in 1711 as a royal refuge follows the ridges, and around a hundred temples and hermitages occupy the valleys. The summit approach is steep, bare rock, so wear shoes with good grip. For something gentler, take the Dulle-gil trail around the foothills.
+    description: Few national parks can be reached by subway and city bus. Of the granite peaks rising over northern Seoul, the highest is Baegundae, at about 836 metres, while rock climbers cling to the smooth dome of Insubong beside it. A fortress wall built in 1711 as a royal refuge follows the ridges, and around a hundred temples and hermitages occupy the valleys. The summit approach is steep, bare rock, so wear shoes with good grip. For something gentler, take the Dulle-gil trail around the foothills.
   ja:
     name: 北漢山国立公園
     description: 地下鉄と路線バスで行ける国立公園は、世界でも珍しい存在です。ソウルの北にそびえる花崗岩の峰のうち、最高峰の白雲台は標高約836メートルで、隣の滑らかな仁寿峰にはクライマーが取り付いています。尾根には王の避難所として1711年に築かれた山城が続き、谷には百ほどの寺や庵があります。山頂付近は急な岩場なので、滑りにくい靴が必要です。気軽に歩くなら、山裾を巡るトゥルレキルを選んでください。

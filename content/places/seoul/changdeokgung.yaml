@@ -17,7 +17,7 @@ texts:
     description: 정문에서 정전으로 가는 길이 두 번 꺾이는 것을 눈여겨보십시오. 창덕궁은 곧은 축 대신 산자락의 생김새를 따랐고, 그 조화로 1997년 세계유산이 되었습니다. 1405년 이궁으로 지었지만 약 270년 동안 왕들이 주로 머물며 나라를 다스린 곳입니다. 단청을 하지 않은 낙선재에는 광복 뒤에도 마지막 황실 가족이 살았습니다. 전각 뒤 후원에는 숲이 우거진 네 골짜기마다 연못과 정자가 숨어 있어, 왕들이 시를 짓고 낚시를 하고 활을 쏘았습니다.
   en:
     name: Changdeokgung Palace
-    description: Notice how the path turns twice between the main gate and the throne hall. Changdeokgung follows the hillside instead of a straight axis, a harmony that earned it World Heritage status in 1997. Built in 1405 as a secondary palace, it became the main royal seat for some 270 years. The last members of the imperial family lived in unpainted Nakseonjae even after liberation. Behind the halls, the Secret Garden hides ponds and pavilions in four wooded valleys, where kings wrote poems, fished and practiced archery.
+    description: Notice how the path turns twice between the main gate and the throne hall. Changdeokgung follows the hillside instead of a straight axis, a harmony that earned it World Heritage status in 1997. Built in 1405 as a secondary palace, it became the main royal seat for some 270 years. The last members of the imperial family lived in unpainted Nakseonjae even after liberation. Behind the halls, the Secret Garden hides ponds and pavilions in four wooded valleys, where kings wrote poems, fished and practised archery.
   ja:
     name: 昌徳宮
     description: 正門から正殿までの道が二度折れ曲がることに注目してください。昌徳宮は直線の軸ではなく山裾の地形に沿って造られ、その調和が評価されて1997年に世界遺産となりました。1405年に離宮として建てられましたが、約270年にわたり王の主な居所でした。彩色のない楽善斎には、解放後も最後の皇族が暮らしました。殿閣の奥の後苑では、緑深い四つの谷に池と東屋が隠れており、王たちは詩を詠み、釣りをし、弓を引きました。

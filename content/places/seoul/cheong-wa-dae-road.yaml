@@ -13,7 +13,7 @@ texts:
     description: 한쪽에는 왕의 궁궐이, 다른 쪽에는 청와대가 있는 800미터 남짓한 길입니다. 1968년 북한 무장 요원들이 가까이까지 침투한 사건 뒤로 통행이 막혔다가, 1993년에야 시민들이 다시 걸을 수 있게 되었습니다. 서쪽 끝의 봉황 분수에서 출발해 경복궁 돌담과 가로수 그늘을 따라가 보십시오. 중간쯤 궁의 북문인 신무문 앞에 서면 푸른 지붕과 북악산이 정면으로 보입니다. 길은 화랑이 모인 삼청동으로 이어집니다. 경호 상황에 따라 통행이 제한될 수 있습니다.
   en:
     name: Cheong Wa Dae Front Road
-    description: For some eight hundred meters, this road runs between the palace of kings and the compound of presidents. It was closed after North Korean commandos came close in 1968, and ordinary people could walk it again only in 1993. Start at the phoenix fountain on the western end and follow Gyeongbokgung's wall beneath the trees. Halfway along, Sinmumun, the palace's north gate, directly faces the blue roof and Bugaksan. The road continues to the galleries of Samcheong-dong. Security needs may sometimes restrict access.
+    description: For some eight hundred metres, this road runs between the palace of kings and the compound of presidents. It was closed after North Korean commandos came close in 1968, and ordinary people could walk it again only in 1993. Start at the phoenix fountain on the western end and follow Gyeongbokgung's wall beneath the trees. Halfway along, Sinmumun, the palace's north gate, directly faces the blue roof and Bugaksan. The road continues to the galleries of Samcheong-dong. Security needs may sometimes restrict access.
   ja:
     name: 青瓦台前通り
     description: 王の宮殿と青瓦台の間を、800メートルほど続く道です。1968年に北朝鮮の武装部隊が近くまで侵入した事件の後は閉鎖され、市民が再び歩けるようになったのは1993年でした。西端の鳳凰の噴水から、景福宮の石垣と並木の木陰に沿って進んでください。中ほどにある宮殿の北門、神武門の前に立つと、青い屋根と北岳山が真正面に見えます。道は画廊の集まる三清洞へ続きます。警備の都合で通行が制限されることがあります。

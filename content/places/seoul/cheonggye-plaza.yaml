@@ -13,7 +13,7 @@ texts:
     description: 빨강과 파랑이 감긴 높이 20미터의 나선형 조형물이 청계천의 시작을 알립니다. 클래스 올덴버그와 코샤 반 브루겐의 작품 스프링입니다. 2005년 하천 복원과 함께 만든 광장에는 물길 전체를 백분의 일로 줄인 모형이 있어 걷기 전에 미리 살펴볼 수 있습니다. 물은 4미터 높이의 이단 폭포로 떨어지고, 그 양옆에는 화합을 바라며 옛 팔도를 상징하는 돌을 놓았습니다. 조명이 켜지는 저녁에 첫 번째 다리 위에서 돌아보면 폭포가 가장 잘 보입니다.
   en:
     name: Cheonggye Plaza
-    description: A twenty-meter spiral of red and blue marks the start of Cheonggyecheon. It is Spring, a sculpture by Claes Oldenburg and Coosje van Bruggen. The plaza was laid out when the stream was restored in 2005, and a miniature at one hundredth scale previews the whole waterway. The water drops four meters in a two-step fall, flanked by stones representing Korea's eight historic provinces, a wish for unity. Come after the lights go on, and look back from the first bridge for the best view.
+    description: A twenty-metre spiral of red and blue marks the start of Cheonggyecheon. It is Spring, a sculpture by Claes Oldenburg and Coosje van Bruggen. The plaza was laid out when the stream was restored in 2005, and a miniature at one hundredth scale previews the whole waterway. The water drops four metres in a two-step fall, flanked by stones representing Korea's eight historic provinces, a wish for unity. Come after the lights go on, and look back from the first bridge for the best view.
   ja:
     name: 清渓広場
     description: 赤と青が巻き付く高さ20メートルのらせんが、清渓川の起点の目印です。クレス・オルデンバーグとコーシャ・ヴァン・ブリュッゲンの作品、スプリングです。2005年の川の復元に合わせて造られた広場には、流れ全体を百分の一にした模型があります。水は高さ4メートルの二段の滝となって落ち、その両脇には和合を願って、かつての八道を表す石が置かれています。照明がともる夜、最初の橋から振り返ると滝がよく見えます。

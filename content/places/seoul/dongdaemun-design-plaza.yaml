@@ -14,7 +14,7 @@ texts:
     description: 직선을 찾기 어려운 이 은빛 건물은 건축가 자하 하디드의 설계로 2014년 문을 열었습니다. 겉면을 덮은 알루미늄 판 4만 5천여 장은 크기와 굽은 정도가 저마다 다릅니다. 밤새 불을 밝히는 의류 시장 한가운데에서 디자인 전시와 서울패션위크가 열립니다. 이 자리에는 원래 운동장이 있었는데, 철거 과정에서 조선 시대 성벽과 두 칸짜리 수문이 나와 뒤편 공원에 보존되었습니다. 해가 지고 판의 작은 구멍으로 빛이 새어 나올 때 한 바퀴 돌아보십시오.
   en:
     name: Dongdaemun Design Plaza
-    description: It is hard to find a straight line on this silver building, designed by Zaha Hadid and opened in 2014. Some forty-five thousand aluminum panels cover it, varying in size and curve. Surrounded by all-night clothing markets, it hosts design exhibitions and Seoul Fashion Week. A stadium once stood here, and its demolition uncovered a Joseon city wall and a two-arched water gate, now preserved in the park behind. Circle the building after sunset, when light seeps through tiny holes in its skin.
+    description: It is hard to find a straight line on this silver building, designed by Zaha Hadid and opened in 2014. Some forty-five thousand aluminium panels cover it, varying in size and curve. Surrounded by all-night clothing markets, it hosts design exhibitions and Seoul Fashion Week. A stadium once stood here, and its demolition uncovered a Joseon city wall and a two-arched water gate, now preserved in the park behind. Circle the building after sunset, when light seeps through tiny holes in its skin.
   ja:
     name: 東大門デザインプラザ
     description: 直線がほとんど見当たらないこの銀色の建物は、ザハ・ハディドの設計で2014年に開館しました。表面を覆う約4万5千枚のアルミパネルは、大きさも曲がり方もさまざまです。夜通し営業する衣料品市場に囲まれ、デザイン展やソウルファッションウィークの会場になっています。かつてここには競技場があり、その撤去の際に見つかった朝鮮時代の城壁と二連アーチの水門が、裏の公園に保存されています。パネルの小さな穴から光がこぼれる日没後に、ひと回りしてみてください。

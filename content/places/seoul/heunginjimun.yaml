@@ -14,7 +14,7 @@ texts:
     description: 흔히 동대문이라 부르는 한양 도성의 동쪽 대문입니다. 1396년에 처음 세웠고 지금의 이층 문루는 1869년에 다시 지은 것입니다. 여덟 성문 가운데 이 문에만 반달 모양의 옹성이 둘러 있습니다. 지대가 낮아 지키기 어려웠기 때문으로, 문에 다가선 적을 여러 방향에서 공격할 수 있었습니다. 현판의 글자 수도 세어 보십시오. 다른 대문은 세 글자인데 여기만 네 글자인 것은, 풍수상 약한 동쪽 땅의 기운을 북돋우려는 뜻이었다고 전합니다.
   en:
     name: Heunginjimun Gate
-    description: Everyone calls it Dongdaemun, the Great East Gate of Seoul's city wall. First raised in 1396, it owes its present two-story form to a rebuilding in 1869. Alone among the eight gates, it is wrapped in a half-moon outer wall. The low ground here was hard to defend, and the curve let guards strike attackers from several sides. Count the characters on the signboard, too. The other great gates have three, and the fourth here is said to strengthen the weak energy of the land.
+    description: Everyone calls it Dongdaemun, the Great East Gate of Seoul's city wall. First raised in 1396, it owes its present two-storey form to a rebuilding in 1869. Alone among the eight gates, it is wrapped in a half-moon outer wall. The low ground here was hard to defend, and the curve let guards strike attackers from several sides. Count the characters on the signboard, too. The other great gates have three, and the fourth here is said to strengthen the weak energy of the land.
   ja:
     name: 興仁之門
     description: 一般に東大門と呼ばれる、漢陽都城の東の大門です。1396年に初めて建てられ、今の二層の楼門は1869年の再建です。八つの城門のうち、この門だけが半月形の外壁に囲まれています。土地が低く守りにくかったためで、近づく敵を複数の方向から攻撃できました。扁額の文字数も数えてみてください。他の大門は三文字ですが、ここだけ四文字なのは、風水で弱いとされた土地の気を補うためだと伝えられます。

@@ -13,7 +13,7 @@ texts:
     description: 홍대라는 이름은 미술대학으로 유명한 홍익대학교의 줄임말입니다. 학생들의 작업실이 모여 있던 동네에 1990년대 작은 라이브 클럽들이 들어서면서 한국 인디 음악의 터전이 되었습니다. 길을 잡기 어렵다면 바닥을 붉게 칠한 레드로드를 따라가 보십시오. 저녁이면 가수와 춤꾼들이 몇 걸음 간격으로 거리 공연을 펼칩니다. 옆 골목에는 벽화와 구제 옷가게, 독립 서점이 숨어 있고, 조용히 걷고 싶을 때는 옛 철길을 공원으로 바꾼 연남동이 가깝습니다.
   en:
     name: Hongdae
-    description: Hongdae is short for Hongik University, known for its art school. Small live clubs opened among the students' studios in the 1990s, making the neighborhood the home of Korean indie music. To find your way, follow the painted pavement of the Red Road, where singers and dance crews perform a few steps apart in the evening. Side streets hide murals, vintage clothing and independent bookshops. For a quieter walk, cross into neighboring Yeonnam-dong, where an old railway line has become a long, narrow park.
+    description: Hongdae is short for Hongik University, known for its art school. Small live clubs opened among the students' studios in the 1990s, making the neighbourhood the home of Korean indie music. To find your way, follow the painted pavement of the Red Road, where singers and dance crews perform a few steps apart in the evening. Side streets hide murals, vintage clothing and independent bookshops. For a quieter walk, cross into neighbouring Yeonnam-dong, where an old railway line has become a long, narrow park.
   ja:
     name: 弘大通り
     description: 弘大とは、美術で名高い弘益大学の略称です。学生のアトリエが集まる街に1990年代、小さなライブハウスが次々と生まれ、韓国インディーズ音楽の拠点になりました。道に迷いそうなら、路面を赤く塗ったレッドロードをたどってください。夕方には歌手やダンサーが数歩おきに路上公演を繰り広げます。脇道には壁画や古着屋、独立系書店が隠れています。静かに歩きたいときは、線路跡が細長い公園になった隣の延南洞へどうぞ。

@@ -14,7 +14,7 @@ texts:
     description: 유교의 질서에서 하늘에 제사를 올리는 일은 황제만의 권리였습니다. 그래서 고종은 1897년 이곳에 제단을 쌓고 황제로 즉위해, 대한제국이 중국과 대등한 나라임을 알렸습니다. 그러나 둥근 제단은 1913년 일제가 호텔을 짓는다며 헐어 버렸습니다. 지금 빌딩 사이에 남은 삼층 팔각 건물은 신위를 모시던 황궁우입니다. 벽돌로 쌓은 세 개의 아치문 너머가 제단이 있던 쪽입니다. 곁에 놓인 돌북 세 개에서는 몸통을 휘감은 정교한 용 조각을 살펴보십시오.
   en:
     name: Hwangudan Altar
-    description: In the Confucian order, only an emperor could sacrifice to Heaven. By building an altar here and taking that title in 1897, Gojong declared Korea the equal of China. The round altar itself was demolished by the Japanese authorities in 1913 to make way for a hotel. What survives among the towers is Hwanggungu, the three-story octagonal shrine that held the spirit tablets. A triple-arched brick gate faces where the altar stood. Nearby, look closely at three stone drums, wrapped in finely carved dragons.
+    description: In the Confucian order, only an emperor could sacrifice to Heaven. By building an altar here and taking that title in 1897, Gojong declared Korea the equal of China. The round altar itself was demolished by the Japanese authorities in 1913 to make way for a hotel. What survives among the towers is Hwanggungu, the three-storey octagonal shrine that held the spirit tablets. A triple-arched brick gate faces where the altar stood. Nearby, look closely at three stone drums, wrapped in finely carved dragons.
   ja:
     name: 圜丘壇
     description: 儒教の秩序では、天を祀ることができるのは皇帝だけでした。高宗は1897年、ここに祭壇を築いて皇帝に即位し、中国と対等な国であることを示しました。しかし円形の祭壇は、1913年にホテル建設のため日本の当局によって撤去されます。ビルの間に残る三層の八角堂は、位牌を納めた皇穹宇です。三つのアーチを持つ煉瓦の門の先に、かつて祭壇がありました。そばに並ぶ三つの石鼓では、胴を巡る精巧な龍の彫刻をご覧ください。

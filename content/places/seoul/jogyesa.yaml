@@ -12,7 +12,7 @@ texts:
     description: 한국의 큰 절은 대개 산속에 있지만, 최대 종단인 조계종의 중심 사찰은 도심 한복판에 있습니다. 조선 시대에 승려는 오랫동안 도성 출입조차 금지되었기에, 1910년 그 전신이 성안에 세워진 것은 뜻깊은 일이었습니다. 지금의 이름은 1954년부터 썼습니다. 대웅전에서는 커다란 금빛 불상 세 구 앞에 직장인들이 들러 절을 합니다. 문살에 새긴 꽃과 마당의 오래된 백송을 살펴보십시오. 부처님오신날 무렵에는 색색의 연등이 하늘을 가립니다.
   en:
     name: Jogyesa Temple
-    description: Most great Korean temples hide in the mountains, but the chief temple of the Jogye Order, the country's largest, stands downtown. Joseon long barred monks from even entering the capital, so the founding of its forerunner inside the walls in 1910 was a milestone. The present name dates from 1954. Office workers drop in to bow before three huge golden Buddhas. Look for the flowers carved on the hall's doors and the old lacebark pine outside. Around Buddha's Birthday, colored lanterns hide the sky.
+    description: Most great Korean temples hide in the mountains, but the chief temple of the Jogye Order, the country's largest, stands downtown. Joseon long barred monks from even entering the capital, so the founding of its forerunner inside the walls in 1910 was a milestone. The present name dates from 1954. Office workers drop in to bow before three huge golden Buddhas. Look for the flowers carved on the hall's doors and the old lacebark pine outside. Around Buddha's Birthday, coloured lanterns hide the sky.
   ja:
     name: 曹渓寺
     description: 韓国の大寺院の多くは山中にありますが、最大宗派である曹渓宗の総本山は都心にあります。朝鮮時代、僧侶は長く都に入ることさえ禁じられていたため、1910年に前身の寺が城内に建ったのは画期的でした。今の名になったのは1954年です。本堂では、会社員が立ち寄って三体の大きな金色の仏像に礼拝しています。扉に彫られた花と、境内の古いシロマツをご覧ください。釈迦の誕生日の頃には、色とりどりの提灯が空を覆います。

@@ -15,7 +15,7 @@ texts:
     description: 조선은 1395년, 역대 왕과 왕비의 신주를 모시려고 이 사당을 세웠습니다. 대가 이어질수록 정전을 옆으로 늘려, 지금은 열아홉 칸의 신실이 백 미터 남짓한 지붕 아래 이어집니다. 장식은 거의 없고 붉은 기둥과 넓은 돌 월대, 고요함만이 있습니다. 음악과 춤을 갖춘 유교 제례는 오늘날에도 거행되며, 사당과 의례 모두 유네스코의 인정을 받았습니다. 돌길 가운데의 높은 부분은 혼령이 다니는 길이니 옆으로 걸어 주십시오.
   en:
     name: Jongmyo Shrine
-    description: Joseon founded this shrine in 1395 to hold the spirit tablets of its kings and queens. As generations passed, the main hall was extended sideways, until nineteen chambers stood beneath a roof about a hundred meters long. There is almost no ornament, only red pillars, a broad stone terrace and silence. Confucian rites with music and dance are still performed, and UNESCO recognizes both shrine and ceremony. Please walk beside the raised center of the stone path, which is reserved for the spirits.
+    description: Joseon founded this shrine in 1395 to hold the spirit tablets of its kings and queens. As generations passed, the main hall was extended sideways, until nineteen chambers stood beneath a roof about a hundred metres long. There is almost no ornament, only red pillars, a broad stone terrace and silence. Confucian rites with music and dance are still performed, and UNESCO recognizes both shrine and ceremony. Please walk beside the raised centre of the stone path, which is reserved for the spirits.
   ja:
     name: 宗廟
     description: 朝鮮王朝は1395年、歴代の王と王妃の位牌を祀るためにこの廟を建てました。代を重ねるごとに正殿を横へ増築し、今では19の神室が約100メートルの屋根の下に連なります。装飾はほとんどなく、あるのは赤い柱と広い石の基壇、そして静けさだけです。音楽と舞を伴う儒教の祭礼は今も行われ、廟と儀礼の両方がユネスコに登録されています。石畳の中央の一段高い部分は霊が通る道ですので、その脇をお歩きください。

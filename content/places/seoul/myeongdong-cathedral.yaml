@@ -14,7 +14,7 @@ texts:
     description: 한국 천주교는 선교사보다 책을 통해 먼저 뿌리내렸고, 그 첫 신자들이 이 동네에서 모였습니다. 한 세기에 걸친 박해가 끝난 뒤 1898년, 언덕 위에 한국 최초의 대규모 고딕 성당이 완성되었습니다. 기둥과 아치를 가까이서 보면 돌을 깎은 것이 아니라 여러 모양으로 구운 붉은색과 회색 벽돌입니다. 지하 성당에는 순교자들의 유해가 모셔져 있습니다. 이곳은 군사 정권 시절의 피난처이기도 해서, 1987년 6월에는 경찰에 쫓긴 민주화 시위대를 품어 주었습니다.
   en:
     name: Myeongdong Cathedral
-    description: "Catholicism took root in Korea through books before missionaries came, and its first believers met in this neighborhood. In 1898, after a century of persecution, the country's first large Gothic church was completed on the hill. Look closely at the columns and arches: what seems to be carved stone is red and gray brick, molded in many shapes. Relics of martyrs rest in the crypt. The cathedral was also a refuge under military rule, sheltering democracy protesters from the police in June 1987."
+    description: "Catholicism took root in Korea through books before missionaries came, and its first believers met in this neighbourhood. In 1898, after a century of persecution, the country's first large Gothic church was completed on the hill. Look closely at the columns and arches: what seems to be carved stone is red and grey brick, moulded in many shapes. Relics of martyrs rest in the crypt. The cathedral was also a refuge under military rule, sheltering democracy protesters from the police in June 1987."
   ja:
     name: 明洞聖堂
     description: 韓国のカトリックは宣教師より先に書物を通じて根づき、最初の信徒たちはこの界隈に集いました。一世紀に及ぶ迫害の後、1898年に国内初の大規模なゴシック聖堂が丘の上に完成しました。柱やアーチを近くで見ると、石の彫刻ではなく、さまざまな形に焼いた赤と灰色の煉瓦だと分かります。地下聖堂には殉教者の遺骨が安置されています。軍事政権の時代には避難所でもあり、1987年6月には警察に追われた民主化デモの参加者をかくまいました。

@@ -13,7 +13,7 @@ texts:
     description: 화장품 가게와 백화점, 여러 나라 말로 쓴 간판이 1킬로미터 안팎의 거리에 빼곡한 서울의 대표 쇼핑가입니다. 한국전쟁 뒤에는 시인과 화가, 배우들이 다방에 모여들던 예술의 거리였고, 1930년대에 지은 명동예술극장에서는 지금도 연극이 오릅니다. 늦은 오후가 되면 길 한가운데에 노점이 늘어서 떡볶이와 계란빵, 꼬치구이를 팝니다. 오래된 칼국숫집은 옆 골목에서 찾아보십시오. 인파에 지치면 동쪽 언덕의 성당 마당이 좋은 쉼터가 됩니다.
   en:
     name: Myeongdong
-    description: Cosmetics shops, department stores and signs in many languages crowd Seoul's best-known shopping district, about a kilometer from end to end. After the Korean War this was an artists' quarter, where poets, painters and actors met in tearooms, and the Myeongdong Theater, built in the 1930s, still stages plays. By late afternoon, stalls fill the street with spicy rice cakes, egg bread and grilled skewers. Try the side lanes for long-established noodle houses, and escape the crowds in the cathedral yard on the eastern hill.
+    description: Cosmetics shops, department stores and signs in many languages crowd Seoul's best-known shopping district, about a kilometre from end to end. After the Korean War this was an artists' quarter, where poets, painters and actors met in tearooms, and the Myeongdong Theater, built in the 1930s, still stages plays. By late afternoon, stalls fill the street with spicy rice cakes, egg bread and grilled skewers. Try the side lanes for long-established noodle houses, and escape the crowds in the cathedral yard on the eastern hill.
   ja:
     name: 明洞
     description: 化粧品店やデパート、各国語の看板が1キロほどの通りにひしめく、ソウルを代表する繁華街です。朝鮮戦争の後は、詩人や画家、俳優が喫茶店に集う芸術の街で、1930年代に建てられた明洞芸術劇場では今も演劇が上演されています。夕方近くになると道の真ん中に屋台が並び、トッポッキや卵パン、串焼きを売り始めます。カルグクスの老舗は脇道で探してみてください。人混みに疲れたら、東の丘にある聖堂の庭でひと息つけます。

@@ -14,7 +14,7 @@ texts:
     description: 서울에서 길을 잃으면 남산 위의 이 탑을 찾으면 됩니다. 한국 최초의 종합 전파탑으로 세워졌고, 1980년부터 전망대를 일반에 열었습니다. 북쪽으로는 산에 안긴 궁궐과 옛 도심이, 남쪽으로는 한강과 강남의 빌딩들이 보여 도시가 자라 온 방향을 한눈에 읽을 수 있습니다. 탑 아래 난간에는 연인들이 채운 자물쇠가 빼곡합니다. 그 가까이 복원된 봉수대 다섯 기는 전파가 없던 시절에도 이 산이 불과 연기로 소식을 받았음을 알려 줍니다.
   en:
     name: N Seoul Tower
-    description: "If you lose your bearings in Seoul, look for this tower on Namsan. Built as Korea's first combined broadcasting tower, it opened its observatory to the public in 1980. The view explains how the city grew: palaces and the old center lie north against the mountains, while the Han River and Gangnam spread south. Couples' padlocks crowd the railings below. Nearby, five restored beacon chimneys recall that long before radio, this summit received news by fire and smoke."
+    description: "If you lose your bearings in Seoul, look for this tower on Namsan. Built as Korea's first combined broadcasting tower, it opened its observatory to the public in 1980. The view explains how the city grew: palaces and the old centre lie north against the mountains, while the Han River and Gangnam spread south. Couples' padlocks crowd the railings below. Nearby, five restored beacon chimneys recall that long before radio, this summit received news by fire and smoke."
   ja:
     name: Nソウルタワー
     description: ソウルで方角が分からなくなったら、南山の上のこの塔を探してください。韓国初の総合電波塔として建てられ、1980年に展望台が一般公開されました。北には山を背にした宮殿と旧市街、南には漢江と江南が広がり、都市の成長の跡がひと目で分かります。塔の下の手すりは、恋人たちが掛けた南京錠でいっぱいです。近くに復元された五基の烽火台は、電波のない時代にも、この山頂が火と煙で知らせを受けていたことを伝えています。

@@ -13,7 +13,7 @@ texts:
     description: 대한민국 국회는 1975년부터 여의도의 이 건물에서 법을 만들어 왔습니다. 건물의 생김새에는 의회가 할 일이 담겨 있습니다. 둘레의 기둥 스물네 개는 24절기이자 국민의 다양한 의견을, 앞면의 여덟 개는 옛 팔도를 뜻합니다. 그 의견이 토론을 거쳐 하나로 모인다는 뜻의 돔은 지름 64미터에 무게가 천 톤입니다. 처음에는 붉은 구릿빛이었지만 세월이 지나 녹색이 되었습니다. 본회의장은 예약하면 참관할 수 있고, 뒤편 길은 봄에 벚꽃으로 가득합니다.
   en:
     name: National Assembly Building
-    description: South Korea's parliament has made its laws here on Yeouido since 1975, and the architecture spells out its task. The twenty-four columns represent the traditional divisions of the year and the people's many opinions, with the eight in front standing for the historic provinces. The dome, sixty-four meters across and weighing a thousand tons, shows those opinions coming together through debate. Its copper was reddish before it weathered green. The main chamber can be visited by reservation, and cherry blossoms fill the road behind in spring.
+    description: South Korea's parliament has made its laws here on Yeouido since 1975, and the architecture spells out its task. The twenty-four columns represent the traditional divisions of the year and the people's many opinions, with the eight in front standing for the historic provinces. The dome, sixty-four metres across and weighing a thousand tons, shows those opinions coming together through debate. Its copper was reddish before it weathered green. The main chamber can be visited by reservation, and cherry blossoms fill the road behind in spring.
   ja:
     name: 国会議事堂
     description: 韓国の国会は1975年から汝矣島のこの建物で法律を作っており、その姿には議会の務めが込められています。24本の柱は二十四節気と国民の多様な意見を、正面の8本はかつての八道を表します。直径64メートル、重さ千トンのドームは、意見が討論を経て一つにまとまることの象徴です。当初は赤い銅の色でしたが、年月とともに緑に変わりました。本会議場は予約すれば見学でき、裏手の道は春になると桜で埋まります。

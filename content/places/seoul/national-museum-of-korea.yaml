@@ -13,7 +13,7 @@ texts:
     description: 구석기 시대 주먹도끼에서 신라 금관, 고려청자까지 한국의 긴 역사가 한 지붕 아래 모여 있습니다. 2005년 용산으로 옮겨 온 박물관은 건물 한가운데를 비워 남산을 액자처럼 담아냅니다. 하루에 다 보기는 어려우니 두 곳만은 기억하십시오. 중앙 통로 끝에는 일본으로 반출되었다가 돌아온 대리석 탑, 경천사 십층석탑이 서 있습니다. 위층 사유의 방에서는 금동 반가사유상 두 점이 뺨에 손가락을 댄 채 옅은 미소를 짓고 있습니다.
   en:
     name: National Museum of Korea
-    description: From Stone Age hand axes to Silla gold crowns and Goryeo celadon, Korea's long history is gathered under one roof. The museum moved to Yongsan in 2005, and the great opening in its middle frames Namsan like a picture. You cannot see everything in a day, so remember two stops. The main corridor leads to the ten-story marble Gyeongcheonsa pagoda, once taken to Japan and later returned. Upstairs, in the Room of Quiet Contemplation, two gilt bronze bodhisattvas sit faintly smiling, fingers touching their cheeks.
+    description: From Stone Age hand axes to Silla gold crowns and Goryeo celadon, Korea's long history is gathered under one roof. The museum moved to Yongsan in 2005, and the great opening in its middle frames Namsan like a picture. You cannot see everything in a day, so remember two stops. The main corridor leads to the ten-storey marble Gyeongcheonsa pagoda, once taken to Japan and later returned. Upstairs, in the Room of Quiet Contemplation, two gilt bronze bodhisattvas sit faintly smiling, fingers touching their cheeks.
   ja:
     name: 国立中央博物館
     description: 旧石器時代の握斧から新羅の金冠、高麗青磁まで、韓国の長い歴史が一つ屋根の下に集まっています。2005年に龍山へ移転した建物は、中央の大きな開口部が南山を額縁のように切り取ります。一日では見きれないので、二か所だけは覚えておいてください。中央通路の先には、日本へ持ち出された後に返還された大理石の敬天寺十層石塔が立ちます。上の階の思惟の部屋では、二体の金銅半跏思惟像が頬に指を当て、かすかにほほ笑んでいます。

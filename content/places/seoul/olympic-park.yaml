@@ -13,7 +13,7 @@ texts:
     description: 날개를 편 듯한 세계평화의 문은 1988년 서울올림픽을 기념합니다. 냉전으로 갈라졌던 동서 진영이 다시 함께 겨룬 그 대회에서 체조와 수영, 펜싱 경기가 이곳에서 열렸고, 체조 경기장은 이제 케이팝 공연장으로 더 유명합니다. 공원 한가운데의 완만한 풀 언덕은 훨씬 오래되었습니다. 초기 백제가 흙으로 쌓은 몽촌토성입니다. 세계 여러 나라 작가의 조각을 지나 성벽 길을 걷다 보면, 넓은 잔디밭에 홀로 서서 사진가들을 부르는 나무 한 그루를 만납니다.
   en:
     name: Olympic Park
-    description: "The winged World Peace Gate commemorates the 1988 Seoul Olympics, when the Cold War's rival blocs competed together again. Gymnastics, swimming and fencing took place here, and the gymnastics arena is now better known for pop concerts. The gentle grassy ridges in the middle are far older: they are Mongchontoseong, an earthen fortress of the early Baekje kingdom. Walk past sculptures by artists from many countries and along the ramparts, and you will find the photographers' favorite, one tree standing alone on a wide lawn."
+    description: "The winged World Peace Gate commemorates the 1988 Seoul Olympics, when the Cold War's rival blocs competed together again. Gymnastics, swimming and fencing took place here, and the gymnastics arena is now better known for pop concerts. The gentle grassy ridges in the middle are far older: they are Mongchontoseong, an earthen fortress of the early Baekje kingdom. Walk past sculptures by artists from many countries and along the ramparts, and you will find the photographers' favourite, one tree standing alone on a wide lawn."
   ja:
     name: オリンピック公園
     description: 翼を広げたような世界平和の門は、冷戦下の東西両陣営が再びそろって競った1988年のソウル五輪を記念しています。ここでは体操や水泳、フェンシングが行われ、体操競技場は今ではコンサート会場として有名です。中央のなだらかな草の丘は、はるかに古いものです。初期の百済が土で築いた夢村土城です。各国の作家の彫刻を眺めながら城壁の道を歩くと、広い芝生にぽつんと立つ、写真愛好家に人気の一本の木に出会えます。

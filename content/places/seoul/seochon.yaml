@@ -14,7 +14,7 @@ texts:
     description: 경복궁 서쪽 담장과 인왕산 사이의 동네입니다. 조선 시대에는 역관과 의관 같은 전문직 사람들이 많이 살았고, 세종대왕도 이 근처에서 태어났습니다. 화가 정선은 저 바위산을 그렸으며, 훗날 시인 이상과 윤동주가 이 골목에 머물렀습니다. 작은 한옥과 오래된 가게, 새 화랑이 뒤섞여 있어 관광지보다는 생활하는 동네의 느낌이 납니다. 통인시장에서 엽전으로 반찬을 골라 도시락을 채운 뒤, 오르막길 끝의 수성동 계곡까지 걸어 보십시오.
   en:
     name: Seochon Village
-    description: Seochon lies between the western wall of Gyeongbokgung and the rocky slopes of Inwangsan. In Joseon times it was home to professionals such as interpreters and physicians, and King Sejong was born nearby. Jeong Seon painted the mountain, and the poets Yi Sang and Yun Dong-ju later lived in these lanes. Small hanok, aging shops and new galleries mingle in what still feels like a real neighborhood. Fill a lunchbox using brass tokens at Tongin Market, then walk uphill to the little Suseong-dong valley.
+    description: Seochon lies between the western wall of Gyeongbokgung and the rocky slopes of Inwangsan. In Joseon times it was home to professionals such as interpreters and physicians, and King Sejong was born nearby. Jeong Seon painted the mountain, and the poets Yi Sang and Yun Dong-ju later lived in these lanes. Small hanok, aging shops and new galleries mingle in what still feels like a real neighbourhood. Fill a lunchbox using brass tokens at Tongin Market, then walk uphill to the little Suseong-dong valley.
   ja:
     name: 西村
     description: 景福宮の西の塀と仁王山の間に広がる街です。朝鮮時代には通訳官や医官といった専門職の人々が多く暮らし、世宗大王もこの近くで生まれました。画家の鄭敾はあの岩山を描き、後には詩人の李箱や尹東柱がこの路地に住みました。小さな韓屋と古い商店、新しい画廊が入り交じり、今も暮らしの気配が漂います。通仁市場で昔の銭を模したコインを使っておかずを選び、弁当を作ったら、坂の先の水声洞渓谷まで歩いてみてください。

@@ -15,7 +15,7 @@ texts:
     description: 서울은 조선보다 훨씬 앞서 475년까지 백제의 도읍이었습니다. 주택가 한가운데의 이 계단식 돌무덤들이 그 증거입니다. 가장 큰 3호분은 한 변이 약 50미터로, 백제의 전성기를 이끈 4세기 근초고왕의 무덤으로 보는 학자가 많습니다. 돌을 층층이 쌓은 방식이 고구려의 무덤과 닮아, 백제를 세운 이들이 북쪽에서 내려왔다는 건국 이야기를 뒷받침합니다. 낮은 돌 단 너머로 롯데월드타워가 솟은 자리를 찾으면 천육백 년의 시간이 한 장면에 담깁니다.
   en:
     name: Seokchon-dong Ancient Tombs
-    description: Long before Joseon, Seoul was the capital of the Baekje kingdom, until 475. These stepped stone tombs in a residential neighborhood are the evidence. The largest, Tomb Three, is about fifty meters long, and many scholars link it to Geunchogo, the fourth-century king who led Baekje at its height. The layered construction resembles tombs of Goguryeo, supporting the tradition that Baekje's founders came from the north. Find the spot where Lotte World Tower rises behind the low terraces, and sixteen centuries fit in one view.
+    description: Long before Joseon, Seoul was the capital of the Baekje kingdom, until 475. These stepped stone tombs in a residential neighbourhood are the evidence. The largest, Tomb Three, is about fifty metres long, and many scholars link it to Geunchogo, the fourth-century king who led Baekje at its height. The layered construction resembles tombs of Goguryeo, supporting the tradition that Baekje's founders came from the north. Find the spot where Lotte World Tower rises behind the low terraces, and sixteen centuries fit in one view.
   ja:
     name: 石村洞古墳群
     description: ソウルは朝鮮王朝よりはるか昔、475年まで百済の都でした。住宅街に残るこの階段状の積石塚が、その証しです。最大の三号墳は一辺が約50メートルあり、百済の最盛期を築いた4世紀の近肖古王の墓とみる研究者が多くいます。石を段状に積む造りは高句麗の墓に似ており、建国者が北から来たという伝承を裏づけます。低い石段の向こうにロッテワールドタワーがそびえる場所を探せば、千六百年の時が一つの景色に収まります。

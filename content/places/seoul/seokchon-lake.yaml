@@ -14,7 +14,7 @@ texts:
     description: 이 호수는 본래 한강의 한 줄기였습니다. 배가 드나들던 송파나루가 있던 곳으로, 1970년 무렵 물길을 메우면서 일부만 호수로 남았습니다. 지금은 큰길이 물을 둘로 나누어, 서호에는 놀이공원의 성이 떠 있고 한결 조용한 동호에는 롯데월드타워가 비칩니다. 약 2.5킬로미터의 둘레길은 봄이면 벚꽃 터널이 됩니다. 서호 가의 커다란 비석도 찾아보십시오. 1637년 인조가 청나라에 항복한 일을 기록한 삼전도비입니다.
   en:
     name: Seokchon Lake
-    description: "This lake was once a channel of the Han River. Boats called at the Songpa ferry landing here, until reclamation around 1970 left only this stretch of water. A road now divides it in two: an amusement park castle rises from the western half, while the calmer eastern half reflects Lotte World Tower. In spring, the path of about two and a half kilometers becomes a tunnel of cherry blossoms. Beside the western shore stands the Samjeondo Monument, recording King Injo's surrender to the Qing in 1637."
+    description: "This lake was once a channel of the Han River. Boats called at the Songpa ferry landing here, until reclamation around 1970 left only this stretch of water. A road now divides it in two: an amusement park castle rises from the western half, while the calmer eastern half reflects Lotte World Tower. In spring, the path of about two and a half kilometres becomes a tunnel of cherry blossoms. Beside the western shore stands the Samjeondo Monument, recording King Injo's surrender to the Qing in 1637."
   ja:
     name: 石村湖
     description: この湖は、もともと漢江の流れの一部でした。船が行き交う松坡の渡し場がありましたが、1970年ごろの埋め立てで、この部分だけが湖として残りました。今は大通りで二つに分かれ、西湖には遊園地の城が浮かび、静かな東湖にはロッテワールドタワーが映ります。一周約2.5キロの遊歩道は、春になると桜のトンネルに変わります。西湖のほとりに立つ大きな石碑は、1637年に仁祖が清に降伏したことを記す三田渡碑です。

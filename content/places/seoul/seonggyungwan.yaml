@@ -14,7 +14,7 @@ texts:
     description: '1398년 이 자리에 세운 성균관은 조선 최고의 교육 기관으로, 선발된 유생들이 함께 먹고 자며 과거를 준비했습니다. 나랏일이 그릇되었다고 여기면 식사를 거부하거나 학교를 비워 왕에게 항의하기도 했습니다. 앞쪽은 공자와 성현에게 지금도 제사를 올리는 문묘이고, 뒤쪽은 배움의 공간입니다. 긴 기숙사 두 채 사이에 선 강당 명륜당은 천 원 지폐에도 그려져 있습니다. 그 앞의 수백 년 된 은행나무들은 늦가을이면 마당을 온통 금빛으로 덮습니다.'
   en:
     name: Seonggyungwan and Munmyo Shrine
-    description: Founded on this site in 1398, Seonggyungwan was Joseon's highest school, where selected scholars lived together while preparing for the state examinations. When they disagreed with the king, they refused meals or walked out. The front section is Munmyo, where rites still honor Confucius and other sages, and the rear was for study. Myeongnyundang, the lecture hall between two long dormitories, appears on the thousand-won note. In late autumn, the centuries-old ginkgo trees before it cover the whole courtyard in gold.
+    description: Founded on this site in 1398, Seonggyungwan was Joseon's highest school, where selected scholars lived together while preparing for the state examinations. When they disagreed with the king, they refused meals or walked out. The front section is Munmyo, where rites still honour Confucius and other sages, and the rear was for study. Myeongnyundang, the lecture hall between two long dormitories, appears on the thousand-won note. In late autumn, the centuries-old ginkgo trees before it cover the whole courtyard in gold.
   ja:
     name: 文廟と成均館
     description: '1398年にこの地に建てられた成均館は朝鮮王朝の最高学府で、選ばれた儒生が寝食を共にして科挙に備えました。国政に異議があれば、食事を拒んだり学校を出たりして王に抗議したといいます。手前は今も孔子や先賢の祭祀を行う文廟、奥は学びの場です。二棟の長い寄宿舎に挟まれた講堂の明倫堂は、千ウォン紙幣にも描かれています。その前に立つ樹齢数百年のイチョウは、晩秋になると庭一面を金色に染めます。'

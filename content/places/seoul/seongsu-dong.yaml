@@ -13,7 +13,7 @@ texts:
     description: 자동차 정비소 옆에 커피를 기다리는 줄이 늘어서는 동네입니다. 성수동은 오랫동안 구두 공방과 인쇄소가 모인 공장 지대였습니다. 낡은 대림창고가 옛 간판을 그대로 단 채 패션쇼와 전시를 열면서 변화가 시작되었고, 다른 붉은 벽돌 건물들도 뒤따라 카페와 매장이 되었습니다. 중심 거리인 연무장길에서는 팝업 스토어가 끊임없이 바뀌어 올 때마다 풍경이 다릅니다. 새 가게들 사이에서 가죽 두루마리를 쌓아 둔 상점과 지금도 손으로 구두를 짓는 장인들을 찾아보십시오.
   en:
     name: Seongsu-dong Cafe Street
-    description: In this neighborhood, the line for coffee forms next to a car repair shop. Seongsu-dong was long a factory district of shoemakers and printers. Change began when the old Daelim warehouse, its original sign still in place, started hosting fashion shows and exhibitions, and other red brick buildings followed as cafes and boutiques. Along Yeonmujang-gil, the main street, pop-up stores turn over so quickly that no two visits look alike. Between them, watch for shops stacked with rolls of leather and craftspeople still making shoes by hand.
+    description: In this neighbourhood, the line for coffee forms next to a car repair shop. Seongsu-dong was long a factory district of shoemakers and printers. Change began when the old Daelim warehouse, its original sign still in place, started hosting fashion shows and exhibitions, and other red brick buildings followed as cafes and boutiques. Along Yeonmujang-gil, the main street, pop-up stores turn over so quickly that no two visits look alike. Between them, watch for shops stacked with rolls of leather and craftspeople still making shoes by hand.
   ja:
     name: 聖水洞カフェ通り
     description: 自動車整備工場の隣に、コーヒーを待つ行列ができる街です。聖水洞は長い間、靴工房と印刷所が集まる工場地帯でした。古い大林倉庫が昔の看板を掲げたままファッションショーや展示を開いたのを機に、ほかの赤煉瓦の建物もカフェやショップに変わりました。中心の通りであるヨンムジャンキルでは、期間限定の店が次々と入れ替わり、訪れるたびに景色が違います。その合間に、革を積み上げた店や、今も手で靴を作る職人を探してみてください。

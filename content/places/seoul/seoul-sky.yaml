@@ -13,7 +13,7 @@ texts:
     description: 높이 555미터인 롯데월드타워는 한국에서 가장 높은 건물로, 위로 갈수록 가늘어지는 모양은 도자기와 붓의 곡선에서 따왔습니다. 이층 엘리베이터를 타면 약 1분 만에 117층부터 123층까지 이어지는 전망대에 닿습니다. 지상 478미터의 유리 바닥에 서면 발밑으로 자동차가 점처럼 지나가고, 120층 야외 테라스에서는 바람을 직접 맞을 수 있습니다. 굽이치는 한강을 눈으로 따라가다 보면 이 큰 도시가 산으로 둘러싸여 있음을 알게 됩니다.
   en:
     name: Seoul Sky at Lotte World Tower
-    description: At 555 meters, Lotte World Tower is Korea's tallest building, its tapering shape inspired by porcelain and the calligraphy brush. A double-deck elevator takes about a minute to reach the observatory, which fills floors 117 to 123. Step onto the glass floor, 478 meters up, and cars pass like dots beneath your shoes. On the 120th floor, an open terrace lets you feel the wind. Trace the bends of the Han River and you will see how mountains enclose this enormous city.
+    description: At 555 metres, Lotte World Tower is Korea's tallest building, its tapering shape inspired by porcelain and the calligraphy brush. A double-deck elevator takes about a minute to reach the observatory, which fills floors 117 to 123. Step onto the glass floor, 478 metres up, and cars pass like dots beneath your shoes. On the 120th floor, an open terrace lets you feel the wind. Trace the bends of the Han River and you will see how mountains enclose this enormous city.
   ja:
     name: ロッテワールドタワー ソウルスカイ
     description: 高さ555メートルのロッテワールドタワーは韓国で最も高い建物で、上へ細くなる姿は陶磁器と筆の曲線から着想を得ています。二階建てのエレベーターに乗れば、約1分で117階から123階に広がる展望台に着きます。地上478メートルのガラスの床に立つと、足元を車が点のように行き交い、120階の屋外テラスでは風をじかに感じられます。蛇行する漢江を目で追ううちに、この大都市が山に囲まれていることに気づくはずです。

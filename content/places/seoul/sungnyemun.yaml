@@ -15,7 +15,7 @@ texts:
     description: 남대문으로 더 잘 알려진 이 문은 1398년에 완성된 한양 도성의 정문입니다. 이름에는 예를 높인다는 뜻이 담겼고, 현판은 다른 성문과 달리 세로로 걸려 있습니다. 여러 전쟁을 견뎌 냈지만 2008년 2월 방화로 문루 위층이 무너져 온 나라가 충격에 빠졌습니다. 장인들이 5년에 걸쳐 복구해 2013년 다시 문을 열었습니다. 석축에서 거뭇한 옛 돌과 밝은 새 돌을 견주어 보고, 홍예 아래를 지날 때는 천장에 그려진 두 마리 용을 올려다보십시오.
   en:
     name: Sungnyemun Gate
-    description: Better known as Namdaemun, the Great South Gate, this was the main entrance to walled Seoul, completed in 1398. Its name means honoring propriety, and unlike those of the other gates, its signboard hangs vertically. It survived several wars, only for an arson attack to destroy the upper story in February 2008, shocking the country. Craftsmen worked for five years before it reopened in 2013. Compare the dark old stones with the pale new ones, and look up inside the arch at two painted dragons.
+    description: Better known as Namdaemun, the Great South Gate, this was the main entrance to walled Seoul, completed in 1398. Its name means honouring propriety, and unlike those of the other gates, its signboard hangs vertically. It survived several wars, only for an arson attack to destroy the upper storey in February 2008, shocking the country. Craftsmen worked for five years before it reopened in 2013. Compare the dark old stones with the pale new ones, and look up inside the arch at two painted dragons.
   ja:
     name: 崇礼門
     description: 南大門の名で親しまれるこの門は、1398年に完成した漢陽都城の正門です。名前には礼を尊ぶという意味があり、扁額は他の城門と違って縦に掛かっています。幾度もの戦争に耐えましたが、2008年2月の放火で楼閣の上層が焼け落ち、国中に衝撃が走りました。職人たちが5年をかけて復旧し、2013年に再び公開されました。黒ずんだ古い石と明るい新しい石を見比べ、アーチをくぐるときは天井に描かれた二頭の龍を見上げてください。

@@ -14,7 +14,7 @@ texts:
     description: '1919년 3월 1일, 이 공원의 팔각정에서 독립선언서가 낭독되었습니다. 만세를 외치며 거리로 나선 군중의 행렬은 일제에 맞선 전국적인 운동으로 번졌습니다. 담을 따라 늘어선 부조에는 각 지방의 시위 장면이 새겨져 있습니다. 이곳은 1890년대에 옛 절 원각사 터에 만든 서울 최초의 근대식 공원이기도 합니다. 공원 이름의 유래가 된 15세기의 대리석 십층석탑은 유리 보호각 안에 있습니다. 가까이 다가가면 층마다 새긴 부처와 용, 연꽃이 보입니다.'
   en:
     name: Tapgol Park
-    description: On March 1, 1919, Korea's declaration of independence was read aloud at the octagonal pavilion in this park. The crowd poured into the streets, and protests against Japanese rule spread nationwide. Reliefs along the wall show the demonstrations region by region. This was also Seoul's first modern park, laid out in the 1890s on the grounds of the vanished Wongaksa Temple. Its fifteenth-century marble pagoda, ten stories tall, stands in a glass case. Step close to make out the carved Buddhas, dragons and lotus flowers.
+    description: On March 1, 1919, Korea's declaration of independence was read aloud at the octagonal pavilion in this park. The crowd poured into the streets, and protests against Japanese rule spread nationwide. Reliefs along the wall show the demonstrations region by region. This was also Seoul's first modern park, laid out in the 1890s on the grounds of the vanished Wongaksa Temple. Its fifteenth-century marble pagoda, ten storeys tall, stands in a glass case. Step close to make out the carved Buddhas, dragons and lotus flowers.
   ja:
     name: タプコル公園
     description: '1919年3月1日、この公園の八角亭で独立宣言書が読み上げられました。群衆は街へ繰り出し、日本の支配に抗議する運動は全国に広がりました。塀沿いに並ぶレリーフには、各地のデモの様子が刻まれています。ここは1890年代に円覚寺の跡地に造られた、ソウル初の近代公園でもあります。15世紀の大理石の十層石塔は、ガラスの覆いの中に立っています。近づいて、彫り込まれた仏や龍、蓮の花を確かめてみてください。'

@@ -14,7 +14,7 @@ texts:
     description: 서울 사람들이 어떻게 쉬는지 보려면 이 강변에 돗자리를 펴면 됩니다. 등 뒤의 여의도는 한때 비행장이 있던 모래섬이었지만 지금은 금융과 정치의 중심지입니다. 저녁이면 퇴근한 직장인과 가족들이 잔디밭에서 치킨을 배달시키고 즉석 라면을 끓여 먹습니다. 봄에는 근처 둑길에 벚꽃이 피고, 가을에는 강 위로 불꽃 축제가 펼쳐집니다. 자전거를 빌려 달리다가 강 가운데의 숲을 찾아보십시오. 사람의 출입을 막고 철새에게 내어 준 밤섬입니다.
   en:
     name: Yeouido Hangang Park
-    description: To see how Seoul relaxes, spread a mat on this riverbank. Yeouido, behind you, was once a sandy island with an airfield and is now a center of finance and politics. In the evening, office workers and families have fried chicken delivered to the lawn or cook instant noodles. Spring brings cherry blossoms to the nearby embankment, and autumn a fireworks festival over the water. Rent a bicycle and watch for a patch of woodland in midstream. That is Bamseom, an islet left to migratory birds.
+    description: To see how Seoul relaxes, spread a mat on this riverbank. Yeouido, behind you, was once a sandy island with an airfield and is now a centre of finance and politics. In the evening, office workers and families have fried chicken delivered to the lawn or cook instant noodles. Spring brings cherry blossoms to the nearby embankment, and autumn a fireworks festival over the water. Rent a bicycle and watch for a patch of woodland in midstream. That is Bamseom, an islet left to migratory birds.
   ja:
     name: 汝矣島漢江公園
     description: ソウルの人々のくつろぎ方を知るには、この川辺にシートを広げるのが一番です。背後の汝矣島は、かつて飛行場のある砂の島でしたが、今は金融と政治の中心地です。夕方には会社員や家族連れが芝生にチキンの出前を頼み、即席ラーメンを作って食べます。春には近くの土手に桜が咲き、秋には川の上で花火大会が開かれます。自転車を借りたら、川の中ほどの森を探してください。人の立ち入りを禁じ、渡り鳥に譲った栗島です。

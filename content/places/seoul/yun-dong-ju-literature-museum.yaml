@@ -13,7 +13,7 @@ texts:
     description: 버려진 수도 가압장이 2012년 시인의 집으로 바뀌었습니다. 윤동주는 대학 시절 이 아래 동네에서 하숙하며 인왕산을 자주 올랐고, 그 무렵 가장 사랑받는 시들을 썼습니다. 일본 유학 중 독립운동 혐의로 체포된 그는 1945년 스물일곱의 나이로 옥중에서 숨졌고, 시집은 그 뒤에야 나왔습니다. 원고가 놓인 전시실을 지나면 옛 물탱크 두 곳이 이어집니다. 하나는 지붕을 걷어 하늘을 담았고, 다른 하나는 감방처럼 어둡게 남겨 두었습니다.
   en:
     name: Yun Dong-ju Literature Museum
-    description: An abandoned water pumping station became a poet's house in 2012. As a student, Yun Dong-ju lodged in the neighborhood below and often climbed Inwangsan, writing some of Korea's best-loved poems in those years. Arrested in Japan for alleged independence activity, he died in prison in 1945, aged twenty-seven, before his book appeared. Beyond the room of manuscripts you enter two old water tanks. One has lost its roof and frames the sky, while the other remains as dark as a cell.
+    description: An abandoned water pumping station became a poet's house in 2012. As a student, Yun Dong-ju lodged in the neighbourhood below and often climbed Inwangsan, writing some of Korea's best-loved poems in those years. Arrested in Japan for alleged independence activity, he died in prison in 1945, aged twenty-seven, before his book appeared. Beyond the room of manuscripts you enter two old water tanks. One has lost its roof and frames the sky, while the other remains as dark as a cell.
   ja:
     name: 尹東柱文学館
     description: 使われなくなった水道の加圧場が、2012年に詩人の家に生まれ変わりました。尹東柱は学生時代にふもとの町に下宿して仁王山によく登り、そのころ今も愛される詩を書きました。日本留学中に独立運動の疑いで逮捕され、1945年に二十七歳で獄死し、詩集が世に出たのはその後です。原稿の並ぶ展示室の先には、かつての貯水槽が二つ続きます。一つは屋根を外して空を切り取り、もう一つは独房のように暗いまま残されています。
