@@ -32,5 +32,5 @@ texts:
     name: เทศกาลกิมจิควังจู
     description: กิมจิภาคตะวันตกเฉียงใต้ของเกาหลีใส่อาหารทะเลหมักและเครื่องปรุงเต็มที่ จึงขึ้นชื่อว่ารสเข้มลึก ควังจูซึ่งเป็นเมืองหลักของภาคจัดงานก่อนฤดูคิมจังที่ทุกบ้านทำกิมจิไว้กินหน้าหนาว มีการประกวดระดับประเทศและตลาดกิมจินานาชนิด ลองสวมถุงมือแล้วทาเครื่องปรุงทีละกาบผักกาดเพื่อทำกิมจิของตัวเอง
   id:
-    name: Festival Kimci Gwangju
-    description: Kaya bumbu dan hasil laut asin, kimci Korea barat daya terkenal bercita rasa dalam. Gwangju, kota utama wilayah itu, merayakannya menjelang kimjang, musim keluarga membuat persediaan musim dingin. Para juru masak beradu dalam lomba nasional, dan pasarnya menjual beragam jenis. Kenakan sarung tangan dan oleskan bumbu merah di sela daun sawi untuk membuat kimci sendiri.
+    name: Festival Kimchi Gwangju
+    description: Kaya bumbu dan hasil laut asin, kimchi Korea barat daya terkenal bercita rasa dalam. Gwangju, kota utama wilayah itu, merayakannya menjelang kimjang, musim keluarga membuat persediaan musim dingin. Para juru masak beradu dalam lomba nasional, dan pasarnya menjual beragam jenis. Kenakan sarung tangan dan oleskan bumbu merah di sela daun sawi untuk membuat kimchi sendiri.

@@ -33,4 +33,4 @@ texts:
     description: เมื่อทะเลเย็นลง ปลาหางเหลืองจะอ้วนมันในกระแสน้ำเชี่ยวใกล้มาราโด เกาะใต้สุดของเกาหลี ท่าเรือโมซึลโพบนเชจูที่เรือประมงเข้าเทียบจึงเปิดฤดูกาลด้วยงานเทศกาล ริมท่ามีกิจกรรม การแสดง และกระเทียมกับมันฝรั่งท้องถิ่นวางขาย ลองชิมปลาดิบหั่นหนากับสาหร่ายแห้งหรือกิมจิหมักนาน
   id:
     name: Festival Ikan Yellowtail Ujung Selatan
-    description: Saat laut mendingin, ikan yellowtail menjadi gemuk di arus deras dekat Marado, pulau paling selatan Korea. Pelabuhan Moseulpo di Jeju, tempat kapal berlabuh, membuka musimnya dengan festival. Kegiatan dan pertunjukan memenuhi dermaga, dan bawang putih serta kentang setempat turut dijual. Cicipi ikannya mentah dalam irisan tebal, bersama rumput laut kering atau kimci tua.
+    description: Saat laut mendingin, ikan yellowtail menjadi gemuk di arus deras dekat Marado, pulau paling selatan Korea. Pelabuhan Moseulpo di Jeju, tempat kapal berlabuh, membuka musimnya dengan festival. Kegiatan dan pertunjukan memenuhi dermaga, dan bawang putih serta kentang setempat turut dijual. Cicipi ikannya mentah dalam irisan tebal, bersama rumput laut kering atau kimchi tua.

@@ -33,4 +33,4 @@ texts:
     description: กิมจิและซีอิ๊วหมักบ่มกันมานานในองกี ไหดินเผาสีน้ำตาลที่ชาวเกาหลีว่าหายใจได้ หมู่บ้านเวโกซันในอุลจูยังเผาไหด้วยวิธีดั้งเดิม ในงานจะได้ดูใกล้ ๆ ว่าช่างฝีมือตีดินจนเป็นโอ่งใบใหญ่อย่างไร ลองปั้นภาชนะใบเล็กของตัวเองแล้วเดินชมตรอกที่มีไหเรียงราย
   id:
     name: Festival Onggi Ulsan
-    description: Kimci dan kecap asin sejak lama diperam dalam onggi, tempayan cokelat yang menurut orang Korea bisa bernapas. Desa Oegosan di Ulju masih membakarnya dengan cara tradisional. Selama festival, Anda dapat melihat dari dekat para empu menepuk tanah liat menjadi gentong besar. Bentuklah wadah kecil sendiri, lalu susuri lorong yang dipagari tempayan.
+    description: Kimchi dan kecap asin sejak lama diperam dalam onggi, tempayan cokelat yang menurut orang Korea bisa bernapas. Desa Oegosan di Ulju masih membakarnya dengan cara tradisional. Selama festival, Anda dapat melihat dari dekat para empu menepuk tanah liat menjadi gentong besar. Bentuklah wadah kecil sendiri, lalu susuri lorong yang dipagari tempayan.
