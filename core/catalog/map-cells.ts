@@ -8,7 +8,7 @@ import { buildBoundsCondition } from './bounds-condition';
  * The zoom levels whose cells the catalog stores in `map_cells`. Lower levels are sums of those cells, and
  * higher levels show few enough places to aggregate them directly.
  */
-export const STORED_CELL_ZOOMS = [7, 9, 10] as const;
+export const STORED_CELL_ZOOMS = [7, 9, 11] as const;
 
 /** Every top-level place as a cell of one place at `zoom`, in the columns of `map_cells`. */
 export function buildPlaceCellQuery(zoom: number): Sql {

@@ -16,7 +16,7 @@ export type MapPoint = Coordinates &
     topPlace: MapPlace;
   }>;
 
-const MIN_LANDMARK_ZOOM = 10;
+const MIN_LANDMARK_ZOOM = 11;
 
 /** Pins closer than this cover each other too much for a finger to choose between them. */
 const STACK_DISTANCE_PX = 14;

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: -SPACING.xxs / 2,
-    right: -SPACING.xxs,
+    left: -SPACING.xxs,
     minWidth: BADGE_MIN_WIDTH,
     paddingHorizontal: SPACING.xxs,
   },

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { REGION_CENTERS } from '@/core/geo/regions';
 import { createBaseMap, createStation } from '@/dev/testing/base-map-fixture';
 import { createFestival, createPlace, fillLanguages, offsetNorth } from '@/dev/testing/catalog-fixture';
-import { activateMarker, layOutMap, listMarkerLabels } from '@/dev/testing/map-controls';
+import { activateMarker, finishCameraMove, layOutMap, listMarkerLabels } from '@/dev/testing/map-controls';
 import { scatterCoordinates } from '@/dev/testing/map-point-fixture';
 import { launchApp, pressControl, renderApp } from '@/dev/testing/render-app';
 import { createTestServices } from '@/dev/testing/test-runtime';
@@ -142,6 +142,7 @@ describe('selection', () => {
     await screen.findByText('200 m');
     for (const scaleText of scaleTexts) {
       await pressControl('button', 'Zoom in');
+      await finishCameraMove();
       await screen.findByText(scaleText);
     }
 
@@ -159,7 +160,6 @@ describe('selection', () => {
     await pressControl('button', /Temple/);
 
     await pressControl('button', 'Show on map');
-    await layOutMap();
 
     expect(await screen.findByTestId('selection-card')).toHaveTextContent(/Temple/);
   });
@@ -171,6 +171,7 @@ describe('search', () => {
 
     await fireEventAsync.changeText(screen.getByLabelText('Search places'), 'pagoda');
     await pressControl('button', /Pagoda/);
+    await finishCameraMove();
 
     expect(await screen.findByTestId('selection-card')).toHaveTextContent(/Pagoda.*Temple/);
     await waitFor(() => expect(runtime.mapCenterStore.getState().lng).toBeCloseTo(busan.lng));

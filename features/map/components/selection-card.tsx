@@ -70,5 +70,11 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start' },
   thumbnail: { width: SIZE.thumbnail, height: SIZE.thumbnail, borderRadius: RADIUS.md },
   text: { flex: 1, alignSelf: 'center', gap: SPACING.xxs, marginLeft: SPACING.sm },
-  schedule: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  schedule: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+    rowGap: SPACING.xxs,
+  },
 });

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { REGION_CENTERS } from '@/core/geo/regions';
 import { createPlace } from '@/dev/testing/catalog-fixture';
-import { layOutMap, listMarkerLabels } from '@/dev/testing/map-controls';
+import { finishCameraMove, layOutMap, listMarkerLabels } from '@/dev/testing/map-controls';
 import { pressControl, renderApp } from '@/dev/testing/render-app';
 
 const { busan } = REGION_CENTERS;
@@ -19,6 +19,7 @@ async function renderMap(deviceOptions = {}) {
 }
 
 async function expectCity(name) {
+  await finishCameraMove();
   await waitFor(() => expect(listMarkerLabels()).toEqual([`${name}, History`]));
 }
 
