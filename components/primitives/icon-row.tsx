@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, LIGHT_COLORS, SIZE, SPACING, type ColorName } from '@/core/theme/tokens';
-import { useTheme } from '@/core/theme/use-theme';
+import { SIZE, SPACING, type ColorName } from '@/core/theme/tokens';
 
 import { Icon, type IconName } from './icon';
 import { IconDisc } from './icon-disc';
+import { SwitchControl } from './switch-control';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
 
@@ -51,17 +51,9 @@ export function ActionRow({
 type SwitchRowProps = IconRowProps & Readonly<{ isOn: boolean; onChange: (isOn: boolean) => void }>;
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <IconRow {...rowProps}>
-      <Switch
-        aria-label={rowProps.title}
-        value={isOn}
-        onValueChange={onChange}
-        hitSlop={SPACING.sm}
-        thumbColor={LIGHT_COLORS.surface}
-        trackColor={{ true: colors.accent, false: applyOpacity(colors.secondaryText, 0.6) }}
-      />
+      <SwitchControl label={rowProps.title} isOn={isOn} onChange={onChange} />
     </IconRow>
   );
 }

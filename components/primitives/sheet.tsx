@@ -7,7 +7,7 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
@@ -16,6 +16,7 @@ import { useTheme } from '@/core/theme/use-theme';
 
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
+import { useHardwareBack } from './use-hardware-back';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -68,14 +69,7 @@ export function Sheet({
     if (!isFocused) onClose();
   }, [isFocused, onClose]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <Portal>
