@@ -27,7 +27,7 @@
       summary: Yi Hwang, o filósofo confuciano conhecido como Toegye e retratado na nota de mil wons, nasceu na atual Andong. A pequena escola onde ensinou depois de deixar o governo continua de pé dentro da Academia Dosan Seowon.
     vi:
       title: Yi Hwang chào đời
-      summary: Nhà Nho Yi Hwang, hiệu Toegye, người có chân dung trên tờ một nghìn won, sinh ra ở Andong ngày nay. Ngôi trường nhỏ nơi ông dạy học sau khi từ quan vẫn còn trong Thư viện Nho giáo Dosan Seowon.
+      summary: Nhà Nho Yi Hwang, hiệu Toegye, người có chân dung trên tờ một nghìn won, sinh ra ở Andong ngày nay. Ngôi trường nhỏ nơi ông dạy học sau khi từ quan vẫn còn trong Học viện Nho giáo Dosan Seowon.
     th:
       title: อีฮวังถือกำเนิด
       summary: อีฮวัง นักปราชญ์ขงจื๊อนามปากกาทเวกเย ผู้มีภาพอยู่บนธนบัตรหนึ่งพันวอน เกิดที่เมืองอันดงในปัจจุบัน เรือนเรียนหลังเล็กที่เขาใช้สอนศิษย์หลังลาราชการยังคงอยู่ในสำนักขงจื๊อโทซันซอวอน

@@ -14,16 +14,16 @@
       summary: Student activist Park Jong-chul died under torture during police questioning, and his death became the spark for the June Democracy Movement. That May, Catholic priests exposed the official cover-up in a statement read at Myeongdong Cathedral.
     ja:
       title: 朴鍾哲の死
-      summary: 大学生の朴鍾哲が警察の取り調べ中に拷問で亡くなり、その死は6月民主抗争の火種となりました。同年5月、司祭たちが明洞聖堂で当局による隠蔽を告発しました。
+      summary: 大学生の朴鍾哲が警察の取り調べ中に拷問で亡くなり、その死は6月民主抗争の火種となりました。同年5月、司祭たちが明洞聖堂で声明を読み上げ、当局による隠蔽を告発しました。
     zh-Hans:
       title: 朴钟哲之死
-      summary: 大学生朴钟哲在警方审讯中遭刑讯致死，他的死成为六月民主抗争的导火索。同年五月，神父们在明洞圣堂揭露了当局掩盖真相的行为。
+      summary: 大学生朴钟哲在警方审讯中遭刑讯致死，他的死成为六月民主抗争的导火索。同年五月，神父们在明洞圣堂宣读声明，揭露了当局掩盖真相的行为。
     es:
       title: La muerte de Park Jong-chul
-      summary: El estudiante Park Jong-chul murió torturado en un interrogatorio policial, y su muerte encendió el Movimiento Democrático de Junio. En mayo, unos sacerdotes católicos denunciaron el encubrimiento oficial en la Catedral de Myeongdong.
+      summary: El estudiante Park Jong-chul murió torturado en un interrogatorio policial, y su muerte encendió el Movimiento Democrático de Junio. En mayo, unos sacerdotes católicos denunciaron el encubrimiento oficial en un comunicado leído en la Catedral de Myeongdong.
     pt:
       title: A morte de Park Jong-chul
-      summary: O estudante Park Jong-chul morreu sob tortura num interrogatório policial, e sua morte foi o estopim do Movimento Democrático de Junho. Em maio, padres católicos denunciaram o acobertamento oficial na Catedral de Myeongdong.
+      summary: O estudante Park Jong-chul morreu sob tortura num interrogatório policial, e sua morte foi o estopim do Movimento Democrático de Junho. Em maio, padres católicos denunciaram o acobertamento oficial num comunicado lido na Catedral de Myeongdong.
     vi:
       title: Cái chết của Park Jong-chul
       summary: Sinh viên Park Jong-chul chết vì bị tra tấn khi cảnh sát thẩm vấn, và cái chết ấy châm ngòi cho Phong trào Dân chủ Tháng Sáu. Tháng 5 năm đó, các linh mục vạch trần việc nhà chức trách che giấu sự thật tại Nhà thờ Myeongdong.
@@ -32,7 +32,7 @@
       summary: นักศึกษาพัคจงชอลเสียชีวิตจากการถูกทรมานระหว่างตำรวจสอบสวน และกลายเป็นชนวนของขบวนการประชาธิปไตยเดือนมิถุนายน ในเดือนพฤษภาคมปีนั้น คณะบาทหลวงได้เปิดโปงการปกปิดของทางการที่อาสนวิหารมยองดง
     id:
       title: Kematian Park Jong-chul
-      summary: Mahasiswa Park Jong-chul tewas disiksa dalam pemeriksaan polisi, dan kematiannya menyulut Gerakan Demokrasi Juni. Pada Mei tahun itu, para pastor membongkar upaya aparat menutupi kasusnya di Katedral Myeongdong.
+      summary: Mahasiswa Park Jong-chul tewas disiksa dalam pemeriksaan polisi, dan kematiannya menyulut Gerakan Demokrasi Juni. Pada Mei tahun itu, para pastor membongkar upaya aparat menutupi kasusnya lewat pernyataan yang dibacakan di Katedral Myeongdong.
 - id: 2009-mireuksa-reliquary-found
   year: 2009
   calendar: gregorian

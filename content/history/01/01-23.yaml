@@ -15,10 +15,10 @@
       summary: King Seonjo granted royal name boards to several Confucian academies that had been rebuilt after burning in the Japanese invasions. One was Namgye Seowon in Hamyang, which honours the scholar Jeong Yeo-chang and is now a World Heritage site.
     ja:
       title: 再建された書院に扁額
-      summary: 宣祖は、戦乱で焼けたのち再建されたいくつかの書院に扁額を授けました。その一つである咸陽の灆渓書院は学者の鄭汝昌をまつり、現在は世界遺産になっています。
+      summary: 宣祖は、文禄・慶長の役で焼けたのち再建されたいくつかの書院に扁額を授けました。その一つである咸陽の灆渓書院は学者の鄭汝昌をまつり、現在は世界遺産になっています。
     zh-Hans:
       title: 重建的书院获赐匾额
-      summary: 宣祖向几所毁于战火后重建的书院颁赐匾额。其中的咸阳蓝溪书院供奉学者郑汝昌，如今是世界遗产。
+      summary: 宣祖向几所毁于壬辰战火后重建的书院颁赐匾额。其中的咸阳蓝溪书院供奉学者郑汝昌，如今是世界遗产。
     es:
       title: Placas reales para academias reconstruidas
       summary: El rey Seonjo concedió placas reales a varias academias confucianas reconstruidas tras arder en las invasiones japonesas. Una era Namgye Seowon, en Hamyang, que honra al erudito Jeong Yeo-chang y hoy es Patrimonio Mundial.

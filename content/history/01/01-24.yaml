@@ -26,10 +26,10 @@
       summary: Kim Jwa-jin, que em 1920 liderara combatentes coreanos contra tropas japonesas em Cheongsan-ri, foi morto a tiros na Manchúria. O Memorial da Independência, em Cheonan, conta a história de seu exército e daquela batalha.
     vi:
       title: Tướng Kim Jwa-jin bị sát hại
-      summary: Kim Jwa-jin, người chỉ huy quân độc lập đánh quân Nhật ở Cheongsan-ri năm 1920, bị bắn chết tại Mãn Châu. Nhà tưởng niệm Độc lập ở Cheonan trưng bày về đội quân của ông và trận đánh ấy.
+      summary: Kim Jwa-jin, người chỉ huy quân độc lập đánh quân Nhật ở Cheongsan-ri năm 1920, bị bắn chết tại Mãn Châu. Nhà tưởng niệm Độc lập ở Cheonan trưng bày về đội quân của ông và trận đánh nổi tiếng nhất của họ.
     th:
       title: นายพลคิมจวาจินถูกสังหาร
-      summary: คิมจวาจิน ผู้นำกองทัพกู้เอกราชสู้กับทหารญี่ปุ่นที่ชองซันรีใน ค.ศ. 1920 ถูกยิงเสียชีวิตในแมนจูเรีย หออนุสรณ์เอกราชที่ชอนันจัดแสดงเรื่องราวกองทัพของเขาและการรบครั้งนั้น
+      summary: คิมจวาจิน ผู้นำกองทัพกู้เอกราชสู้กับทหารญี่ปุ่นที่ชองซันรีใน ค.ศ. 1920 ถูกยิงเสียชีวิตในแมนจูเรีย หออนุสรณ์เอกราชที่ชอนันจัดแสดงเรื่องราวกองทัพของเขาและการรบครั้งที่โด่งดังที่สุด
     id:
       title: Jenderal Kim Jwa-jin terbunuh
-      summary: Kim Jwa-jin, yang pada 1920 memimpin pejuang kemerdekaan melawan tentara Jepang di Cheongsan-ri, tewas ditembak di Manchuria. Balai Kemerdekaan Korea di Cheonan menuturkan kisah pasukannya dan pertempuran itu.
+      summary: Kim Jwa-jin, yang pada 1920 memimpin pejuang kemerdekaan melawan tentara Jepang di Cheongsan-ri, tewas ditembak di Manchuria. Balai Kemerdekaan Korea di Cheonan menuturkan kisah pasukannya dan pertempuran mereka yang paling terkenal.

@@ -15,22 +15,22 @@
       summary: A fifteenth-century buncheong stoneware jar, inlaid with a dragon flying among clouds, was named a National Treasure. Standing almost fifty centimetres tall, it belongs to the collection of the National Museum of Korea in Seoul.
     ja:
       title: 粉青沙器の龍文壺が国宝に
-      summary: 雲の間を飛ぶ龍を象嵌した15世紀の粉青沙器の壺が、国宝に指定されました。高さ50センチ近いこの壺は、国立中央博物館が所蔵しています。
+      summary: 雲の間を飛ぶ龍を象嵌した15世紀の粉青沙器の壺が、国宝に指定されました。高さ50センチ近いこの壺は、ソウルの国立中央博物館が所蔵しています。
     zh-Hans:
       title: 粉青沙器云龙纹罐列为国宝
-      summary: 一件镶嵌着云中飞龙的十五世纪粉青沙器罐被指定为国宝。它高近五十厘米，现藏于韩国国立中央博物馆。
+      summary: 一件镶嵌着云中飞龙的十五世纪粉青沙器罐被指定为国宝。它高近五十厘米，现藏于首尔的韩国国立中央博物馆。
     es:
       title: Una vasija con dragón, Tesoro Nacional
-      summary: Una vasija de cerámica buncheong del siglo XV, con un dragón incrustado que vuela entre nubes, fue declarada Tesoro Nacional. Mide casi cincuenta centímetros y pertenece a la colección del Museo Nacional de Corea.
+      summary: Una vasija de cerámica buncheong del siglo XV, con un dragón incrustado que vuela entre nubes, fue declarada Tesoro Nacional. Mide casi cincuenta centímetros y pertenece a la colección del Museo Nacional de Corea, en Seúl.
     pt:
       title: Um vaso com dragão vira Tesouro Nacional
       summary: Um vaso de cerâmica buncheong do século XV, com um dragão incrustado voando entre nuvens, foi declarado Tesouro Nacional. Com quase cinquenta centímetros de altura, ele pertence ao acervo do Museu Nacional da Coreia.
     vi:
       title: Chiếc bình rồng thành Quốc bảo
-      summary: Chiếc bình gốm buncheong thế kỷ 15 khảm hình rồng bay giữa mây được công nhận là Quốc bảo. Bình cao gần năm mươi xentimét và thuộc bộ sưu tập của Bảo tàng Quốc gia Hàn Quốc.
+      summary: Chiếc bình gốm buncheong thế kỷ 15 khảm hình rồng bay giữa mây được công nhận là Quốc bảo. Bình cao gần năm mươi xentimét và thuộc bộ sưu tập của Bảo tàng Quốc gia Hàn Quốc ở Seoul.
     th:
       title: ไหลายมังกรได้เป็นสมบัติประจำชาติ
       summary: ไหเครื่องเคลือบพุนชองสมัยศตวรรษที่ 15 ฝังลายมังกรเหินกลางเมฆ ได้รับการขึ้นทะเบียนเป็นสมบัติประจำชาติ ไหสูงเกือบห้าสิบเซนติเมตรใบนี้เก็บรักษาอยู่ที่พิพิธภัณฑสถานแห่งชาติเกาหลี
     id:
       title: Guci naga menjadi Harta Nasional
-      summary: Guci keramik buncheong abad ke-15 bertatahkan naga yang terbang di antara awan ditetapkan sebagai Harta Nasional. Guci setinggi hampir lima puluh sentimeter ini menjadi koleksi Museum Nasional Korea.
+      summary: Guci keramik buncheong abad ke-15 bertatahkan naga yang terbang di antara awan ditetapkan sebagai Harta Nasional. Guci setinggi hampir lima puluh sentimeter ini menjadi koleksi Museum Nasional Korea di Seoul.

@@ -14,7 +14,7 @@
       title: Honours for examination graduates
       summary: King Gojong presided in the throne hall of Gyeongbokgung Palace as successful civil and military candidates received their certificates. The state examinations, which had selected Korea's officials for more than nine centuries, were abolished just six years later.
     ja:
-      title: 勤政殿で科挙の合格式
+      title: 勤政殿で科挙の合格証授与式
       summary: 高宗が景福宮の勤政殿に出て、文科と武科の合格者に証書を授ける儀式を行いました。900年以上にわたり官僚を選んできた科挙は、そのわずか6年後に廃止されます。
     zh-Hans:
       title: 勤政殿科举放榜

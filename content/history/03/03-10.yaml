@@ -58,7 +58,7 @@
       summary: Ahn Chang-ho, el educador conocido como Dosan y dirigente del Gobierno coreano en el exilio, murió en un hospital de Seúl. Menos de tres meses antes había salido por enfermedad de la Prisión de Seodaemun, donde perdió la salud.
     pt:
       title: Morre Ahn Chang-ho
-      summary: Ahn Chang-ho, o educador conhecido como Dosan e dirigente do governo coreano no exílio, morreu num hospital de Seul. Menos de três meses antes, fora solto por doença da Prisão de Seodaemun, onde perdeu a saúde.
+      summary: Ahn Chang-ho, o educador conhecido como Dosan e dirigente do governo coreano no exílio, morreu num hospital de Seul. Menos de três meses antes, fora solto sob fiança, por doença, da Prisão de Seodaemun, onde perdeu a saúde.
     vi:
       title: Ahn Chang-ho qua đời
       summary: Ahn Chang-ho, nhà giáo dục hiệu Dosan và là một lãnh đạo của chính phủ lưu vong, qua đời tại một bệnh viện ở Seoul. Chưa đầy ba tháng trước, ông được tại ngoại chữa bệnh từ Nhà tù Seodaemun, nơi sức khỏe ông suy sụp.

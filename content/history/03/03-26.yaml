@@ -17,22 +17,22 @@
       summary: 安重根は、国が独立したら祖国に葬ってほしいと言い残し、旅順監獄で処刑されました。遺骨はいまも見つかっておらず、孝昌公園には彼を待つ空の墓があります。
     zh-Hans:
       title: 安重根就义
-      summary: 安重根在旅顺监狱被处死，遗言希望祖国独立后归葬故土。他的遗骸至今没有找到，孝昌公园里留着一座等待他的空墓。
+      summary: 安重根在旅顺监狱被处死，遗言希望祖国独立后归葬故土。他的遗骸至今没有找到，孝昌公园里其他独立运动家的墓旁留着一座等待他的空墓。
     es:
       title: Ejecutan a An Jung-geun
-      summary: An Jung-geun fue ejecutado en la prisión de Lushun tras pedir que lo enterraran en Corea cuando fuera libre. Sus restos nunca se han encontrado, y una tumba vacía lo espera en el Parque Hyochang.
+      summary: An Jung-geun fue ejecutado en la prisión de Lushun tras pedir que lo enterraran en Corea cuando fuera libre. Sus restos nunca se han encontrado, y una tumba vacía lo espera junto a otros independentistas en el Parque Hyochang.
     pt:
       title: An Jung-geun é executado
-      summary: An Jung-geun foi executado na prisão de Lushun, depois de pedir para ser sepultado na Coreia quando ela fosse livre. Seus restos nunca foram encontrados, e um túmulo vazio o espera no Parque Hyochang.
+      summary: An Jung-geun foi executado na prisão de Lushun, depois de pedir para ser sepultado na Coreia quando ela fosse livre. Seus restos nunca foram encontrados, e um túmulo vazio o espera ao lado de outros independentistas no Parque Hyochang.
     vi:
       title: An Jung-geun bị hành quyết
       summary: An Jung-geun bị hành quyết trong nhà tù Lữ Thuận, để lại di nguyện được cải táng về quê khi đất nước độc lập. Hài cốt ông vẫn chưa được tìm thấy, và một ngôi mộ trống đang chờ ông ở Công viên Hyochang.
     th:
       title: อันจุงกึนถูกประหาร
-      summary: อันจุงกึนถูกประหารในเรือนจำลวี่ชุ่น โดยสั่งเสียให้นำร่างกลับไปฝังในเกาหลีเมื่อประเทศเป็นอิสระ จนบัดนี้ยังไม่พบร่างของเขา และมีหลุมศพว่างรออยู่ที่สวนฮโยชาง
+      summary: อันจุงกึนถูกประหารในเรือนจำลวี่ชุ่น โดยสั่งเสียให้นำร่างกลับไปฝังในเกาหลีเมื่อประเทศเป็นอิสระ จนบัดนี้ยังไม่พบร่างของเขา และมีหลุมศพว่างรออยู่เคียงข้างนักสู้เพื่อเอกราชคนอื่นที่สวนฮโยชาง
     id:
       title: An Jung-geun dieksekusi
-      summary: An Jung-geun dieksekusi di Penjara Lushun setelah berpesan agar dimakamkan kembali di Korea bila negerinya merdeka. Jenazahnya belum pernah ditemukan, dan sebuah makam kosong menantinya di Taman Hyochang.
+      summary: An Jung-geun dieksekusi di Penjara Lushun setelah berpesan agar dimakamkan kembali di Korea bila negerinya merdeka. Jenazahnya belum pernah ditemukan, dan sebuah makam kosong menantinya di samping para pejuang kemerdekaan lain di Taman Hyochang.
 - id: 2010-sinking-of-the-cheonan
   year: 2010
   calendar: gregorian

@@ -21,10 +21,10 @@
       summary: 供奉壬辰倭乱时期宰相柳成龙的安东屏山书院被指定为史迹。从晚对楼的柱间望去，江水与峭壁如屏风般展开，书院于2019年又列入世界遗产。
     es:
       title: Byeongsan Seowon, Sitio Histórico
-      summary: Byeongsan Seowon, la academia confuciana de Andong que honra al ministro Ryu Seong-ryong, fue declarada Sitio Histórico. Famosa por su largo pabellón abierto, que enmarca el río y los riscos como un biombo, es Patrimonio Mundial desde 2019.
+      summary: Byeongsan Seowon, la academia confuciana de Andong que honra a Ryu Seong-ryong, ministro en tiempos de guerra, fue declarada Sitio Histórico. Famosa por su largo pabellón abierto, que enmarca el río y los riscos como un biombo, es Patrimonio Mundial desde 2019.
     pt:
       title: Byeongsan Seowon vira Sítio Histórico
-      summary: Byeongsan Seowon, a academia confuciana de Andong que homenageia o ministro Ryu Seong-ryong, foi declarada Sítio Histórico. Famosa pelo longo pavilhão aberto, que emoldura o rio e os penhascos como um biombo, é Patrimônio Mundial desde 2019.
+      summary: Byeongsan Seowon, a academia confuciana de Andong que homenageia Ryu Seong-ryong, ministro em tempos de guerra, foi declarada Sítio Histórico. Famosa pelo longo pavilhão aberto, que emoldura o rio e os penhascos como um biombo, é Patrimônio Mundial desde 2019.
     vi:
       title: Byeongsan Seowon thành Di tích Lịch sử
       summary: Byeongsan Seowon ở Andong, trường Nho học thờ tể tướng thời chiến Ryu Seong-ryong, được xếp hạng Di tích Lịch sử. Nổi tiếng với ngôi lầu dài đóng khung sông núi như bức bình phong, nơi đây trở thành Di sản Thế giới năm 2019.
