@@ -26,7 +26,7 @@
       summary: Yu Gwan-sun, estudante de dezesseis anos, liderou três mil pessoas num ato pela independência no mercado de Aunae, onde a polícia militar matou seus pais. Ela morreu no ano seguinte na Prisão de Seodaemun, e um memorial a homenageia em Cheonan, sua terra.
     vi:
       title: Yu Gwan-sun ở chợ Aunae
-      summary: Nữ sinh mười sáu tuổi Yu Gwan-sun dẫn đầu ba nghìn người biểu tình đòi độc lập ở chợ Aunae, nơi hiến binh sát hại cả cha mẹ cô. Cô mất trong Nhà tù Seodaemun năm sau, và được tưởng niệm tại quê nhà Cheonan.
+      summary: Nữ sinh mười sáu tuổi Yu Gwan-sun tham gia dẫn đầu ba nghìn người biểu tình đòi độc lập ở chợ Aunae, nơi hiến binh sát hại cả cha mẹ cô. Cô mất trong Nhà tù Seodaemun năm sau, và được tưởng niệm tại quê nhà Cheonan.
     th:
       title: ยูกวันซุนที่ตลาดอาอูแน
       summary: ยูกวันซุน นักเรียนวัยสิบหก ร่วมนำคนสามพันคนชุมนุมเรียกร้องเอกราชที่ตลาดอาอูแน และพ่อแม่ของเธอถูกสารวัตรทหารสังหาร เธอเสียชีวิตในเรือนจำซอแดมุนปีถัดมา และมีอนุสรณ์สถานที่ชอนันบ้านเกิด

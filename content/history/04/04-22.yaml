@@ -21,19 +21,19 @@
       summary: 在位近五十二年、抑制党争并将军布负担减半的英祖在庆熙宫去世。这位朝鲜王朝在位最久的国王葬于东九陵中的元陵。
     es:
       title: Termina el reinado más largo de Joseon
-      summary: El rey Yeongjo murió en el Palacio Gyeonghuigung tras casi cincuenta y dos años en el trono, en los que frenó a las facciones y redujo a la mitad el impuesto militar. Está enterrado en Wolleung, en las Tumbas Reales de Donggureung.
+      summary: El rey Yeongjo murió en el Palacio Gyeonghuigung tras casi cincuenta y dos años en el trono, en los que frenó a las facciones y redujo a la mitad el impuesto militar pagado en tela. El monarca que más tiempo reinó en Joseon está enterrado en Wolleung, en las Tumbas Reales de Donggureung.
     pt:
       title: Termina o reinado mais longo de Joseon
-      summary: O rei Yeongjo morreu no Palácio Gyeonghuigung após quase cinquenta e dois anos no trono, em que conteve as facções e cortou pela metade o imposto militar. Está sepultado em Wolleung, nas Tumbas Reais de Donggureung.
+      summary: O rei Yeongjo morreu no Palácio Gyeonghuigung após quase cinquenta e dois anos no trono, em que conteve as facções e cortou pela metade o imposto militar pago em tecido. Monarca de mais longo reinado de Joseon, está sepultado em Wolleung, nas Tumbas Reais de Donggureung.
     vi:
       title: Triều vua dài nhất Joseon khép lại
       summary: Vua Yeongjo mất ở Cung điện Gyeonghuigung sau gần năm mươi hai năm trị vì, kiềm chế bè phái và giảm một nửa thuế quân dịch. Vị vua tại vị lâu nhất Joseon được an táng ở Wolleung trong khu lăng Donggureung.
     th:
       title: สิ้นรัชกาลที่ยาวที่สุดของโชซอน
-      summary: พระเจ้ายองโจสวรรคตที่พระราชวังคยองฮีกุงหลังครองราชย์เกือบ 52 ปี ทรงควบคุมการแบ่งฝ่ายของขุนนางและลดภาษีแทนการเกณฑ์ทหารลงครึ่งหนึ่ง พระศพฝังที่วอลลึงในสุสานหลวงทงกูรึง
+      summary: พระเจ้ายองโจสวรรคตที่พระราชวังคยองฮีกุงหลังครองราชย์เกือบ 52 ปี ทรงควบคุมการแบ่งฝ่ายของขุนนางและลดภาษีแทนการเกณฑ์ทหารลงครึ่งหนึ่ง พระศพของกษัตริย์ผู้ครองราชย์นานที่สุดแห่งโชซอนฝังที่วอลลึงในสุสานหลวงทงกูรึง
     id:
       title: Pemerintahan terpanjang Joseon berakhir
-      summary: Raja Yeongjo mangkat di Istana Gyeonghuigung setelah hampir lima puluh dua tahun bertakhta, meredam faksi istana dan memangkas separuh pajak wajib militer. Ia dimakamkan di Wolleung, Makam Kerajaan Donggureung.
+      summary: Raja Yeongjo mangkat di Istana Gyeonghuigung setelah hampir lima puluh dua tahun bertakhta, meredam faksi istana dan memangkas separuh pajak wajib militer. Raja Joseon yang paling lama memerintah ini dimakamkan di Wolleung, Makam Kerajaan Donggureung.
 - id: 1951-imjin-and-gapyeong-battles
   year: 1951
   calendar: gregorian

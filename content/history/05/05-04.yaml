@@ -65,7 +65,7 @@
       summary: Năm năm sau khi lửa thiêu phần lớn vọng lâu, Sungnyemun được phục dựng và mở lại cho công chúng. Thợ tận dụng tối đa gỗ cũ còn sót và xây lại một phần tường thành hai bên bị phá từ một thế kỷ trước.
     th:
       title: ซุงนเยมุนเปิดอีกครั้ง
-      summary: ห้าปีหลังไฟทำลายหอประตูไปมาก ซุงนเยมุนที่บูรณะแล้วก็กลับมาเปิดให้ประชาชน ช่างนำไม้เดิมที่เหลือมาใช้ให้มากที่สุด และสร้างกำแพงสองข้างที่ถูกรื้อเมื่อศตวรรษก่อนขึ้นใหม่บางส่วน
+      summary: ห้าปีหลังไฟทำลายหอประตูไปมาก ซุงนเยมุนที่บูรณะแล้วก็กลับมาเปิดให้ประชาชน ช่างไม้นำไม้เดิมที่เหลือมาใช้ให้มากที่สุด และสร้างกำแพงสองข้างที่ถูกรื้อเมื่อศตวรรษก่อนขึ้นใหม่บางส่วน
     id:
       title: Sungnyemun dibuka kembali
       summary: Lima tahun setelah api menghancurkan sebagian besar bangunan atasnya, Sungnyemun yang telah dipugar dibuka kembali. Kayu yang selamat dipakai ulang sebanyak mungkin, dan sebagian tembok di kedua sisinya yang dirobohkan seabad sebelumnya dibangun lagi.

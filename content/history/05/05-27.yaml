@@ -23,13 +23,13 @@
       summary: De madrugada, las tropas volvieron a Gwangju y asaltaron la sede provincial, donde resistían los últimos ciudadanos, y acabó así el levantamiento. La Marcha por el amado, escrita para su portavoz Yun Sang-won, muerto allí, se canta cada año en el cementerio nacional.
     pt:
       title: A última madrugada de Gwangju
-      summary: De madrugada, as tropas voltaram a Gwangju e invadiram a sede provincial, onde resistiam os últimos cidadãos, encerrando o levante. A Marcha pelo Amado, escrita para o porta-voz Yun Sang-won, morto ali, é cantada todo ano no cemitério nacional.
+      summary: De madrugada, as tropas voltaram a Gwangju e invadiram a sede provincial, onde resistiam os últimos cidadãos, encerrando o levante de dez dias. A Marcha pelo Amado, escrita para o porta-voz Yun Sang-won, morto ali, é cantada todo ano no cemitério nacional.
     vi:
       title: Rạng sáng cuối cùng ở Gwangju
       summary: Rạng sáng, quân đội trở lại Gwangju và tấn công trụ sở tỉnh, nơi những người dân cuối cùng cố thủ, chấm dứt mười ngày nổi dậy. Bài Hành khúc cho người thương, viết cho Yun Sang-won ngã xuống tại đó, được hát hằng năm ở nghĩa trang quốc gia.
     th:
       title: รุ่งสางสุดท้ายที่ควังจู
-      summary: ก่อนรุ่งสาง ทหารกลับเข้าควังจูและบุกศาลากลางที่ประชาชนกลุ่มสุดท้ายยังยืนหยัด ปิดฉากการลุกฮือสิบวัน เพลงมาร์ชแด่ผู้เป็นที่รักซึ่งแต่งให้ยุนซังวอนที่เสียชีวิตที่นั่น ถูกขับร้องทุกปีที่สุสานแห่งชาติ
+      summary: ก่อนรุ่งสาง ทหารกลับเข้าควังจูและบุกศาลากลางที่ประชาชนกลุ่มสุดท้ายยังยืนหยัด ปิดฉากการลุกฮือสิบวัน เพลงมาร์ชแด่ผู้เป็นที่รักซึ่งแต่งให้ยุนซังวอน โฆษกของพวกเขาที่เสียชีวิตที่นั่น ถูกขับร้องทุกปีที่สุสานแห่งชาติ
     id:
       title: Fajar terakhir perlawanan Gwangju
       summary: Sebelum fajar, tentara kembali memasuki Gwangju dan menyerbu kantor provinsi tempat warga terakhir bertahan, mengakhiri perlawanan sepuluh hari. Mars untuk Yang Terkasih, yang ditulis bagi juru bicara Yun Sang-won yang gugur di sana, dinyanyikan setiap tahun di taman makam nasional.

@@ -17,13 +17,13 @@
       summary: 日本と韓国が共催するアジア初のワールドカップがソウルで開幕し、初出場のセネガルが前回王者フランスを1対0で破りました。競技場の前の平和の公園は、この大会を記念して造られたものです。
     zh-Hans:
       title: 韩日世界杯开幕
-      summary: 韩日合办的亚洲首届世界杯在首尔开幕，首次参赛的塞内加尔以一比零击败卫冕冠军法国。体育场前的和平公园就是为纪念这届赛事而建。
+      summary: 韩日合办的亚洲首届世界杯在首尔开幕，首次参赛的塞内加尔以一比零击败卫冕冠军法国。世界杯公园内正对体育场的和平公园就是为纪念这届赛事而建。
     es:
       title: El Mundial arranca en Seúl
-      summary: El primer Mundial de fútbol de Asia, organizado por Corea y Japón, comenzó en Seúl, donde la debutante Senegal venció por uno a cero a Francia, la campeona. El Parque de la Paz, frente al estadio, se creó para conmemorar el torneo.
+      summary: El primer Mundial de fútbol de Asia, organizado por Corea y Japón, comenzó en Seúl, donde la debutante Senegal venció por uno a cero a Francia, la campeona. El Parque de la Paz, la parte del Parque de la Copa del Mundo situada frente al estadio, se creó para conmemorar el torneo.
     pt:
       title: A Copa do Mundo começa em Seul
-      summary: A primeira Copa do Mundo da Ásia, sediada por Coreia e Japão, começou em Seul, onde o estreante Senegal venceu a campeã França por um a zero. O Parque da Paz, diante do estádio, foi criado para celebrar o torneio.
+      summary: A primeira Copa do Mundo da Ásia, sediada por Coreia e Japão, começou em Seul, onde o estreante Senegal venceu a campeã França por um a zero. O Parque da Paz, a parte do Parque da Copa do Mundo que fica diante do estádio, foi criado para celebrar o torneio.
     vi:
       title: World Cup khai mạc tại Seoul
       summary: World Cup đầu tiên ở châu Á, do Hàn Quốc và Nhật Bản đồng tổ chức, khai mạc tại Seoul với trận tân binh Senegal thắng đương kim vô địch Pháp một không. Công viên Hòa Bình trước sân vận động được xây để kỷ niệm giải đấu.
@@ -32,7 +32,7 @@
       summary: ฟุตบอลโลกครั้งแรกในเอเชียซึ่งเกาหลีและญี่ปุ่นร่วมจัดเปิดฉากที่โซล โดยเซเนกัลน้องใหม่ชนะฝรั่งเศสแชมป์เก่าหนึ่งต่อศูนย์ สวนสันติภาพหน้าสนามกีฬาสร้างขึ้นเพื่อเป็นที่ระลึกถึงการแข่งขันครั้งนี้
     id:
       title: Piala Dunia dibuka di Seoul
-      summary: Piala Dunia pertama di Asia, yang digelar bersama Korea dan Jepang, dibuka di Seoul, tempat pendatang baru Senegal menekuk juara bertahan Prancis satu kosong. Taman Perdamaian di depan stadion dibuat untuk mengenang turnamen itu.
+      summary: Piala Dunia pertama di Asia, yang digelar bersama Korea dan Jepang, dibuka di Seoul, tempat pendatang baru Senegal menekuk juara bertahan Prancis satu kosong. Taman Perdamaian, bagian Taman Piala Dunia yang menghadap stadion, dibuat untuk mengenang turnamen itu.
 - id: 1607-ryu-seong-ryong-dies
   year: 1607
   calendar: gregorian

@@ -29,7 +29,7 @@
       summary: Sinh viên Lee Han-yeol trúng lựu đạn cay của cảnh sát khi phản đối việc che giấu vụ tra tấn Park Jong-chul, và bức ảnh của anh kéo đông đảo người dân xuống đường. Anh mất vào tháng 7 và nằm ở khu mộ cũ cạnh Nghĩa trang Quốc gia 18 tháng 5.
     th:
       title: อีฮันยอลถูกยิงล้ม
-      summary: นักศึกษาอีฮันยอลถูกกระสุนแก๊สน้ำตาของตำรวจขณะประท้วงการปกปิดคดีทรมานพัคจงชอล และภาพของเขาทำให้ผู้คนออกสู่ถนน เขาเสียชีวิตในเดือนกรกฎาคมและฝังอยู่ที่สุสานเก่าข้างสุสานแห่งชาติ 18 พฤษภาคม
+      summary: นักศึกษาอีฮันยอลถูกกระสุนแก๊สน้ำตาของตำรวจขณะประท้วงการปกปิดคดีทรมานพัคจงชอล และภาพของเขาทำให้ผู้คนออกสู่ถนน เขาเสียชีวิตในเดือนกรกฎาคมและฝังอยู่ที่สุสานเก่าข้างสุสานแห่งชาติ 18 พฤษภาคมในควังจู
     id:
       title: Lee Han-yeol roboh
-      summary: Mahasiswa Lee Han-yeol terkena tabung gas air mata polisi saat memprotes penutupan kasus penyiksaan Park Jong-chul, dan fotonya menggerakkan massa ke jalan. Ia meninggal pada Juli dan dimakamkan di pekuburan lama di samping Taman Makam Nasional 18 Mei.
+      summary: Mahasiswa Lee Han-yeol terkena tabung gas air mata polisi saat memprotes upaya menutupi kasus penyiksaan Park Jong-chul, dan fotonya menggerakkan massa ke jalan. Ia meninggal pada Juli dan dimakamkan di pekuburan lama di samping Taman Makam Nasional 18 Mei di Gwangju.

@@ -26,13 +26,13 @@
       summary: Protestos eclodiram em cidades de todo o país contra a tortura policial e por eleições diretas para presidente. Naquela noite, manifestantes se abrigaram na Catedral de Myeongdong, e nos cinco dias de vigília os trabalhadores de escritório aderiram.
     vi:
       title: Phong trào Dân chủ Tháng Sáu bắt đầu
-      summary: Biểu tình nổ ra ở các thành phố khắp nước, lên án cảnh sát tra tấn và đòi bầu tổng thống trực tiếp. Đêm ấy, người biểu tình vào Nhà thờ Myeongdong, và trong năm ngày cố thủ, giới văn phòng cũng xuống đường hưởng ứng.
+      summary: Biểu tình nổ ra ở các thành phố khắp nước, lên án cảnh sát tra tấn và đòi bầu tổng thống trực tiếp. Đêm ấy, người biểu tình vào Nhà thờ Myeongdong, và trong năm ngày cố thủ, giới văn phòng cũng xuống đường cùng sinh viên.
     th:
       title: ขบวนการประชาธิปไตยเดือนมิถุนายนเริ่มขึ้น
-      summary: การประท้วงปะทุในเมืองต่าง ๆ ทั่วประเทศ ประณามการทรมานของตำรวจและเรียกร้องให้เลือกประธานาธิบดีโดยตรง คืนนั้นผู้ชุมนุมเข้าไปปักหลักที่อาสนวิหารมยองดง และตลอดห้าวันก็มีพนักงานบริษัทออกมาร่วมด้วย
+      summary: การประท้วงปะทุในเมืองต่าง ๆ ทั่วประเทศ ประณามการทรมานของตำรวจและเรียกร้องให้เลือกประธานาธิบดีโดยตรง คืนนั้นผู้ชุมนุมเข้าไปปักหลักที่อาสนวิหารมยองดง และตลอดห้าวันก็มีพนักงานบริษัทออกมาร่วมกับนักศึกษา
     id:
       title: Gerakan Demokrasi Juni dimulai
-      summary: Protes pecah di kota-kota seluruh negeri, mengecam penyiksaan oleh polisi dan menuntut pemilihan presiden langsung. Malam itu demonstran berlindung di Katedral Myeongdong, dan selama lima hari aksi duduk mereka, pekerja kantoran ikut bergabung.
+      summary: Protes pecah di kota-kota seluruh negeri, mengecam penyiksaan oleh polisi dan menuntut pemilihan presiden langsung. Malam itu demonstran berlindung di Katedral Myeongdong, dan selama lima hari aksi duduk mereka, pekerja kantoran ikut bergabung dengan mahasiswa.
 - id: 1926-june-tenth-demonstration
   year: 1926
   calendar: gregorian

@@ -30,7 +30,7 @@
       summary: Đảo núi lửa và các ống dung nham Jeju trở thành Di sản Thiên nhiên Thế giới đầu tiên của Hàn Quốc. Di sản gồm núi Hallasan, đỉnh Seongsan Ilchulbong và các hang như Manjanggul do dung nham từ Geomunoreum tạo nên.
     th:
       title: เชจูเป็นมรดกโลกทางธรรมชาติ
-      summary: เกาะภูเขาไฟและอุโมงค์ลาวาเชจูได้เป็นมรดกโลกทางธรรมชาติแห่งแรกของเกาหลีใต้ พื้นที่ครอบคลุมเขาฮัลลาซัน ยอดซองซันอิลชุลบง และถ้ำอย่างมันจังกุลซึ่งเกิดจากลาวาที่ไหลจากคอมุนโอรึม
+      summary: เกาะภูเขาไฟและอุโมงค์ลาวาเชจูได้เป็นมรดกโลกทางธรรมชาติแห่งแรกของเกาหลีใต้ พื้นที่ครอบคลุมเขาฮัลลาซัน กรวยหินเถ้าภูเขาไฟซองซันอิลชุลบง และถ้ำอย่างมันจังกุลซึ่งเกิดจากลาวาที่ไหลจากคอมุนโอรึม
     id:
       title: Jeju menjadi Warisan Alam Dunia
       summary: Pulau Vulkanik dan Tabung Lava Jeju menjadi situs alam pertama Korea Selatan dalam Daftar Warisan Dunia. Cakupannya meliputi Gunung Hallasan, kerucut Seongsan Ilchulbong, dan gua seperti Manjanggul yang dibentuk lava dari Geomunoreum.

@@ -20,7 +20,7 @@
       summary: 在全国示威持续近三周后，执政党总统候选人卢泰愚宣布接受总统直选、释放政治犯和新闻自由。大韩民国历史博物馆展示了由此到当年秋天现行宪法诞生的过程。
     es:
       title: La Declaración del 29 de Junio
-      summary: Tras casi tres semanas de protestas, el candidato oficialista Roh Tae-woo aceptó la elección presidencial directa, la liberación de presos políticos y la libertad de prensa. El Museo Nacional de Historia Contemporánea muestra cómo se llegó ese otoño a la Constitución actual.
+      summary: Tras casi tres semanas de protestas en todo el país, el candidato oficialista Roh Tae-woo aceptó la elección presidencial directa, la liberación de presos políticos y la libertad de prensa. El Museo Nacional de Historia Contemporánea muestra cómo se llegó ese otoño a la Constitución actual.
     pt:
       title: A Declaração de 29 de Junho
       summary: Após quase três semanas de protestos, o candidato governista Roh Tae-woo aceitou eleições presidenciais diretas, a libertação de presos políticos e a liberdade de imprensa. O Museu Nacional de História Contemporânea mostra como se chegou, naquele outono, à atual Constituição.
