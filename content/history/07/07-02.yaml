@@ -21,10 +21,10 @@
       summary: 久旱不雨，肃宗亲赴供奉历代先王的宗庙祈雨。当时人们认为旱灾源于君主失德，灾情严重时国王便亲自主祭。
     es:
       title: El rey Sukjong pide lluvia
-      summary: Con los campos resecos, Sukjong acudió al Santuario Jongmyo a pedir lluvia a sus antepasados. La sequía se veía como un juicio sobre la virtud del rey, que en los peores años oficiaba en persona.
+      summary: Con los campos resecos, el rey Sukjong acudió personalmente al Santuario Jongmyo a pedir lluvia a sus antepasados. La sequía se veía como un juicio sobre la virtud del rey, que en los peores años oficiaba en persona.
     pt:
       title: O rei Sukjong reza por chuva
-      summary: Com os campos secos, Sukjong foi ao Santuário Jongmyo pedir chuva aos antepassados. A seca era vista como julgamento da virtude do rei, que nos piores anos conduzia os ritos pessoalmente.
+      summary: Com os campos secos, o rei Sukjong foi em pessoa ao Santuário Jongmyo pedir chuva aos antepassados. A seca era vista como julgamento da virtude do rei, que nos piores anos conduzia os ritos pessoalmente.
     vi:
       title: Vua Sukjong cầu mưa
       summary: Đồng ruộng khô hạn, vua Sukjong đích thân đến Đền Jongmyo cầu tiên vương ban mưa. Hạn hán bị coi là do vua thiếu đức, nên năm nào nặng vua phải tự chủ tế.
@@ -33,4 +33,4 @@
       summary: เมื่อไร่นาแห้งผาก พระเจ้าซุกจงเสด็จไปศาลชงมโยเพื่อขอฝนจากบูรพกษัตริย์ ภัยแล้งถือเป็นผลจากการที่กษัตริย์พร่องคุณธรรม ในปีที่รุนแรงจึงทรงประกอบพิธีเอง
     id:
       title: Raja Sukjong memohon hujan
-      summary: Ketika sawah mengering, Sukjong datang ke Kuil Jongmyo untuk memohon hujan kepada leluhurnya. Kemarau dianggap teguran atas kebajikan raja, sehingga pada tahun terburuk ia memimpin upacara sendiri.
+      summary: Ketika sawah mengering, Raja Sukjong datang langsung ke Kuil Jongmyo untuk memohon hujan kepada leluhurnya. Kemarau dianggap teguran atas kebajikan raja, sehingga pada tahun terburuk ia memimpin upacara sendiri.

@@ -32,4 +32,4 @@
       summary: เจ้าหญิงม่ายแห่งชิลลาพาโอรสน้อยมายังหุบเขาที่พระสวามีเคยสลักข้อความไว้เมื่อสิบสี่ปีก่อน บันทึกการมาเยือนยังอยู่เคียงจารึกเดิมบนผาหินชอนจอนรีในอุลจู
     id:
       title: Janda Silla mengunjungi batu berukir
-      summary: Seorang putri Silla yang menjanda membawa putranya ke lembah tempat suaminya meninggalkan prasasti empat belas tahun sebelumnya. Catatan kunjungan itu masih ada di sampingnya pada batu Cheonjeon-ri di Ulju.
+      summary: Seorang putri Silla yang menjanda membawa putranya yang masih kecil ke lembah tempat suaminya meninggalkan prasasti empat belas tahun sebelumnya. Catatan kunjungan itu masih ada di sampingnya pada batu Cheonjeon-ri di Ulju.

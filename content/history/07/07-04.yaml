@@ -91,16 +91,16 @@
       summary: 一场约5级的地震袭击了智异山南麓的花开一带。双磎寺的殿宇和石造物受损，这次地震至今仍以寺名相称。
     es:
       title: Un terremoto sacude Ssanggyesa
-      summary: Un sismo de magnitud cercana a cinco golpeó el valle de Hwagae, al sur del Jirisan. Dañó edificios y piezas de piedra del Templo Ssanggyesa, cuyo nombre lleva todavía.
+      summary: Un sismo de magnitud cercana a cinco golpeó el valle de Hwagae, al sur del Jirisan. Dañó edificios y piezas de piedra del Templo Ssanggyesa, con cuyo nombre lo conocen aún los sismólogos.
     pt:
       title: Um terremoto abala Ssanggyesa
-      summary: Um tremor de magnitude próxima de cinco atingiu o vale de Hwagae, ao sul do Jirisan. Danificou edifícios e peças de pedra do Templo Ssanggyesa, cujo nome leva até hoje.
+      summary: Um tremor de magnitude próxima de cinco atingiu o vale de Hwagae, ao sul do Jirisan. Danificou edifícios e peças de pedra do Templo Ssanggyesa, por cujo nome os sismólogos o conhecem até hoje.
     vi:
       title: Động đất ở chùa Ssanggyesa
-      summary: Một trận động đất khoảng năm độ làm rung chuyển thung lũng Hwagae phía nam núi Jirisan. Điện thờ và công trình đá của Chùa Ssanggyesa bị hư hại, nên trận động đất đến nay vẫn mang tên chùa.
+      summary: Một trận động đất khoảng năm độ làm rung chuyển thung lũng Hwagae phía nam núi Jirisan. Điện thờ và công trình đá của Chùa Ssanggyesa bị hư hại, nên giới địa chấn học đến nay vẫn gọi trận động đất theo tên chùa.
     th:
       title: แผ่นดินไหวที่วัดซังกเยซา
-      summary: แผ่นดินไหวขนาดราวห้าเขย่าหุบเขาฮวาแกทางใต้ของเขาชีรีซัน อาคารและงานหินของวัดซังกเยซาเสียหาย เหตุการณ์นี้จึงยังเรียกตามชื่อวัดมาจนทุกวันนี้
+      summary: แผ่นดินไหวขนาดราวห้าเขย่าหุบเขาฮวาแกทางใต้ของเขาชีรีซัน อาคารและงานหินของวัดซังกเยซาเสียหาย นักแผ่นดินไหววิทยาจึงยังเรียกเหตุการณ์นี้ตามชื่อวัดมาจนทุกวันนี้
     id:
       title: Gempa mengguncang Ssanggyesa
-      summary: Gempa bermagnitudo sekitar lima melanda lembah Hwagae di sisi selatan Jirisan. Bangunan dan karya batu Kuil Ssanggyesa rusak, sehingga gempa ini masih dikenal dengan nama kuil itu.
+      summary: Gempa bermagnitudo sekitar lima melanda lembah Hwagae di sisi selatan Jirisan. Bangunan dan karya batu Kuil Ssanggyesa rusak, sehingga gempa ini masih dikenal para seismolog dengan nama kuil itu.

@@ -20,10 +20,10 @@
       summary: 考古队进入公州排水施工时发现的砖室墓，在墓志石上读到了百济武宁王的名字。这座未遭盗掘的陵墓出土了金制冠饰等数千件文物。
     es:
       title: Se abre la tumba del rey Muryeong
-      summary: Los arqueólogos entraron en una tumba de ladrillo hallada en unas obras de drenaje en Gongju y leyeron el nombre del rey Muryeong de Baekje. Nunca saqueada, guardaba miles de objetos, incluidos adornos de corona de oro.
+      summary: Los arqueólogos entraron en una tumba de ladrillo hallada en unas obras de drenaje en Gongju y leyeron en una lápida el nombre del rey Muryeong de Baekje. Nunca saqueada, guardaba miles de objetos, incluidos adornos de corona de oro.
     pt:
       title: O túmulo do rei Muryeong é aberto
-      summary: Arqueólogos entraram num túmulo de tijolos achado em obras de drenagem em Gongju e leram o nome do rei Muryeong, de Baekje. Nunca saqueada, a câmara guardava milhares de objetos, como ornamentos de coroa em ouro.
+      summary: Arqueólogos entraram num túmulo de tijolos achado em obras de drenagem em Gongju e leram numa lápide o nome do rei Muryeong, de Baekje. Nunca saqueada, a câmara guardava milhares de objetos, como ornamentos de coroa em ouro.
     vi:
       title: Mở lăng vua Muryeong
       summary: Các nhà khảo cổ vào ngôi mộ gạch phát hiện khi đào rãnh thoát nước ở Gongju và đọc được tên vua Muryeong của Baekje trên bia đá. Chưa từng bị trộm, mộ chứa hàng nghìn hiện vật, có cả trang sức vương miện bằng vàng.
@@ -32,4 +32,4 @@
       summary: นักโบราณคดีเข้าไปในสุสานอิฐที่พบระหว่างขุดทางระบายน้ำในคงจู และอ่านพบพระนามพระเจ้ามูรยองแห่งแพ็กเจบนแผ่นหิน สุสานที่ไม่เคยถูกลักขุดนี้มีโบราณวัตถุหลายพันชิ้น รวมทั้งเครื่องประดับมงกุฎทองคำ
     id:
       title: Makam Raja Muryeong dibuka
-      summary: Para arkeolog memasuki makam bata yang ditemukan saat pengerjaan drainase di Gongju dan membaca nama Raja Muryeong dari Baekje. Makam yang tak pernah dijarah itu menyimpan ribuan benda, termasuk hiasan mahkota emas.
+      summary: Para arkeolog memasuki makam bata yang ditemukan saat pengerjaan drainase di Gongju dan membaca nama Raja Muryeong dari Baekje pada sebuah lempeng batu. Makam yang tak pernah dijarah itu menyimpan ribuan benda, termasuk hiasan mahkota emas.

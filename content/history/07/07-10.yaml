@@ -17,19 +17,19 @@
       summary: 国連軍と北朝鮮軍、中国軍の代表が開城で初めて向き合い、停戦を話し合いました。会談と高地戦が並行したその後の二年間は、戦争記念館でたどれます。
     zh-Hans:
       title: 停战谈判开始
-      summary: 联合国军与朝中双方代表在开城首次会面，商讨停战。此后边谈边打的两年历程，可以在战争纪念馆了解。
+      summary: 联合国军与朝中双方代表在开城首次会面，商讨停战。此后一边谈判一边争夺高地的两年历程，可以在战争纪念馆了解。
     es:
       title: Empiezan las negociaciones de armisticio
-      summary: Delegados de la ONU, Corea del Norte y China se sentaron por primera vez en Gaeseong para detener la guerra. El Memorial de la Guerra de Corea recorre los dos años siguientes de conversaciones y combates.
+      summary: Delegados de la ONU, Corea del Norte y China se sentaron por primera vez en Gaeseong para hablar de cómo detener la guerra. El Memorial de la Guerra de Corea recorre los dos años siguientes de conversaciones simultáneas a los combates por las colinas.
     pt:
       title: Começam as negociações de armistício
-      summary: Delegados da ONU, da Coreia do Norte e da China reuniram-se pela primeira vez em Gaeseong para deter a guerra. O Memorial da Guerra da Coreia mostra os dois anos seguintes de conversas e combates.
+      summary: Delegados da ONU, da Coreia do Norte e da China reuniram-se pela primeira vez em Gaeseong para discutir como deter a guerra. O Memorial da Guerra da Coreia mostra os dois anos seguintes de conversas simultâneas aos combates pelas colinas.
     vi:
       title: Bắt đầu đàm phán đình chiến
-      summary: Đại diện Liên Hợp Quốc, Triều Tiên và Trung Quốc lần đầu họp tại Gaeseong để bàn việc ngừng chiến. Đài tưởng niệm Chiến tranh giới thiệu hai năm vừa đánh vừa đàm sau đó.
+      summary: Đại diện Liên Hợp Quốc, Triều Tiên và Trung Quốc lần đầu họp tại Gaeseong để bàn việc ngừng chiến. Đài tưởng niệm Chiến tranh giới thiệu hai năm tiếp theo, khi đàm phán diễn ra song song với các trận giành cao điểm.
     th:
       title: เริ่มเจรจาสงบศึก
-      summary: ผู้แทนสหประชาชาติ เกาหลีเหนือ และจีน พบกันครั้งแรกที่แคซองเพื่อหารือการหยุดยิง อนุสรณ์สถานสงครามเกาหลีเล่าถึงสองปีถัดมาที่การเจรจาดำเนินควบคู่กับการรบ
+      summary: ผู้แทนสหประชาชาติ เกาหลีเหนือ และจีน พบกันครั้งแรกที่แคซองเพื่อหารือการหยุดยิง อนุสรณ์สถานสงครามเกาหลีเล่าถึงสองปีถัดมาที่การเจรจาดำเนินควบคู่กับการรบชิงเนินเขา
     id:
       title: Perundingan gencatan senjata dimulai
-      summary: Utusan PBB, Korea Utara, dan Tiongkok pertama kali duduk bersama di Gaeseong untuk menghentikan perang. Monumen Perang Korea menelusuri dua tahun berikutnya, ketika perundingan dan pertempuran berjalan bersamaan.
+      summary: Utusan PBB, Korea Utara, dan Tiongkok pertama kali duduk bersama di Gaeseong untuk membahas penghentian perang. Monumen Perang Korea menelusuri dua tahun berikutnya, ketika perundingan dan pertempuran memperebutkan bukit berjalan bersamaan.

@@ -21,10 +21,10 @@
       summary: 江华富近里这座由两块立石托起巨大盖石的青铜时代支石墓被指定为史迹。2000年，它与高敞、和顺的支石墓一同列入世界遗产。
     es:
       title: Se protege el gran dolmen de Ganghwa
-      summary: El dolmen de Bugeun-ri, una enorme losa de la Edad del Bronce sobre dos soportes, fue declarado Sitio Histórico. En 2000 entró en el Patrimonio Mundial con los de Gochang y Hwasun.
+      summary: El dolmen de Bugeun-ri, una enorme losa de la Edad del Bronce sobre dos lajas verticales, fue declarado Sitio Histórico. En 2000 entró en el Patrimonio Mundial con los de Gochang y Hwasun.
     pt:
       title: O grande dólmen de Ganghwa é protegido
-      summary: O dólmen de Bugeun-ri, enorme laje da Idade do Bronze sobre dois apoios, foi declarado Sítio Histórico. Em 2000, entrou no Patrimônio Mundial com os de Gochang e Hwasun.
+      summary: O dólmen de Bugeun-ri, enorme laje da Idade do Bronze sobre duas pedras verticais, foi declarado Sítio Histórico. Em 2000, entrou no Patrimônio Mundial com os de Gochang e Hwasun.
     vi:
       title: Mộ đá Ganghwa được xếp hạng
       summary: Mộ đá thời đồ đồng ở Bugeun-ri, với phiến nắp khổng lồ đặt trên hai tấm đá dựng, được xếp hạng di tích lịch sử. Năm 2000, mộ trở thành Di sản Thế giới cùng các mộ đá Gochang và Hwasun.

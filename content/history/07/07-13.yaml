@@ -21,10 +21,10 @@
       summary: 天旱之际，世宗的朝廷把虎头沉入汉江，想激起水中的龙来降雨。举行仪式的杨花津，是今天切头山崖下的旧渡口。
     es:
       title: Una cabeza de tigre para pedir lluvia
-      summary: Durante una sequía, la corte del rey Sejong hundió una cabeza de tigre en el río Han para despertar al dragón de la lluvia. El rito tuvo lugar en Yanghwajin, el embarcadero al pie del actual Jeoldusan.
+      summary: Durante una sequía, la corte del rey Sejong hundió una cabeza de tigre en el río Han para despertar al dragón de la lluvia. El rito tuvo lugar en Yanghwajin, el embarcadero al pie del risco hoy llamado Jeoldusan.
     pt:
       title: Uma cabeça de tigre para pedir chuva
-      summary: Durante uma seca, a corte do rei Sejong afundou uma cabeça de tigre no rio Han para despertar o dragão da chuva. O rito ocorreu em Yanghwajin, o cais ao pé do atual Jeoldusan.
+      summary: Durante uma seca, a corte do rei Sejong afundou uma cabeça de tigre no rio Han para despertar o dragão da chuva. O rito ocorreu em Yanghwajin, o cais de balsas ao pé do penhasco hoje chamado Jeoldusan.
     vi:
       title: Thả đầu hổ xuống sông cầu mưa
       summary: Gặp hạn hán, triều đình vua Sejong thả đầu hổ xuống sông Hán để đánh thức rồng làm mưa. Nghi lễ diễn ra ở Yanghwajin, bến đò dưới vách đá nay gọi là Jeoldusan.

@@ -15,22 +15,22 @@
       summary: The place where Gojong sacrificed to heaven and became emperor was given legal protection. The altar itself had been razed for a hotel in colonial times, but its octagonal shrine still stands among Seoul's towers.
     ja:
       title: 圜丘壇が史跡に
-      summary: 高宗が天を祀って皇帝に即位した圜丘壇が、史跡に指定されました。祭壇は植民地時代にホテル建設で壊されましたが、八角形の皇穹宇がビルの間に残っています。
+      summary: 高宗が天を祀って皇帝に即位した圜丘壇が、史跡に指定されました。祭壇は植民地時代にホテル建設で壊されましたが、八角形の皇穹宇がソウルのビルの間に残っています。
     zh-Hans:
       title: 圜丘坛列为史迹
-      summary: 高宗祭天称帝的圜丘坛被指定为史迹。祭坛在殖民时期因修建饭店而拆除，八角形的皇穹宇仍立在高楼之间。
+      summary: 高宗祭天称帝的圜丘坛被指定为史迹。祭坛在殖民时期因修建饭店而拆除，八角形的皇穹宇仍立在首尔的高楼之间。
     es:
       title: Hwangudan, declarado Sitio Histórico
-      summary: Se protegió el lugar donde Gojong hizo ofrendas al cielo y se proclamó emperador. El altar fue demolido en la época colonial para levantar un hotel, pero su santuario octogonal sigue entre los rascacielos.
+      summary: Se protegió el lugar donde Gojong hizo ofrendas al cielo y se proclamó emperador. El altar fue demolido en la época colonial para levantar un hotel, pero su santuario octogonal sigue entre los rascacielos de Seúl.
     pt:
       title: Hwangudan vira Sítio Histórico
-      summary: Foi protegido o lugar onde Gojong fez oferendas ao céu e se tornou imperador. O altar fora demolido no período colonial para dar lugar a um hotel, mas o santuário octogonal resiste entre os prédios.
+      summary: Foi protegido o lugar onde Gojong fez oferendas ao céu e se tornou imperador. O altar fora demolido no período colonial para dar lugar a um hotel, mas o santuário octogonal resiste entre os prédios de Seul.
     vi:
       title: Hwangudan thành di tích lịch sử
-      summary: Nơi vua Gojong tế trời và lên ngôi hoàng đế được xếp hạng bảo vệ. Đàn tế đã bị phá để xây khách sạn thời thuộc địa, nhưng điện thờ bát giác vẫn đứng giữa các cao ốc.
+      summary: Nơi vua Gojong tế trời và lên ngôi hoàng đế được xếp hạng bảo vệ. Đàn tế đã bị phá để xây khách sạn thời thuộc địa, nhưng điện thờ bát giác vẫn đứng giữa các cao ốc Seoul.
     th:
       title: ฮวันกูดันเป็นโบราณสถาน
-      summary: สถานที่ที่พระเจ้าโคจงบวงสรวงสวรรค์และขึ้นเป็นจักรพรรดิได้รับการคุ้มครอง แท่นบูชาถูกรื้อเพื่อสร้างโรงแรมในสมัยอาณานิคม แต่ศาลแปดเหลี่ยมยังตั้งอยู่ท่ามกลางตึกสูง
+      summary: สถานที่ที่พระเจ้าโคจงบวงสรวงสวรรค์และขึ้นเป็นจักรพรรดิได้รับการคุ้มครอง แท่นบูชาถูกรื้อเพื่อสร้างโรงแรมในสมัยอาณานิคม แต่ศาลแปดเหลี่ยมยังตั้งอยู่ท่ามกลางตึกสูงของกรุงโซล
     id:
       title: Hwangudan menjadi Situs Bersejarah
-      summary: Tempat Gojong memuja langit dan menjadi kaisar mendapat perlindungan hukum. Altarnya dibongkar untuk hotel pada masa kolonial, tetapi kuil segi delapannya masih berdiri di antara gedung tinggi.
+      summary: Tempat Gojong memuja langit dan menjadi kaisar mendapat perlindungan hukum. Altarnya dibongkar untuk hotel pada masa kolonial, tetapi kuil segi delapannya masih berdiri di antara gedung tinggi Seoul.

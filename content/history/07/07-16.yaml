@@ -20,13 +20,13 @@
       summary: 大韩帝国末代皇太子之子、留学美国的建筑师李玖在东京去世。他被安葬在南杨州洪陵与裕陵旁，靠近祖父高宗和父母。
     es:
       title: Muere Yi Gu, hijo del último príncipe heredero
-      summary: Yi Gu, arquitecto formado en Estados Unidos e hijo del último heredero del Imperio coreano, murió en Tokio. Fue enterrado cerca de sus padres y de su abuelo Gojong, en las tumbas reales de Namyangju.
+      summary: Yi Gu, arquitecto formado en Estados Unidos e hijo del último heredero del Imperio coreano, murió en Tokio. Fue enterrado cerca de sus padres y de su abuelo, el emperador Gojong, en las tumbas reales de Namyangju.
     pt:
       title: Morre Yi Gu, filho do último príncipe herdeiro
-      summary: Yi Gu, arquiteto formado nos Estados Unidos e filho do último herdeiro do Império Coreano, morreu em Tóquio. Foi sepultado perto dos pais e do avô Gojong, nos túmulos reais de Namyangju.
+      summary: Yi Gu, arquiteto formado nos Estados Unidos e filho do último herdeiro do Império Coreano, morreu em Tóquio. Foi sepultado perto dos pais e do avô, o imperador Gojong, nos túmulos reais de Namyangju.
     vi:
       title: Yi Gu, con hoàng thái tử cuối cùng, qua đời
-      summary: Yi Gu, kiến trúc sư học ở Mỹ và là con hoàng thái tử cuối cùng của Đế quốc Đại Hàn, mất tại Tokyo. Ông được chôn gần cha mẹ và ông nội Gojong ở khu lăng Namyangju.
+      summary: Yi Gu, kiến trúc sư học ở Mỹ và là con hoàng thái tử cuối cùng của Đế quốc Đại Hàn, mất tại Tokyo. Ông được chôn gần cha mẹ và ông nội là Hoàng đế Gojong ở khu lăng Namyangju.
     th:
       title: อีกู โอรสรัชทายาทองค์สุดท้าย สิ้นชีพ
       summary: อีกู สถาปนิกที่เรียนจบจากสหรัฐและโอรสของรัชทายาทองค์สุดท้ายแห่งจักรวรรดิเกาหลี สิ้นชีพที่โตเกียว ร่างของเขาฝังใกล้บิดามารดาและจักรพรรดิโคจงผู้เป็นปู่ ณ สุสานหลวงในนัมยังจู

@@ -11,7 +11,7 @@
       summary: 텔레비전을 예술의 재료로 바꾼 비디오 아트의 개척자 백남준이 서울에서 태어났습니다. 용인의 아트센터가 그를 기리고, 과천 국립현대미술관에는 화면 1,003대를 쌓은 그의 탑이 서 있습니다.
     en:
       title: Nam June Paik is born
-      summary: Nam June Paik, the pioneer of video art, was born in Seoul. An art center in Yongin is devoted to him, and his tower of 1,003 screens fills the heart of the national art museum in Gwacheon.
+      summary: Nam June Paik, the pioneer of video art, was born in Seoul. An art centre in Yongin is devoted to him, and his tower of 1,003 screens fills the heart of the national art museum in Gwacheon.
     ja:
       title: ナムジュン・パイク誕生
       summary: ビデオアートの開拓者ナムジュン・パイクがソウルで生まれました。龍仁にはその名を冠したアートセンターがあり、果川の国立現代美術館には1,003台の画面を積んだ塔が立っています。

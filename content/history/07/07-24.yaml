@@ -30,7 +30,7 @@
       summary: Cụm đá ngoài khơi Gyeongju được xếp hạng di tích với tư cách lăng vua Munmu của Silla. Tương truyền ông dặn táng mình dưới biển để hóa rồng giữ nước.
     th:
       title: ขึ้นทะเบียนสุสานกลางทะเลของพระเจ้ามุนมู
-      summary: กลุ่มโขดหินนอกฝั่งคยองจูได้รับการขึ้นทะเบียนในฐานะสุสานพระเจ้ามุนมูแห่งชิลลา เล่ากันว่าพระองค์ขอให้ฝังในทะเลเพื่อจะกลายเป็นมังกรปกป้องบ้านเมือง
+      summary: กลุ่มโขดหินนอกฝั่งคยองจูได้รับการขึ้นทะเบียนเป็นโบราณสถานในฐานะสุสานพระเจ้ามุนมูแห่งชิลลา เล่ากันว่าพระองค์ขอให้ฝังในทะเลเพื่อจะกลายเป็นมังกรปกป้องบ้านเมือง
     id:
       title: Makam laut Raja Munmu dilindungi
       summary: Gugusan karang di lepas pantai Gyeongju ditetapkan sebagai Situs Bersejarah makam Raja Munmu dari Silla. Konon ia minta dimakamkan di laut agar dapat menjaga negeri sebagai naga.

@@ -21,10 +21,10 @@
       summary: 安东河回村和庆州良洞村以韩国历史村落之名列入世界遗产。数百年前在此定居的家族，其后人至今仍住在瓦房和茅屋里。
     es:
       title: Hahoe y Yangdong, Patrimonio Mundial
-      summary: La Unesco inscribió Hahoe, en Andong, y Yangdong, en Gyeongju, como Aldeas Históricas de Corea. Los descendientes de sus clanes fundadores aún viven en casonas de teja y casas de paja.
+      summary: La Unesco inscribió Hahoe, en Andong, y Yangdong, en Gyeongju, como Aldeas Históricas de Corea. Los descendientes de los clanes que las fundaron hace siglos aún viven en casonas de teja y casas de paja.
     pt:
       title: Hahoe e Yangdong viram Patrimônio Mundial
-      summary: A Unesco inscreveu Hahoe, em Andong, e Yangdong, em Gyeongju, como Aldeias Históricas da Coreia. Descendentes dos clãs fundadores ainda vivem em seus casarões de telha e casas de palha.
+      summary: A Unesco inscreveu Hahoe, em Andong, e Yangdong, em Gyeongju, como Aldeias Históricas da Coreia. Descendentes dos clãs que as fundaram há séculos ainda vivem em seus casarões de telha e casas de palha.
     vi:
       title: Hahoe và Yangdong thành Di sản Thế giới
       summary: UNESCO ghi danh Hahoe ở Andong và Yangdong ở Gyeongju là các Làng lịch sử Hàn Quốc. Con cháu những dòng họ lập làng từ nhiều thế kỷ trước vẫn sống trong nhà ngói và nhà tranh.
@@ -33,4 +33,4 @@
       summary: ยูเนสโกขึ้นทะเบียนฮาฮเวในอันดงและยังดงในคยองจูเป็นหมู่บ้านประวัติศาสตร์เกาหลี ลูกหลานของตระกูลที่มาตั้งรกรากเมื่อหลายร้อยปีก่อนยังอาศัยในเรือนกระเบื้องและบ้านมุงฟาง
     id:
       title: Hahoe dan Yangdong menjadi Warisan Dunia
-      summary: UNESCO menetapkan Hahoe di Andong dan Yangdong di Gyeongju sebagai Desa Bersejarah Korea. Keturunan marga pendirinya masih tinggal di rumah-rumah bergenting dan beratap jerami.
+      summary: UNESCO menetapkan Hahoe di Andong dan Yangdong di Gyeongju sebagai Desa Bersejarah Korea. Keturunan marga yang mendirikannya berabad-abad lalu masih tinggal di rumah-rumah bergenting dan beratap jerami.

@@ -20,16 +20,16 @@
       summary: 日本强行解散大韩帝国军队，大队长朴昇焕自尽，士兵们重新拿起武器。他们在崇礼门一带与日军交战，许多幸存者加入了义兵。
     es:
       title: Combate en Namdaemun
-      summary: Cuando Japón disolvió el ejército coreano, el comandante Park Seung-hwan se quitó la vida y sus hombres tomaron los fusiles. Lucharon junto a la puerta Sungnyemun, y muchos supervivientes se unieron a la resistencia.
+      summary: Cuando Japón forzó a disolver el ejército coreano, el jefe de batallón Park Seung-hwan se quitó la vida y sus hombres tomaron los fusiles. Lucharon contra los japoneses junto a la puerta Sungnyemun, y muchos supervivientes se unieron a la resistencia armada.
     pt:
       title: Combate em Namdaemun
-      summary: Quando o Japão dissolveu o exército coreano, o comandante Park Seung-hwan tirou a própria vida e seus homens pegaram os fuzis. Lutaram junto ao portão Sungnyemun, e muitos sobreviventes aderiram à resistência.
+      summary: Quando o Japão forçou a dissolução do exército coreano, o comandante de batalhão Park Seung-hwan tirou a própria vida e seus homens pegaram os fuzis. Lutaram contra os japoneses junto ao portão Sungnyemun, e muitos sobreviventes aderiram à resistência armada.
     vi:
       title: Trận Namdaemun
-      summary: Khi Nhật ép giải tán quân đội Đại Hàn, tiểu đoàn trưởng Park Seung-hwan tuẫn tiết và binh sĩ cầm lại súng. Họ giao chiến quanh cổng Sungnyemun, nhiều người sống sót gia nhập nghĩa binh.
+      summary: Khi Nhật ép giải tán quân đội Đại Hàn, tiểu đoàn trưởng Park Seung-hwan tuẫn tiết và binh sĩ cầm lại súng. Họ giao chiến với quân Nhật quanh cổng Sungnyemun, nhiều người sống sót gia nhập nghĩa binh.
     th:
       title: การรบที่นัมแดมุน
-      summary: เมื่อญี่ปุ่นบังคับยุบกองทัพเกาหลี ผู้บังคับกองพันพักซึงฮวันปลิดชีพตนเองและทหารของเขาจับปืนขึ้นสู้ การรบเกิดรอบประตูซุงนเยมุน และผู้รอดชีวิตจำนวนมากเข้าร่วมกองกำลังต่อต้าน
+      summary: เมื่อญี่ปุ่นบังคับยุบกองทัพเกาหลี ผู้บังคับกองพันพักซึงฮวันปลิดชีพตนเองและทหารของเขาจับปืนขึ้นสู้ การรบกับทหารญี่ปุ่นเกิดรอบประตูซุงนเยมุน และผู้รอดชีวิตจำนวนมากเข้าร่วมกองกำลังต่อต้าน
     id:
       title: Pertempuran Namdaemun
-      summary: Saat Jepang membubarkan tentara Korea, komandan batalion Park Seung-hwan mengakhiri hidupnya dan anak buahnya mengangkat senjata. Mereka bertempur di sekitar Gerbang Sungnyemun, dan banyak yang selamat bergabung dengan perlawanan.
+      summary: Saat Jepang membubarkan paksa tentara Korea, komandan batalion Park Seung-hwan mengakhiri hidupnya dan anak buahnya mengangkat senjata. Mereka bertempur melawan tentara Jepang di sekitar Gerbang Sungnyemun, dan banyak yang selamat bergabung dengan perlawanan bersenjata.

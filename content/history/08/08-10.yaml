@@ -15,7 +15,7 @@
       summary: Naval officer Jeon Hoe-il returned from inspecting Ulleungdo and presented the court with a drawing of its terrain. Joseon, which forbade settlement there, went on sending such patrols to the island for nearly two centuries.
     ja:
       title: 鬱陵島の地図が献上される
-      summary: 鬱陵島を巡察した水軍の指揮官が、島の地形を描いた図を朝廷に提出しました。朝鮮は居住を禁じていたこの島に、その後も二百年近く巡察を送り続けました。
+      summary: 鬱陵島を巡察した水軍の指揮官、田会一が、島の地形を描いた図を朝廷に提出しました。朝鮮は居住を禁じていたこの島に、その後も二百年近く巡察を送り続けました。
     zh-Hans:
       title: 巡察官进呈郁陵岛地图
       summary: 水军将领田会一巡察郁陵岛归来，向朝廷进呈了岛上的地形图。朝鲜虽禁止百姓在岛上定居，此后近两百年间仍不断派人巡查。

@@ -15,22 +15,22 @@
       summary: Students emptied the national academy in protest after the personnel ministry ignored the candidates their school had recommended for office. Such walkouts from Seonggyungwan were an accepted form of dissent that even kings found hard to ignore.
     ja:
       title: 成均館の学生が一斉退去
-      summary: 成均館の推薦した人材が登用されなかったことに抗議し、学生たちが学舎を空にしました。こうした集団行動は、王でさえ無視しにくい意思表示の方法でした。
+      summary: 成均館の推薦した人材が登用されなかったことに抗議し、学生たちが学舎を空にしました。こうした集団行動は、王でさえ無視しにくい、当時認められていた抗議の方法でした。
     zh-Hans:
       title: 成均馆儒生空馆抗议
-      summary: 因朝廷没有任用成均馆推荐的人选，儒生们集体离校以示抗议。这种称为空馆的罢课，连国王也难以置之不理。
+      summary: 因吏曹没有任用成均馆推荐的人选，儒生们集体离校以示抗议。这种称为空馆的罢课是当时公认的抗议方式，连国王也难以置之不理。
     es:
       title: Los estudiantes abandonan Seonggyungwan
-      summary: Los alumnos vaciaron la academia nacional porque el ministerio ignoró a los candidatos que la escuela había recomendado. Estas huelgas de Seonggyungwan eran una protesta aceptada que ni los reyes podían desoír fácilmente.
+      summary: Los alumnos vaciaron la academia nacional porque el ministerio de personal ignoró a los candidatos que la escuela había recomendado para cargos públicos. Estas huelgas de Seonggyungwan eran una protesta aceptada que ni los reyes podían desoír fácilmente.
     pt:
       title: Estudantes abandonam Seonggyungwan
-      summary: Os alunos esvaziaram a academia nacional porque o ministério ignorou os candidatos recomendados pela escola. Essas greves de Seonggyungwan eram um protesto aceito que nem os reis ignoravam com facilidade.
+      summary: Os alunos esvaziaram a academia nacional porque o ministério de pessoal ignorou os candidatos a cargos públicos recomendados pela escola. Essas greves de Seonggyungwan eram um protesto aceito que nem os reis ignoravam com facilidade.
     vi:
       title: Nho sinh Seonggyungwan bãi khóa
-      summary: Nho sinh đồng loạt rời trường quốc học vì triều đình không bổ dụng người do trường tiến cử. Những cuộc bãi khóa như vậy ở Seonggyungwan là cách phản đối mà nhà vua cũng khó làm ngơ.
+      summary: Nho sinh đồng loạt rời trường quốc học vì Bộ Lại không bổ dụng người do trường tiến cử. Những cuộc bãi khóa như vậy ở Seonggyungwan là cách phản đối được thừa nhận mà nhà vua cũng khó làm ngơ.
     th:
       title: นักศึกษาซองคยุนกวานผละเรียน
-      summary: นักศึกษาพากันออกจากสำนักศึกษาหลวงเพื่อประท้วงที่ราชสำนักไม่แต่งตั้งผู้ที่สำนักเสนอชื่อ การผละเรียนเช่นนี้ของซองคยุนกวานเป็นวิธีคัดค้านที่แม้กษัตริย์ก็ยากจะเพิกเฉย
+      summary: นักศึกษาพากันออกจากสำนักศึกษาหลวงเพื่อประท้วงที่กระทรวงฝ่ายบุคคลไม่แต่งตั้งผู้ที่สำนักเสนอชื่อ การผละเรียนเช่นนี้ของซองคยุนกวานเป็นวิธีคัดค้านอันเป็นที่ยอมรับ ซึ่งแม้กษัตริย์ก็ยากจะเพิกเฉย
     id:
       title: Pelajar Seonggyungwan mogok
-      summary: Para pelajar mengosongkan akademi nasional karena kementerian mengabaikan calon pejabat usulan sekolah mereka. Aksi mogok di Seonggyungwan adalah bentuk protes yang diakui dan sulit diabaikan raja sekalipun.
+      summary: Para pelajar mengosongkan akademi nasional karena kementerian kepegawaian mengabaikan calon pejabat usulan sekolah mereka. Aksi mogok di Seonggyungwan adalah bentuk protes yang diakui dan sulit diabaikan raja sekalipun.

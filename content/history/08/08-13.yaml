@@ -15,22 +15,22 @@
       summary: General Yi Seong-gye took the throne in Gaegyeong, beginning a dynasty that would last more than five centuries. His portrait is enshrined at Gyeonggijeon in Jeonju, and his tomb is the oldest at Donggureung.
     ja:
       title: 朝鮮王朝の建国
-      summary: 李成桂が開京で即位し、五百年以上続く王朝を開きました。その肖像は全州の慶基殿に祀られ、陵は東九陵にあります。
+      summary: 将軍の李成桂が開京で即位し、五百年以上続く王朝を開きました。その肖像は全州の慶基殿に祀られ、陵は東九陵で最も古いものです。
     zh-Hans:
       title: 朝鲜王朝建立
-      summary: 李成桂在开京即位，开创了延续五百多年的王朝。他的御真供奉在全州庆基殿，陵墓位于东九陵。
+      summary: 将军李成桂在开京即位，开创了延续五百多年的王朝。他的御真供奉在全州庆基殿，陵墓则是东九陵中最古老的一座。
     es:
       title: Se funda la dinastía Joseon
-      summary: El general Yi Seong-gye subió al trono en Gaegyeong e inició una dinastía de más de cinco siglos. Su retrato se venera en Gyeonggijeon, en Jeonju, y su tumba está en Donggureung.
+      summary: El general Yi Seong-gye subió al trono en Gaegyeong e inició una dinastía de más de cinco siglos. Su retrato se venera en Gyeonggijeon, en Jeonju, y su tumba es la más antigua de Donggureung.
     pt:
       title: É fundada a dinastia Joseon
-      summary: O general Yi Seong-gye subiu ao trono em Gaegyeong e iniciou uma dinastia de mais de cinco séculos. Seu retrato é venerado em Gyeonggijeon, em Jeonju, e seu túmulo fica em Donggureung.
+      summary: O general Yi Seong-gye subiu ao trono em Gaegyeong e iniciou uma dinastia de mais de cinco séculos. Seu retrato é venerado em Gyeonggijeon, em Jeonju, e seu túmulo é o mais antigo de Donggureung.
     vi:
       title: Triều Joseon ra đời
-      summary: Tướng Yi Seong-gye lên ngôi ở Gaegyeong, mở ra triều đại kéo dài hơn năm thế kỷ. Chân dung ông được thờ tại Gyeonggijeon ở Jeonju, còn lăng ông nằm ở Donggureung.
+      summary: Tướng Yi Seong-gye lên ngôi ở Gaegyeong, mở ra triều đại kéo dài hơn năm thế kỷ. Chân dung ông được thờ tại Gyeonggijeon ở Jeonju, còn lăng ông là lăng cổ nhất ở Donggureung.
     th:
       title: สถาปนาราชวงศ์โชซอน
-      summary: แม่ทัพอีซองกเยขึ้นครองราชย์ที่แคกยอง เริ่มราชวงศ์ที่ยืนยาวกว่าห้าร้อยปี พระบรมสาทิสลักษณ์ประดิษฐานที่คยองกีจอนในชอนจู ส่วนสุสานอยู่ที่ทงกูรึง
+      summary: แม่ทัพอีซองกเยขึ้นครองราชย์ที่แคกยอง เริ่มราชวงศ์ที่ยืนยาวกว่าห้าร้อยปี พระบรมสาทิสลักษณ์ประดิษฐานที่คยองกีจอนในชอนจู ส่วนสุสานของพระองค์เก่าแก่ที่สุดในทงกูรึง
     id:
       title: Dinasti Joseon berdiri
-      summary: Jenderal Yi Seong-gye naik takhta di Gaegyeong, mengawali dinasti yang bertahan lebih dari lima abad. Potretnya disemayamkan di Gyeonggijeon, Jeonju, dan makamnya berada di Donggureung.
+      summary: Jenderal Yi Seong-gye naik takhta di Gaegyeong, mengawali dinasti yang bertahan lebih dari lima abad. Potretnya disemayamkan di Gyeonggijeon, Jeonju, dan makamnya adalah yang tertua di Donggureung.

@@ -15,25 +15,25 @@
       summary: Admiral Yi Sun-sin lured a Japanese fleet into open water and destroyed most of it with his crane-wing formation. The next year he moved his headquarters to Hansando, where Jeseungdang Hall now stands.
     ja:
       title: 閑山島海戦
-      summary: 李舜臣が日本の船団を広い海に誘い出し、鶴翼の陣で囲んで大勝しました。翌年には、今の制勝堂がある閑山島に本営を移しています。
+      summary: 李舜臣が日本の船団を広い海に誘い出し、鶴翼の陣で囲んでその大半を撃破しました。翌年には、今の制勝堂がある閑山島に本営を移しています。
     zh-Hans:
       title: 闲山岛大捷
-      summary: 李舜臣把日本船队诱至开阔海面，以鹤翼阵将其包围并大破之。次年，他把大本营迁到如今制胜堂所在的闲山岛。
+      summary: 李舜臣把日本船队诱至开阔海面，以鹤翼阵将其包围，击毁大半。次年，他把大本营迁到如今制胜堂所在的闲山岛。
     es:
       title: Batalla de Hansando
-      summary: El almirante Yi Sun-sin atrajo a una flota japonesa a mar abierto y la destrozó con su formación de alas de grulla. Al año siguiente instaló su cuartel en Hansando, donde hoy está Jeseungdang.
+      summary: El almirante Yi Sun-sin atrajo a una flota japonesa a mar abierto y destruyó la mayor parte con su formación de alas de grulla. Al año siguiente instaló su cuartel en Hansando, donde hoy está el pabellón Jeseungdang.
     pt:
       title: Batalha de Hansando
-      summary: O almirante Yi Sun-sin atraiu uma frota japonesa para mar aberto e a destroçou com a formação em asas de grou. No ano seguinte, instalou seu quartel em Hansando, onde hoje fica Jeseungdang.
+      summary: O almirante Yi Sun-sin atraiu uma frota japonesa para mar aberto e destruiu a maior parte dela com a formação em asas de grou. No ano seguinte, instalou seu quartel em Hansando, onde hoje fica o pavilhão Jeseungdang.
     vi:
       title: Đại thắng Hansando
-      summary: Đô đốc Yi Sun-sin nhử hạm đội Nhật ra biển rộng rồi đánh tan bằng thế trận cánh hạc. Năm sau, ông dời bản doanh về đảo Hansando, nơi nay có Jeseungdang.
+      summary: Đô đốc Yi Sun-sin nhử hạm đội Nhật ra biển rộng rồi tiêu diệt phần lớn bằng thế trận cánh hạc. Năm sau, ông dời bản doanh về đảo Hansando, nơi nay có Jeseungdang.
     th:
       title: ยุทธนาวีฮันซันโด
-      summary: แม่ทัพเรืออีซุนชินล่อกองเรือญี่ปุ่นออกทะเลเปิดแล้วทำลายด้วยกระบวนปีกกระเรียน ปีถัดมาเขาย้ายกองบัญชาการไปเกาะฮันซันโด ซึ่งปัจจุบันเป็นที่ตั้งเชซึงดัง
+      summary: แม่ทัพเรืออีซุนชินล่อกองเรือญี่ปุ่นออกทะเลเปิดแล้วทำลายเรือส่วนใหญ่ด้วยกระบวนปีกกระเรียน ปีถัดมาเขาย้ายกองบัญชาการไปเกาะฮันซันโด ซึ่งปัจจุบันเป็นที่ตั้งเชซึงดัง
     id:
       title: Pertempuran Hansando
-      summary: Laksamana Yi Sun-sin memancing armada Jepang ke laut terbuka dan menghancurkannya dengan formasi sayap bangau. Tahun berikutnya ia memindahkan markas ke Hansando, tempat Jeseungdang kini berdiri.
+      summary: Laksamana Yi Sun-sin memancing armada Jepang ke laut terbuka dan menghancurkan sebagian besarnya dengan formasi sayap bangau. Tahun berikutnya ia memindahkan markas ke Hansando, tempat Jeseungdang kini berdiri.
 - id: 1434-self-striking-water-clock
   year: 1434
   calendar: gregorian
@@ -57,10 +57,10 @@
       summary: 蒋英实制作的水钟自击漏开始用作国家标准计时器。它设在景福宫庆会楼南侧，靠滚珠带动木偶敲钟、击鼓、鸣钲。
     es:
       title: Arranca el reloj de agua automático
-      summary: El reloj de agua de Jang Yeong-sil empezó a dar la hora oficial del reino. Instalado junto a Gyeonghoeru, en el Palacio Gyeongbokgung, usaba bolas rodantes para que unas figuras tocaran campana, tambor y gong.
+      summary: El reloj de agua de Jang Yeong-sil empezó a dar la hora oficial del reino. Instalado al sur del pabellón Gyeonghoeru, en el Palacio Gyeongbokgung, usaba bolas rodantes para que unas figuras de madera tocaran campana, tambor y gong.
     pt:
       title: O relógio de água automático entra em uso
-      summary: O relógio de água de Jang Yeong-sil passou a dar a hora oficial do reino. Instalado junto a Gyeonghoeru, no Palácio Gyeongbokgung, usava esferas para fazer bonecos tocarem sino, tambor e gongo.
+      summary: O relógio de água de Jang Yeong-sil passou a dar a hora oficial do reino. Instalado ao sul do pavilhão Gyeonghoeru, no Palácio Gyeongbokgung, usava esferas rolantes para fazer bonecos de madeira tocarem sino, tambor e gongo.
     vi:
       title: Đồng hồ nước tự điểm giờ hoạt động
       summary: Đồng hồ nước của Jang Yeong-sil trở thành chuẩn giờ của vương quốc. Đặt phía nam lầu Gyeonghoeru trong Cung điện Gyeongbokgung, nó dùng bi lăn để tượng gỗ đánh chuông, trống và chiêng.

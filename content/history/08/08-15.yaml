@@ -20,19 +20,19 @@
       summary: 日本宣布投降，长达三十五年的殖民统治结束。第二天，西大门刑务所的大门打开，获释的独立运动人士走进欢呼的人群。
     es:
       title: Liberación de Corea
-      summary: Japón anunció su rendición y terminaron treinta y cinco años de dominio colonial. Al día siguiente se abrió la prisión de Seodaemun, y los independentistas presos salieron entre vítores.
+      summary: Japón anunció su rendición y terminaron treinta y cinco años de dominio colonial sobre Corea. Al día siguiente se abrió la prisión de Seodaemun, y los independentistas presos salieron entre vítores.
     pt:
       title: Libertação da Coreia
-      summary: O Japão anunciou a rendição, encerrando trinta e cinco anos de domínio colonial. No dia seguinte, a prisão de Seodaemun se abriu, e os independentistas presos saíram sob aclamação.
+      summary: O Japão anunciou a rendição, encerrando trinta e cinco anos de domínio colonial sobre a Coreia. No dia seguinte, a prisão de Seodaemun se abriu, e os independentistas presos saíram sob aclamação.
     vi:
       title: Hàn Quốc được giải phóng
-      summary: Nhật Bản tuyên bố đầu hàng, chấm dứt ba mươi lăm năm đô hộ. Hôm sau, cổng nhà tù Seodaemun mở ra và các nhà hoạt động độc lập bước vào giữa biển người reo hò.
+      summary: Nhật Bản tuyên bố đầu hàng, chấm dứt ba mươi lăm năm đô hộ Hàn Quốc. Hôm sau, cổng nhà tù Seodaemun mở ra và các nhà hoạt động độc lập bước vào giữa biển người reo hò.
     th:
       title: เกาหลีได้รับอิสรภาพ
-      summary: ญี่ปุ่นประกาศยอมแพ้ การปกครองอาณานิคมสามสิบห้าปีจึงสิ้นสุด วันรุ่งขึ้นประตูเรือนจำซอแดมุนเปิดออก และนักสู้เพื่อเอกราชเดินออกมาท่ามกลางเสียงโห่ร้อง
+      summary: ญี่ปุ่นประกาศยอมแพ้ การปกครองเกาหลีเป็นอาณานิคมนานสามสิบห้าปีจึงสิ้นสุด วันรุ่งขึ้นประตูเรือนจำซอแดมุนเปิดออก และนักสู้เพื่อเอกราชเดินออกมาท่ามกลางเสียงโห่ร้อง
     id:
       title: Korea merdeka
-      summary: Jepang mengumumkan menyerah, mengakhiri tiga puluh lima tahun penjajahan. Keesokan harinya gerbang Penjara Seodaemun dibuka, dan para pejuang kemerdekaan keluar disambut sorak massa.
+      summary: Jepang menyatakan menyerah, mengakhiri tiga puluh lima tahun penjajahan atas Korea. Keesokan harinya gerbang Penjara Seodaemun dibuka, dan para pejuang kemerdekaan keluar disambut sorak massa.
 - id: 1948-government-established
   year: 1948
   calendar: gregorian
@@ -55,19 +55,19 @@
       summary: 光复三周年之际，李承晚总统在首尔中央厅前宣告政府成立。街对面的大韩民国历史博物馆展示了从首次选举到这一天的历程。
     es:
       title: Nace el Gobierno de la República de Corea
-      summary: Tres años después de la liberación, Syngman Rhee proclamó el nuevo Gobierno ante el antiguo Capitolio de Seúl. Enfrente, el Museo Nacional de Historia Contemporánea muestra el camino desde las primeras elecciones.
+      summary: Tres años después de la liberación, el presidente Syngman Rhee proclamó el nuevo Gobierno ante el antiguo Capitolio de Seúl. Enfrente, el Museo Nacional de Historia Contemporánea muestra el camino desde las primeras elecciones hasta aquel día.
     pt:
       title: Nasce o governo da República da Coreia
-      summary: Três anos após a libertação, Syngman Rhee proclamou o novo governo diante do antigo Capitólio de Seul. Do outro lado da rua, o Museu Nacional de História Contemporânea mostra o caminho desde a primeira eleição.
+      summary: Três anos após a libertação, o presidente Syngman Rhee proclamou o novo governo diante do antigo Capitólio de Seul. Do outro lado da rua, o Museu Nacional de História Contemporânea mostra o caminho desde a primeira eleição até aquele dia.
     vi:
       title: Thành lập chính phủ Đại Hàn Dân Quốc
-      summary: Ba năm sau giải phóng, Tổng thống Syngman Rhee tuyên bố lập chính phủ trước tòa nhà chính quyền cũ ở Seoul. Bên kia đường, Bảo tàng Lịch sử Đương đại giới thiệu chặng đường từ cuộc bầu cử đầu tiên.
+      summary: Ba năm sau giải phóng, Tổng thống Syngman Rhee tuyên bố lập chính phủ trước tòa nhà chính quyền cũ ở Seoul. Bên kia đường, Bảo tàng Lịch sử Đương đại giới thiệu chặng đường từ cuộc bầu cử đầu tiên đến ngày ấy.
     th:
       title: จัดตั้งรัฐบาลสาธารณรัฐเกาหลี
-      summary: สามปีหลังได้อิสรภาพ ประธานาธิบดีอีซึงมันประกาศตั้งรัฐบาลหน้าอาคารรัฐบาลกลางเดิมในโซล พิพิธภัณฑ์ประวัติศาสตร์ร่วมสมัยฝั่งตรงข้ามเล่าเส้นทางนับจากการเลือกตั้งครั้งแรก
+      summary: สามปีหลังได้อิสรภาพ ประธานาธิบดีอีซึงมันประกาศตั้งรัฐบาลหน้าอาคารรัฐบาลกลางเดิมในโซล พิพิธภัณฑ์ประวัติศาสตร์ร่วมสมัยฝั่งตรงข้ามเล่าเส้นทางนับจากการเลือกตั้งครั้งแรกจนถึงวันนั้น
     id:
       title: Pemerintah Republik Korea berdiri
-      summary: Tiga tahun setelah merdeka, Presiden Syngman Rhee memaklumkan pemerintahan baru di depan bekas Gedung Kapitol Seoul. Di seberang jalan, Museum Nasional Sejarah Kontemporer menampilkan perjalanan sejak pemilu pertama.
+      summary: Tiga tahun setelah merdeka, Presiden Syngman Rhee memaklumkan pemerintahan baru di depan bekas Gedung Kapitol Seoul. Di seberang jalan, Museum Nasional Sejarah Kontemporer menampilkan perjalanan sejak pemilu pertama hingga hari itu.
 - id: 1987-independence-hall-opens
   year: 1987
   calendar: gregorian
@@ -93,7 +93,7 @@
       summary: El Salón de la Independencia, costeado con donativos de todo el país, abrió en Cheonan. La campaña para reunir la memoria independentista surgió cinco años antes, durante una polémica por los manuales de historia japoneses.
     pt:
       title: Abre o Salão da Independência
-      summary: O Salão da Independência, erguido com doações de todo o país, abriu em Cheonan. A campanha para reunir a memória independentista surgira cinco anos antes, numa polêmica sobre livros didáticos japoneses.
+      summary: O Salão da Independência, erguido com doações de todo o país, abriu em Cheonan. A campanha para reunir a memória independentista surgira cinco anos antes, numa polêmica sobre livros didáticos de história japoneses.
     vi:
       title: Khánh thành Nhà kỷ niệm Độc lập
       summary: Nhà kỷ niệm Độc lập, xây bằng tiền quyên góp toàn dân, mở cửa ở Cheonan. Cuộc vận động sưu tập tư liệu độc lập khởi đầu năm năm trước, từ tranh cãi về sách giáo khoa lịch sử Nhật.

@@ -21,10 +21,10 @@
       summary: 世宗安葬了昭宪王后，并在陵中为自己预留了墓室。这座英陵是朝鲜王陵中第一座合葬陵，1469年迁至骊州。
     es:
       title: El rey Sejong entierra a su reina
-      summary: La reina Soheon fue sepultada en una tumba donde Sejong reservó otra cámara para sí. Yeongneung, la primera de Joseon con ambos esposos bajo un túmulo, se trasladó a Yeoju en 1469.
+      summary: La reina Soheon fue sepultada en una tumba donde el rey Sejong reservó otra cámara para sí. Yeongneung, la primera tumba real de Joseon con ambos esposos bajo un túmulo, se trasladó a Yeoju en 1469.
     pt:
       title: O rei Sejong sepulta sua rainha
-      summary: A rainha Soheon foi sepultada num túmulo onde Sejong reservou outra câmara para si. Yeongneung, o primeiro de Joseon com o casal sob um só monte, foi levado para Yeoju em 1469.
+      summary: A rainha Soheon foi sepultada num túmulo onde o rei Sejong reservou outra câmara para si. Yeongneung, o primeiro túmulo real de Joseon com o casal sob um só monte, foi levado para Yeoju em 1469.
     vi:
       title: Vua Sejong an táng vương hậu
       summary: Vương hậu Soheon được an táng trong lăng mà vua Sejong đã dành sẵn một gian cho mình. Yeongneung, lăng hợp táng đầu tiên của Joseon, được dời về Yeoju năm 1469.
@@ -33,4 +33,4 @@
       summary: พระมเหสีโซฮอนได้รับการฝังในสุสานที่พระเจ้าเซจงเตรียมอีกห้องไว้ให้พระองค์เอง ยองนึงเป็นสุสานหลวงฝังร่วมแห่งแรกของโชซอน และย้ายไปยอจูใน ค.ศ. 1469
     id:
       title: Raja Sejong memakamkan permaisurinya
-      summary: Ratu Soheon dimakamkan di tempat Sejong menyiapkan satu bilik lagi untuk dirinya. Yeongneung, makam Joseon pertama dengan pasangan dalam satu gundukan, dipindahkan ke Yeoju pada 1469.
+      summary: Ratu Soheon dimakamkan di tempat Raja Sejong menyiapkan satu bilik lagi untuk dirinya. Yeongneung, makam kerajaan Joseon pertama dengan pasangan dalam satu gundukan, dipindahkan ke Yeoju pada 1469.

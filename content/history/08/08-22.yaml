@@ -20,16 +20,16 @@
       summary: 在日军戒备首尔之际，总理大臣李完用与统监寺内正毅签署了合并条约。当天，大韩帝国最后一次御前会议在昌德宫兴福轩举行。
     es:
       title: Se firma el tratado de anexión
-      summary: Con tropas japonesas en alerta en Seúl, el primer ministro Yi Wan-yong y el residente general Terauchi firmaron la anexión. El último consejo imperial se reunió ese día en Heungbokheon, en el Palacio Changdeokgung.
+      summary: Con tropas japonesas en alerta en Seúl, el primer ministro Yi Wan-yong y el residente general Terauchi firmaron el tratado de anexión de Corea. El último consejo imperial se reunió ese día en Heungbokheon, una pequeña sala del Palacio Changdeokgung.
     pt:
       title: O tratado de anexação é assinado
-      summary: Com tropas japonesas de prontidão em Seul, o primeiro-ministro Yi Wan-yong e o residente-geral Terauchi assinaram a anexação. O último conselho imperial reuniu-se nesse dia em Heungbokheon, no Palácio Changdeokgung.
+      summary: Com tropas japonesas de prontidão em Seul, o primeiro-ministro Yi Wan-yong e o residente-geral Terauchi assinaram o tratado de anexação da Coreia. O último conselho imperial reuniu-se nesse dia em Heungbokheon, um pequeno salão do Palácio Changdeokgung.
     vi:
       title: Ký hiệp ước sáp nhập
-      summary: Giữa lúc quân Nhật canh phòng Seoul, Thủ tướng Yi Wan-yong và Thống giám Terauchi ký hiệp ước sáp nhập. Phiên ngự tiền cuối cùng họp hôm ấy tại Heungbokheon trong Cung điện Changdeokgung.
+      summary: Giữa lúc quân Nhật canh phòng Seoul, Thủ tướng Yi Wan-yong và Thống giám Terauchi ký hiệp ước sáp nhập Hàn Quốc. Phiên ngự tiền cuối cùng của đế quốc họp hôm ấy tại Heungbokheon, một gian điện nhỏ trong Cung điện Changdeokgung.
     th:
       title: ลงนามสนธิสัญญาผนวกเกาหลี
       summary: ขณะทหารญี่ปุ่นคุมเข้มกรุงโซล นายกรัฐมนตรีอีวันยงและผู้ตรวจราชการใหญ่เทราอูจิลงนามผนวกเกาหลี การประชุมหน้าพระที่นั่งครั้งสุดท้ายจัดขึ้นวันนั้นที่ฮึงบกฮอนในพระราชวังชังด็อกกุง
     id:
       title: Perjanjian aneksasi diteken
-      summary: Di tengah siaga pasukan Jepang di Seoul, Perdana Menteri Yi Wan-yong dan Residen Jenderal Terauchi meneken aneksasi Korea. Sidang kekaisaran terakhir digelar hari itu di Heungbokheon, Istana Changdeokgung.
+      summary: Di tengah siaga pasukan Jepang di Seoul, Perdana Menteri Yi Wan-yong dan Residen Jenderal Terauchi meneken perjanjian aneksasi Korea. Sidang kekaisaran terakhir digelar hari itu di Heungbokheon, balai kecil di Istana Changdeokgung.

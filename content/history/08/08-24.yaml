@@ -12,7 +12,7 @@
       summary: '1594년에 만든 이순신의 긴 칼 두 자루가 국보로 지정되었습니다. 길이가 2미터에 가깝고 칼날에 장군의 시구가 새겨진 이 칼은 아산 현충사에 보관되어 있습니다.'
     en:
       title: Admiral Yi's swords become a National Treasure
-      summary: A pair of long swords made for Yi Sun-sin in 1594 received the country's highest heritage designation. Nearly two meters long and engraved with his own verses, they are kept at Hyeonchungsa Shrine in Asan.
+      summary: A pair of long swords made for Yi Sun-sin in 1594 received the country's highest heritage designation. Nearly two metres long and engraved with his own verses, they are kept at Hyeonchungsa Shrine in Asan.
     ja:
       title: 李舜臣の長剣が国宝に
       summary: '1594年に作られた李舜臣の長剣二振りが国宝に指定されました。長さは二メートル近く、刀身に自作の詩句が刻まれ、牙山の顕忠祠に保管されています。'

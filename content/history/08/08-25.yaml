@@ -14,22 +14,22 @@
       summary: The Dong-A Ilbo printed marathon champion Sohn Kee-chung's podium photograph with the Japanese flag removed, bringing arrests and a publishing ban. The Sohn Kee-chung Memorial Hall tells the story behind the picture.
     ja:
       title: 日章旗抹消事件
-      summary: 東亜日報がマラソン優勝者、孫基禎の写真から胸の日の丸を消して掲載し、記者の逮捕と発行停止を招きました。写真をめぐる経緯は孫基禎記念館で紹介されています。
+      summary: 東亜日報がマラソン優勝者、孫基禎の表彰台の写真から胸の日の丸を消して掲載し、記者の逮捕と発行停止を招きました。写真をめぐる経緯は孫基禎記念館で紹介されています。
     zh-Hans:
       title: 抹去日章旗事件
       summary: '《东亚日报》刊登马拉松冠军孙基祯的领奖照片时抹去了胸前的日本国旗，结果记者被捕，报纸停刊。孙基祯纪念馆介绍了这张照片背后的故事。'
     es:
       title: Un diario borra la bandera japonesa
-      summary: El Dong-A Ilbo publicó la foto del campeón Sohn Kee-chung sin la bandera japonesa del pecho, lo que trajo detenciones y su suspensión. El Memorial de Sohn Kee-chung cuenta la historia de esa imagen.
+      summary: El Dong-A Ilbo publicó la foto del campeón de maratón Sohn Kee-chung en el podio sin la bandera japonesa del pecho, lo que trajo detenciones y su suspensión. El Memorial de Sohn Kee-chung cuenta la historia de esa imagen.
     pt:
       title: Um jornal apaga a bandeira japonesa
-      summary: O Dong-A Ilbo publicou a foto do campeão Sohn Kee-chung sem a bandeira japonesa no peito, o que trouxe prisões e sua suspensão. O Memorial Sohn Kee-chung conta a história da imagem.
+      summary: O Dong-A Ilbo publicou a foto do campeão da maratona Sohn Kee-chung no pódio sem a bandeira japonesa no peito, o que trouxe prisões e sua suspensão. O Memorial Sohn Kee-chung conta a história da imagem.
     vi:
       title: Tờ báo xóa cờ Nhật trên ảnh
-      summary: Báo Dong-A Ilbo đăng ảnh nhà vô địch Sohn Kee-chung đã xóa cờ Nhật trên ngực, khiến phóng viên bị bắt và báo bị đình bản. Nhà tưởng niệm Sohn Kee-chung kể câu chuyện của bức ảnh.
+      summary: Báo Dong-A Ilbo đăng ảnh nhà vô địch marathon Sohn Kee-chung trên bục nhận giải đã xóa cờ Nhật trên ngực, khiến phóng viên bị bắt và báo bị đình bản. Nhà tưởng niệm Sohn Kee-chung kể câu chuyện của bức ảnh.
     th:
       title: หนังสือพิมพ์ลบธงญี่ปุ่น
-      summary: หนังสือพิมพ์ทงอาอิลโบลงภาพแชมป์มาราธอนซนคีจองโดยลบธงญี่ปุ่นบนอก ทำให้นักข่าวถูกจับและถูกสั่งพักพิมพ์ หอรำลึกซนคีจองเล่าเบื้องหลังของภาพนี้
+      summary: หนังสือพิมพ์ทงอาอิลโบลงภาพแชมป์มาราธอนซนคีจองบนแท่นรับรางวัลโดยลบธงญี่ปุ่นบนอก ทำให้นักข่าวถูกจับและถูกสั่งพักพิมพ์ หอรำลึกซนคีจองเล่าเบื้องหลังของภาพนี้
     id:
       title: Surat kabar menghapus bendera Jepang
-      summary: Dong-A Ilbo memuat foto juara maraton Sohn Kee-chung tanpa bendera Jepang di dadanya, sehingga wartawannya ditangkap dan korannya dibredel. Gedung Peringatan Sohn Kee-chung mengisahkan foto itu.
+      summary: Dong-A Ilbo memuat foto juara maraton Sohn Kee-chung di podium tanpa bendera Jepang di dadanya, sehingga wartawannya ditangkap dan korannya dibredel. Gedung Peringatan Sohn Kee-chung mengisahkan foto itu.

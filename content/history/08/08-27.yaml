@@ -20,10 +20,10 @@
       summary: 父亲被迫退位后，纯宗举行大典，成为大韩帝国第二位也是最后一位皇帝。举行仪式的德寿宫西式建筑惇德殿经重建，于2023年开放。
     es:
       title: Entronización del último emperador
-      summary: Tras la abdicación forzada de su padre, Sunjong fue investido segundo y último emperador de Corea. La ceremonia se celebró en Dondeokjeon, edificio occidental del Palacio Deoksugung, reconstruido y reabierto en 2023.
+      summary: Tras la abdicación forzada de su padre, Sunjong fue investido segundo y último emperador de Corea. La ceremonia se celebró en Dondeokjeon, edificio de estilo occidental del Palacio Deoksugung, reconstruido y reabierto en 2023.
     pt:
       title: O último imperador é entronizado
-      summary: Após a abdicação forçada do pai, Sunjong tornou-se o segundo e último imperador da Coreia. A cerimônia ocorreu em Dondeokjeon, edifício ocidental do Palácio Deoksugung, reconstruído e reaberto em 2023.
+      summary: Após a abdicação forçada do pai, Sunjong tornou-se o segundo e último imperador da Coreia. A cerimônia ocorreu em Dondeokjeon, edifício de estilo ocidental do Palácio Deoksugung, reconstruído e reaberto em 2023.
     vi:
       title: Hoàng đế cuối cùng đăng quang
       summary: Sau khi cha bị ép thoái vị, Sunjong trở thành hoàng đế thứ hai và cuối cùng của Đại Hàn. Lễ diễn ra ở Dondeokjeon, tòa nhà kiểu Tây trong Cung điện Deoksugung, được dựng lại và mở cửa năm 2023.

@@ -12,7 +12,7 @@
       summary: 임오군란의 뒷수습으로 조선은 일본에 배상금을 물고 공사관 경비병의 주둔을 허용했습니다. 조약을 맺은 작은 포구 제물포는 이듬해 개항하여 지금의 인천 개항장 거리로 자랐습니다.
     en:
       title: Treaty of Jemulpo
-      summary: After a soldiers' mutiny in Seoul, Joseon agreed to pay Japan damages and let its troops guard the legation. Jemulpo, the small harbor where they signed, opened to trade the next year and became Incheon's port quarter.
+      summary: After a soldiers' mutiny in Seoul, Joseon agreed to pay Japan damages and let its troops guard the legation. Jemulpo, the small harbour where they signed, opened to trade the next year and became Incheon's port quarter.
     ja:
       title: 済物浦条約
       summary: 壬午軍乱の後始末として、朝鮮は日本への賠償と公使館警備兵の駐留を認めました。調印の地の済物浦は翌年開港し、今の仁川開港場通りへと発展しました。
@@ -33,4 +33,4 @@
       summary: หลังทหารก่อกบฏในโซล โชซอนยอมชดใช้ให้ญี่ปุ่นและให้ทหารญี่ปุ่นเฝ้าสถานทูต ท่าเรือเล็กเชมุลโพที่ใช้ลงนามเปิดค้าขายในปีถัดมาและกลายเป็นย่านเมืองท่าอินชอน
     id:
       title: Perjanjian Jemulpo
-      summary: Setelah pemberontakan tentara di Seoul, Joseon setuju membayar ganti rugi dan menerima pasukan penjaga legasi Jepang. Jemulpo, bandar kecil tempat penandatanganan, dibuka setahun kemudian dan menjadi kawasan pelabuhan Incheon.
+      summary: Setelah pemberontakan tentara di Seoul, Joseon setuju membayar ganti rugi dan menerima pasukan penjaga legasi Jepang. Jemulpo, bandar kecil tempat penandatanganan, dibuka untuk perdagangan setahun kemudian dan menjadi kawasan pelabuhan Incheon.

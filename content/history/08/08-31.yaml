@@ -21,10 +21,10 @@
       summary: 正祖决定把思悼世子迁葬到水原的吉地，即今天的隆陵。原有的城邑因此搬迁，后来环绕新城筑起了华城。
     es:
       title: Jeongjo decide trasladar la tumba de su padre
-      summary: El rey Jeongjo resolvió llevar los restos de Sado a una colina propicia de Suwon, hoy Yungneung. La villa se mudó para hacer sitio, y la fortaleza Hwaseong rodeó después la nueva ciudad.
+      summary: El rey Jeongjo resolvió llevar los restos del príncipe Sado a una colina propicia de Suwon, hoy Yungneung. La villa se mudó para hacer sitio, y la fortaleza Hwaseong rodeó después la nueva ciudad.
     pt:
       title: Jeongjo decide mudar o túmulo do pai
-      summary: O rei Jeongjo resolveu levar os restos de Sado para uma colina auspiciosa de Suwon, hoje Yungneung. A vila foi transferida para abrir espaço, e a fortaleza Hwaseong cercou depois a nova cidade.
+      summary: O rei Jeongjo resolveu levar os restos do príncipe Sado para uma colina auspiciosa de Suwon, hoje Yungneung. A vila foi transferida para abrir espaço, e a fortaleza Hwaseong cercou depois a nova cidade.
     vi:
       title: Jeongjo quyết định dời mộ cha
       summary: Vua Jeongjo quyết cải táng thế tử Sado về đất lành ở Suwon, nay là Yungneung. Trấn lỵ tại đó phải dời đi, và thành Hwaseong về sau được xây quanh đô thị mới.
@@ -33,4 +33,4 @@
       summary: พระเจ้าชองโจให้ย้ายพระศพองค์ชายซาโดไปยังเนินมงคลในซูวอน คือยุงนึงในปัจจุบัน เมืองเดิมต้องย้ายออก และต่อมาป้อมฮวาซองก็สร้างล้อมเมืองใหม่
     id:
       title: Jeongjo memutuskan memindahkan makam ayahnya
-      summary: Raja Jeongjo memutuskan memakamkan ulang Sado di bukit bertuah di Suwon, kini Yungneung. Kota di sana dipindahkan, dan Benteng Hwaseong kelak dibangun mengelilingi kota barunya.
+      summary: Raja Jeongjo memutuskan memakamkan ulang Pangeran Sado di bukit bertuah di Suwon, kini Yungneung. Kota di sana dipindahkan, dan Benteng Hwaseong kelak dibangun mengelilingi kota barunya.

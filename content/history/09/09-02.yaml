@@ -20,16 +20,16 @@
       summary: 年过六旬的姜宇奎向刚到任的日本总督投掷炸弹，总督无恙，周围有人伤亡。他次年被处死，铜像立在事发地旧首尔站前。
     es:
       title: Kang U-gyu ataca al nuevo gobernador general
-      summary: El sexagenario Kang U-gyu lanzó una bomba al nuevo gobernador japonés, que salió ileso, aunque hubo víctimas alrededor. Ejecutado al año siguiente, tiene una estatua en el lugar, ante la antigua estación de Seúl.
+      summary: El activista sexagenario Kang U-gyu lanzó una bomba al nuevo gobernador general japonés, que salió ileso, aunque hubo víctimas alrededor. Ejecutado al año siguiente, tiene una estatua en el lugar, ante la antigua estación de Seúl.
     pt:
       title: Kang U-gyu ataca o novo governador-geral
-      summary: O sexagenário Kang U-gyu lançou uma bomba contra o novo governador japonês, que saiu ileso, mas houve vítimas ao redor. Executado no ano seguinte, tem uma estátua no local, diante da antiga estação de Seul.
+      summary: O ativista sexagenário Kang U-gyu lançou uma bomba contra o novo governador-geral japonês, que saiu ileso, mas houve vítimas ao redor. Executado no ano seguinte, tem uma estátua no local, diante da antiga estação de Seul.
     vi:
       title: Kang U-gyu ném bom tân toàn quyền
-      summary: Kang U-gyu, ngoài sáu mươi tuổi, ném bom vào viên toàn quyền Nhật mới đến nhưng chỉ gây thương vong xung quanh. Ông bị hành quyết năm sau, và tượng ông đứng tại hiện trường trước ga Seoul cũ.
+      summary: Kang U-gyu, nhà hoạt động ngoài sáu mươi tuổi, ném bom vào viên toàn quyền Nhật mới đến nhưng không trúng, chỉ gây thương vong xung quanh. Ông bị hành quyết năm sau, và tượng ông đứng tại hiện trường trước ga Seoul cũ.
     th:
       title: คังอูกยูขว้างระเบิดใส่ข้าหลวงใหญ่
-      summary: คังอูกยูวัยหกสิบเศษขว้างระเบิดใส่ข้าหลวงใหญ่ญี่ปุ่นคนใหม่ ซึ่งรอดมาได้ แต่คนรอบข้างบาดเจ็บล้มตาย เขาถูกประหารในปีถัดมา และมีรูปปั้นอยู่ที่เกิดเหตุหน้าสถานีโซลเดิม
+      summary: คังอูกยู นักเคลื่อนไหววัยหกสิบเศษขว้างระเบิดใส่ข้าหลวงใหญ่ญี่ปุ่นคนใหม่ ซึ่งรอดมาได้ แต่คนรอบข้างบาดเจ็บล้มตาย เขาถูกประหารในปีถัดมา และมีรูปปั้นอยู่ที่เกิดเหตุหน้าสถานีโซลเดิม
     id:
       title: Kang U-gyu menyerang gubernur jenderal baru
-      summary: Kang U-gyu, pejuang berusia enam puluhan, melempar bom ke gubernur jenderal Jepang yang baru tiba; sasarannya selamat, tetapi jatuh korban di sekitarnya. Ia dieksekusi setahun kemudian, dan patungnya berdiri di depan Stasiun Seoul lama.
+      summary: Kang U-gyu, pejuang berusia enam puluhan, melempar bom ke gubernur jenderal Jepang yang baru tiba; sasarannya selamat, tetapi jatuh korban di sekitarnya. Ia dieksekusi setahun kemudian, dan patungnya berdiri di lokasi kejadian, di depan Stasiun Seoul lama.

@@ -51,22 +51,22 @@
       summary: UNESCO registered Jikji, the oldest surviving book printed with movable metal type. The only copy is in Paris, but the Cheongju Early Printing Museum stands at the temple site where it was made in 1377.
     ja:
       title: 直指が世界の記憶に
-      summary: 現存最古の金属活字本である直指が、ユネスコの世界の記憶に登録されました。本はパリにありますが、1377年に印刷された寺の跡には清州古印刷博物館が立っています。
+      summary: 現存最古の金属活字本である直指が、ユネスコの世界の記憶に登録されました。現存する唯一の本はパリにありますが、1377年に印刷された寺の跡には清州古印刷博物館が立っています。
     zh-Hans:
       title: '《直指》列入世界记忆名录'
       summary: 现存最早的金属活字印本《直指》被列入世界记忆名录。孤本藏于巴黎，1377年印制它的寺址上则建有清州古印刷博物馆。
     es:
       title: El Jikji entra en la Memoria del Mundo
-      summary: La Unesco registró el Jikji, el libro más antiguo conservado impreso con tipos móviles de metal. Está en París, pero el Museo de la Imprenta Antigua de Cheongju ocupa el lugar donde se hizo en 1377.
+      summary: La Unesco registró el Jikji, el libro más antiguo conservado impreso con tipos móviles de metal. El único ejemplar está en París, pero el Museo de la Imprenta Antigua de Cheongju ocupa el solar del templo donde se hizo en 1377.
     pt:
       title: O Jikji entra na Memória do Mundo
-      summary: A Unesco registrou o Jikji, o mais antigo livro preservado impresso com tipos móveis de metal. Ele está em Paris, mas o Museu da Imprensa Antiga de Cheongju ocupa o local onde foi feito em 1377.
+      summary: A Unesco registrou o Jikji, o mais antigo livro preservado impresso com tipos móveis de metal. O único exemplar está em Paris, mas o Museu da Imprensa Antiga de Cheongju ocupa o local do templo onde foi feito em 1377.
     vi:
       title: Jikji thành Di sản tư liệu thế giới
-      summary: UNESCO ghi danh Jikji, cuốn sách in chữ rời kim loại cổ nhất còn lại. Sách hiện ở Paris, còn Bảo tàng In cổ Cheongju nằm tại nền chùa nơi nó được in năm 1377.
+      summary: UNESCO ghi danh Jikji, cuốn sách in chữ rời kim loại cổ nhất còn lại. Bản duy nhất hiện ở Paris, còn Bảo tàng In cổ Cheongju nằm tại nền chùa nơi nó được in năm 1377.
     th:
       title: ชิกจีเป็นมรดกความทรงจำแห่งโลก
-      summary: ยูเนสโกขึ้นทะเบียนชิกจี หนังสือตัวพิมพ์โลหะเก่าแก่ที่สุดที่ยังเหลืออยู่ เล่มจริงอยู่ที่ปารีส ส่วนพิพิธภัณฑ์การพิมพ์โบราณชองจูตั้งอยู่ ณ วัดที่พิมพ์เมื่อ ค.ศ. 1377
+      summary: ยูเนสโกขึ้นทะเบียนชิกจี หนังสือตัวพิมพ์โลหะเก่าแก่ที่สุดที่ยังเหลืออยู่ เล่มจริงซึ่งเหลือเพียงเล่มเดียวอยู่ที่ปารีส ส่วนพิพิธภัณฑ์การพิมพ์โบราณชองจูตั้งอยู่ ณ วัดที่พิมพ์เมื่อ ค.ศ. 1377
     id:
       title: Jikji masuk Ingatan Dunia
-      summary: UNESCO mencatat Jikji, buku cetakan huruf logam lepas tertua yang masih ada. Bukunya ada di Paris, tetapi Museum Percetakan Kuno Cheongju berdiri di situs kuil tempatnya dicetak pada 1377.
+      summary: UNESCO mencatat Jikji, buku cetakan huruf logam lepas tertua yang masih ada. Satu-satunya eksemplarnya ada di Paris, tetapi Museum Percetakan Kuno Cheongju berdiri di situs kuil tempatnya dicetak pada 1377.

@@ -21,10 +21,10 @@
       summary: 朝廷下令刊印《华城城役仪轨》，书中记有图样、用料乃至工匠的姓名和工钱。20世纪70年代，人们正是凭它如实修复了毁于战火的城郭。
     es:
       title: A imprenta el registro de Hwaseong
-      summary: La corte mandó imprimir el registro de la fortaleza Hwaseong, con planos, materiales y nombres y salarios de los artesanos. En los años setenta permitió restaurar fielmente las murallas dañadas por la guerra.
+      summary: La corte mandó imprimir el registro completo de la fortaleza Hwaseong, con planos, materiales y nombres y salarios de los artesanos. En los años setenta permitió restaurar fielmente las murallas dañadas por la guerra.
     pt:
       title: O registro de Hwaseong vai ao prelo
-      summary: A corte mandou imprimir o registro da fortaleza Hwaseong, com desenhos, materiais, nomes e salários dos artesãos. Nos anos 1970, ele permitiu restaurar fielmente as muralhas danificadas pela guerra.
+      summary: A corte mandou imprimir o registro completo da fortaleza Hwaseong, com desenhos, materiais, nomes e salários dos artesãos. Nos anos 1970, ele permitiu restaurar fielmente as muralhas danificadas pela guerra.
     vi:
       title: In hồ sơ xây thành Hwaseong
       summary: Triều đình cho in hồ sơ xây thành Hwaseong, gồm bản vẽ, vật liệu, cả tên và tiền công của thợ. Thập niên 1970, nhờ sách này mà tòa thành bị chiến tranh tàn phá được phục dựng chính xác.

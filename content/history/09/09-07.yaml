@@ -15,22 +15,22 @@
       summary: The state council submitted regulations to King Sunjo for clearing silt from the stream through the capital. Now called Cheonggyecheon, it often flooded homes in heavy rain, so dredging it was among the city's largest public works.
     ja:
       title: 清渓川の浚渫規定を定める
-      summary: 都を流れる川の土砂をさらうための規定が、純祖に提出されました。今の清渓川は大雨のたびにあふれやすく、浚渫はソウル有数の大工事でした。
+      summary: 都を流れる川の土砂をさらうための規定が、純祖に提出されました。今の清渓川は大雨のたびにあふれて家々を水浸しにすることが多く、浚渫はソウル有数の大工事でした。
     zh-Hans:
       title: 拟定清溪川疏浚章程
-      summary: 备边司向纯祖呈上清理都城河道淤沙的章程。这条今称清溪川的河遇大雨常常泛滥，疏浚因此成为首尔的重大工程。
+      summary: 备边司向纯祖呈上清理都城河道淤沙的章程。这条今称清溪川的河遇大雨常常泛滥，淹没民居，疏浚因此成为首尔的重大工程。
     es:
       title: Normas para dragar el arroyo de Seúl
-      summary: El consejo de Estado presentó al rey Sunjo un reglamento para limpiar el arroyo de la capital. El actual Cheonggyecheon solía desbordarse, y dragarlo era una de las mayores obras públicas de la ciudad.
+      summary: El consejo de Estado presentó al rey Sunjo un reglamento para limpiar de sedimentos el arroyo de la capital. El actual Cheonggyecheon solía inundar las casas con las lluvias fuertes, y dragarlo era una de las mayores obras públicas de la ciudad.
     pt:
       title: Regras para dragar o riacho de Seul
-      summary: O conselho de Estado apresentou ao rei Sunjo um regulamento para desassorear o riacho da capital. O atual Cheonggyecheon costumava transbordar, e dragá-lo era uma das maiores obras públicas da cidade.
+      summary: O conselho de Estado apresentou ao rei Sunjo um regulamento para desassorear o riacho da capital. O atual Cheonggyecheon costumava inundar as casas nas chuvas fortes, e dragá-lo era uma das maiores obras públicas da cidade.
     vi:
       title: Quy định nạo vét suối kinh thành
-      summary: Triều thần dâng vua Sunjo quy định nạo vét con suối chảy qua kinh thành. Dòng suối nay là Cheonggyecheon hay tràn bờ khi mưa lớn, nên nạo vét là đại công trình của Seoul.
+      summary: Triều thần dâng vua Sunjo quy định nạo vét con suối chảy qua kinh thành. Dòng suối nay là Cheonggyecheon hay làm ngập nhà cửa khi mưa lớn, nên nạo vét là đại công trình của Seoul.
     th:
       title: ออกระเบียบขุดลอกคลองในโซล
-      summary: สภาขุนนางถวายระเบียบขุดลอกคลองกลางเมืองหลวงแด่พระเจ้าซุนโจ คลองที่ปัจจุบันชื่อชองกเยชอนมักเอ่อท่วมยามฝนหนัก การขุดลอกจึงเป็นงานโยธาใหญ่ของเมือง
+      summary: สภาขุนนางถวายระเบียบขุดลอกคลองกลางเมืองหลวงแด่พระเจ้าซุนโจ คลองที่ปัจจุบันชื่อชองกเยชอนมักเอ่อท่วมบ้านเรือนยามฝนหนัก การขุดลอกจึงเป็นงานโยธาใหญ่ของเมือง
     id:
       title: Aturan pengerukan sungai Seoul
-      summary: Dewan negara mengajukan aturan pengerukan sungai ibu kota kepada Raja Sunjo. Sungai yang kini bernama Cheonggyecheon itu kerap meluap, sehingga pengerukannya termasuk pekerjaan umum terbesar di kota.
+      summary: Dewan negara mengajukan aturan pengerukan sungai ibu kota kepada Raja Sunjo. Sungai yang kini bernama Cheonggyecheon itu kerap membanjiri rumah saat hujan lebat, sehingga pengerukannya termasuk pekerjaan umum terbesar di kota.

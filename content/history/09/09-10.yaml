@@ -26,7 +26,7 @@
       summary: Os restos do bispo Berneux e de outros executados na perseguição de 1866 foram levados à nova Catedral de Myeongdong. Depois foram transferidos, mas a cripta ainda guarda relíquias de outros mártires.
     vi:
       title: Rước hài cốt các vị tử đạo về Myeongdong
-      summary: Hài cốt Giám mục Berneux cùng những người bị xử tử năm 1866 được rước về nhà thờ Myeongdong mới xây. Dù sau đó lại được dời đi, hầm mộ vẫn giữ thánh tích các vị tử đạo khác.
+      summary: Hài cốt Giám mục Berneux cùng những người bị xử tử trong cuộc bách hại năm 1866 được rước về nhà thờ Myeongdong mới xây. Dù sau đó lại được dời đi, hầm mộ vẫn giữ thánh tích các vị tử đạo khác.
     th:
       title: อัญเชิญอัฐิมรณสักขีสู่มยองดง
       summary: อัฐิของบิชอปแบร์เนอและผู้ถูกประหารในการเบียดเบียน ค.ศ. 1866 ถูกอัญเชิญสู่อาสนวิหารมยองดงที่เพิ่งสร้าง แม้ภายหลังย้ายออกไป ห้องใต้ดินยังเก็บอัฐิมรณสักขีท่านอื่น

@@ -50,22 +50,22 @@
       summary: A magnitude 5.8 earthquake, the strongest measured in South Korea, shook Gyeongju and broke tiled roofs across the old capital. The seventh-century Cheomseongdae Observatory tilted slightly further but stayed standing.
     ja:
       title: 慶州地震
-      summary: 韓国の観測史上最大となるマグニチュード5.8の地震が慶州を襲い、多くの瓦屋根が壊れました。瞻星台はわずかに傾きを増しましたが、倒れませんでした。
+      summary: 韓国の観測史上最大となるマグニチュード5.8の地震が古都の慶州を襲い、多くの瓦屋根が壊れました。7世紀の天文台である瞻星台はわずかに傾きを増しましたが、倒れませんでした。
     zh-Hans:
       title: 庆州地震
-      summary: 韩国有观测记录以来最强的5.8级地震袭击庆州，许多瓦顶受损。瞻星台略微加重了倾斜，但依然屹立。
+      summary: 韩国有观测记录以来最强的5.8级地震袭击古都庆州，许多瓦顶受损。建于7世纪的瞻星台略微加重了倾斜，但依然屹立。
     es:
       title: Terremoto en Gyeongju
-      summary: Un sismo de magnitud 5,8, el mayor medido en Corea del Sur, rompió tejados por toda Gyeongju. El observatorio Cheomseongdae se inclinó un poco más, pero siguió en pie.
+      summary: Un sismo de magnitud 5,8, el mayor medido en Corea del Sur, sacudió Gyeongju y rompió tejados por toda la antigua capital. El observatorio Cheomseongdae, del siglo séptimo, se inclinó un poco más, pero siguió en pie.
     pt:
       title: Terremoto em Gyeongju
-      summary: Um tremor de magnitude 5,8, o maior já medido na Coreia do Sul, quebrou telhados por toda Gyeongju. O observatório Cheomseongdae inclinou-se um pouco mais, mas ficou de pé.
+      summary: Um tremor de magnitude 5,8, o maior já medido na Coreia do Sul, sacudiu Gyeongju e quebrou telhados por toda a antiga capital. O observatório Cheomseongdae, do século sétimo, inclinou-se um pouco mais, mas ficou de pé.
     vi:
       title: Động đất ở Gyeongju
-      summary: Trận động đất 5,8 độ, mạnh nhất từng đo được ở Hàn Quốc, làm vỡ nhiều mái ngói tại Gyeongju. Đài thiên văn Cheomseongdae nghiêng thêm chút ít nhưng vẫn đứng vững.
+      summary: Trận động đất 5,8 độ, mạnh nhất từng đo được ở Hàn Quốc, làm vỡ nhiều mái ngói khắp cố đô Gyeongju. Đài thiên văn Cheomseongdae có từ thế kỷ 7 nghiêng thêm chút ít nhưng vẫn đứng vững.
     th:
       title: แผ่นดินไหวคยองจู
-      summary: แผ่นดินไหวขนาด 5.8 ซึ่งแรงที่สุดที่เคยวัดได้ในเกาหลีใต้ ทำให้หลังคากระเบื้องทั่วคยองจูเสียหาย หอดูดาวชอมซองแดเอียงเพิ่มเล็กน้อยแต่ไม่พัง
+      summary: แผ่นดินไหวขนาด 5.8 ซึ่งแรงที่สุดที่เคยวัดได้ในเกาหลีใต้ ทำให้หลังคากระเบื้องทั่วเมืองหลวงเก่าคยองจูเสียหาย หอดูดาวชอมซองแดจากคริสต์ศตวรรษที่ 7 เอียงเพิ่มเล็กน้อยแต่ไม่พัง
     id:
       title: Gempa melanda Gyeongju
-      summary: Gempa bermagnitudo 5,8, terkuat yang pernah terukur di Korea Selatan, merusak atap genting di seluruh Gyeongju. Observatorium Cheomseongdae sedikit bertambah miring tetapi tetap berdiri.
+      summary: Gempa bermagnitudo 5,8, terkuat yang pernah terukur di Korea Selatan, merusak atap genting di seluruh ibu kota lama Gyeongju. Observatorium Cheomseongdae dari abad ketujuh sedikit bertambah miring tetapi tetap berdiri.

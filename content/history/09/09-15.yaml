@@ -17,22 +17,22 @@
       summary: マッカーサー率いる国連軍と韓国軍が満潮に乗って仁川に上陸し、北朝鮮軍の背後を突きました。戦局を覆したこの作戦の計画と経過は、仁川上陸作戦記念館で見られます。
     zh-Hans:
       title: 仁川登陆
-      summary: 麦克阿瑟指挥的联合国军和韩军趁涨潮在仁川登陆，直插朝鲜军队后方。仁川登陆作战纪念馆介绍了这场扭转战局的行动。
+      summary: 麦克阿瑟指挥的联合国军和韩军趁涨潮在仁川登陆，直插朝鲜军队后方。仁川登陆作战纪念馆介绍了这场冒险行动如何筹划，又如何扭转了战局。
     es:
       title: El desembarco de Incheon
-      summary: Fuerzas de la ONU y coreanas al mando de MacArthur entraron con la marea en Incheon, tras las líneas norcoreanas. El memorial de la ciudad explica la arriesgada operación que cambió el rumbo de la guerra.
+      summary: Fuerzas de la ONU y coreanas al mando del general MacArthur entraron con la marea alta en Incheon, muy por detrás de las líneas norcoreanas. El memorial de la ciudad explica cómo se planeó la arriesgada operación y cómo cambió el rumbo de la guerra.
     pt:
       title: O desembarque de Incheon
-      summary: Forças da ONU e coreanas sob MacArthur entraram com a maré em Incheon, atrás das linhas norte-coreanas. O memorial da cidade explica a arriscada operação que virou a guerra.
+      summary: Forças da ONU e coreanas sob o general MacArthur entraram com a maré alta em Incheon, muito atrás das linhas norte-coreanas. O memorial da cidade explica como a arriscada operação foi planejada e como mudou o rumo da guerra.
     vi:
       title: Cuộc đổ bộ Incheon
-      summary: Quân Liên Hợp Quốc và Hàn Quốc do MacArthur chỉ huy theo triều cường đổ bộ vào Incheon, sau lưng quân Triều Tiên. Nhà tưởng niệm của thành phố giới thiệu chiến dịch xoay chuyển cục diện này.
+      summary: Quân Liên Hợp Quốc và Hàn Quốc do tướng MacArthur chỉ huy theo triều cường đổ bộ vào Incheon, sâu phía sau lưng quân Triều Tiên. Nhà tưởng niệm của thành phố giới thiệu quá trình hoạch định chiến dịch mạo hiểm đã xoay chuyển cục diện chiến tranh này.
     th:
       title: ยกพลขึ้นบกที่อินชอน
-      summary: กองกำลังสหประชาชาติและเกาหลีใต้นำโดยแมกอาร์เธอร์อาศัยน้ำขึ้นบุกอินชอน หลังแนวรบเกาหลีเหนือ หอรำลึกของเมืองอธิบายปฏิบัติการเสี่ยงภัยที่พลิกสงครามครั้งนี้
+      summary: กองกำลังสหประชาชาติและเกาหลีใต้นำโดยนายพลแมกอาร์เธอร์อาศัยน้ำขึ้นบุกอินชอน ซึ่งอยู่ลึกเข้าไปหลังแนวรบเกาหลีเหนือ หอรำลึกของเมืองอธิบายการวางแผนปฏิบัติการเสี่ยงภัยที่พลิกสงครามครั้งนี้
     id:
       title: Pendaratan Incheon
-      summary: Pasukan PBB dan Korea pimpinan MacArthur memanfaatkan air pasang untuk mendarat di Incheon, di belakang garis Korea Utara. Gedung peringatan kota itu menjelaskan operasi berisiko yang membalikkan perang.
+      summary: Pasukan PBB dan Korea pimpinan Jenderal MacArthur memanfaatkan air pasang untuk mendarat di Incheon, jauh di belakang garis Korea Utara. Gedung peringatan kota itu menjelaskan perencanaan operasi berisiko yang membalikkan arah perang.
 - id: 1410-gwangtonggyo-rebuilt
   year: 1410
   calendar: gregorian
@@ -56,10 +56,10 @@
       summary: 土桥被洪水冲毁后，太宗命人用与他不和的继母旧陵的石材改建石桥。清溪川广通桥下至今可见倒置的石雕。
     es:
       title: Un puente con piedras de una tumba real
-      summary: Tras una riada, el rey Taejong rehízo un puente con piedras de la antigua tumba de su odiada madrastra. Sus relieves, algunos invertidos, aún se ven bajo Gwangtonggyo, en el Cheonggyecheon.
+      summary: Cuando una riada destruyó un puente de tierra, el rey Taejong lo rehízo con piedras de la antigua tumba de su odiada madrastra. Sus relieves, algunos invertidos, aún se ven bajo Gwangtonggyo, en el Cheonggyecheon.
     pt:
       title: Uma ponte com pedras de um túmulo real
-      summary: Após uma enchente, o rei Taejong refez uma ponte com pedras do antigo túmulo da madrasta que detestava. Os relevos, alguns invertidos, ainda se veem sob Gwangtonggyo, no Cheonggyecheon.
+      summary: Quando uma enchente destruiu uma ponte de terra, o rei Taejong a refez com pedras do antigo túmulo da madrasta que detestava. Os relevos, alguns invertidos, ainda se veem sob Gwangtonggyo, no Cheonggyecheon.
     vi:
       title: Xây cầu bằng đá lăng vương hậu
       summary: Cầu đất bị lũ cuốn, vua Taejong cho xây lại bằng đá từ lăng cũ của người mẹ kế ông căm ghét. Những bức chạm, có tấm đặt ngược, vẫn thấy dưới cầu Gwangtonggyo trên suối Cheonggyecheon.
@@ -68,4 +68,4 @@
       summary: เมื่อน้ำท่วมพัดสะพานดินพัง พระเจ้าแทจงให้สร้างใหม่ด้วยหินจากสุสานเดิมของพระมารดาเลี้ยงที่ทรงชิงชัง ลายสลักซึ่งบางชิ้นกลับหัวยังเห็นได้ใต้สะพานควังทงกโยที่ชองกเยชอน
     id:
       title: Jembatan dari batu makam ratu
-      summary: Setelah banjir, Raja Taejong membangun ulang sebuah jembatan dengan batu bekas makam ibu tiri yang dibencinya. Ukirannya, sebagian terbalik, masih tampak di bawah Gwangtonggyo di Cheonggyecheon.
+      summary: Setelah banjir menghancurkan sebuah jembatan tanah, Raja Taejong membangunnya kembali dengan batu bekas makam ibu tiri yang dibencinya. Ukirannya, sebagian terbalik, masih tampak di bawah Gwangtonggyo di Cheonggyecheon.

@@ -15,22 +15,22 @@
       summary: Caught while seeking a sea route for missionaries, Andrew Kim Dae-geon was beheaded beside the Han River at twenty-five. A centenary monument at his birthplace, Solmoe, and a statue at Jeoldusan commemorate his martyrdom.
     ja:
       title: 金大建神父の殉教
-      summary: 宣教師の入国路を探して捕らえられた金大建が、二十五歳で漢江のほとりで処刑されました。故郷のソルメには殉教百周年の碑が、切頭山には銅像があります。
+      summary: 宣教師が入国する海路を探して捕らえられた金大建が、二十五歳で漢江のほとりで処刑されました。故郷のソルメには殉教百周年の碑が、切頭山には銅像があります。
     zh-Hans:
       title: 金大建神父殉道
-      summary: 为传教士寻找入境路线时被捕的金大建在汉江边被处死，年仅二十五岁。他的故乡松山立有殉道百年纪念碑，切头山则有他的铜像。
+      summary: 为传教士寻找海上入境路线时被捕的金大建在汉江边被处死，年仅二十五岁。他的故乡松山立有殉道百年纪念碑，切头山则有他的铜像。
     es:
       title: Ejecutan al primer sacerdote coreano
-      summary: Detenido cuando buscaba una ruta para los misioneros, Andrés Kim Dae-geon fue decapitado junto al río Han a los veinticinco años. Lo recuerdan un monumento en Solmoe, su lugar natal, y una estatua en Jeoldusan.
+      summary: Detenido cuando buscaba una ruta marítima para los misioneros, Andrés Kim Dae-geon fue decapitado junto al río Han a los veinticinco años. Recuerdan su martirio un monumento del centenario en Solmoe, su lugar natal, y una estatua en Jeoldusan.
     pt:
       title: O primeiro padre coreano é executado
-      summary: Preso ao buscar uma rota para missionários, André Kim Dae-geon foi decapitado à beira do rio Han aos vinte e cinco anos. Um monumento em Solmoe, sua terra natal, e uma estátua em Jeoldusan lembram seu martírio.
+      summary: Preso ao buscar uma rota marítima para missionários, André Kim Dae-geon foi decapitado à beira do rio Han aos vinte e cinco anos. Um monumento do centenário em Solmoe, sua terra natal, e uma estátua em Jeoldusan lembram seu martírio.
     vi:
       title: Linh mục Kim Dae-geon tử đạo
-      summary: Bị bắt khi tìm đường cho các thừa sai, Anrê Kim Dae-geon bị xử trảm bên sông Hán ở tuổi hai mươi lăm. Bia ở quê nhà Solmoe và tượng ở Jeoldusan tưởng nhớ ngài.
+      summary: Bị bắt khi tìm đường biển cho các thừa sai, Anrê Kim Dae-geon bị xử trảm bên sông Hán ở tuổi hai mươi lăm. Bia kỷ niệm một trăm năm ở quê nhà Solmoe và tượng ở Jeoldusan tưởng nhớ cuộc tử đạo của ngài.
     th:
       title: บาทหลวงเกาหลีคนแรกถูกประหาร
-      summary: คิมแดกอนถูกจับขณะหาเส้นทางให้มิชชันนารี และถูกประหารริมแม่น้ำฮันเมื่ออายุยี่สิบห้าปี อนุสาวรีย์ที่ซลเมบ้านเกิดและรูปปั้นที่ชอลดูซันรำลึกถึงท่าน
+      summary: คิมแดกอนถูกจับขณะหาเส้นทางทะเลให้มิชชันนารี และถูกประหารริมแม่น้ำฮันเมื่ออายุยี่สิบห้าปี อนุสาวรีย์ครบรอบร้อยปีที่ซลเมบ้านเกิดและรูปปั้นที่ชอลดูซันรำลึกถึงการเป็นมรณสักขีของท่าน
     id:
       title: Imam pertama Korea dieksekusi
-      summary: Tertangkap saat mencari jalur bagi misionaris, Andreas Kim Dae-geon dipenggal di tepi Sungai Han pada usia dua puluh lima. Tugu di Solmoe, tempat lahirnya, dan patung di Jeoldusan mengenang kemartirannya.
+      summary: Tertangkap saat mencari jalur laut bagi misionaris, Andreas Kim Dae-geon dipenggal di tepi Sungai Han pada usia dua puluh lima. Tugu peringatan seabad di Solmoe, tempat lahirnya, dan patung di Jeoldusan mengenang kemartirannya.

@@ -14,25 +14,25 @@
       summary: After two Games split by boycotts, athletes from both sides of the Cold War marched into the stadium in Seoul. Olympic Park, where the gymnastics and swimming took place, keeps the memory alive beneath its World Peace Gate.
     ja:
       title: ソウルオリンピック開幕
-      summary: 二大会続いたボイコットを経て、東西両陣営の選手がソウルに集いました。体操や水泳の会場となったオリンピック公園には、平和の門が立っています。
+      summary: 二大会続いたボイコットを経て、東西両陣営の選手がソウルに集いました。体操や水泳の会場となったオリンピック公園には、世界平和の門が立っています。
     zh-Hans:
       title: 首尔奥运会开幕
       summary: 在连续两届遭到抵制之后，冷战两大阵营的运动员齐聚首尔。举办体操和游泳比赛的奥林匹克公园里，矗立着世界和平之门。
     es:
       title: Se inauguran los Juegos de Seúl
-      summary: Tras dos Juegos divididos por boicots, atletas de ambos bloques de la Guerra Fría desfilaron en Seúl. El Parque Olímpico, sede de la gimnasia y la natación, lo recuerda con su Puerta de la Paz.
+      summary: Tras dos Juegos divididos por boicots, atletas de ambos bloques de la Guerra Fría desfilaron en el estadio de Seúl. El Parque Olímpico, sede de la gimnasia y la natación, lo recuerda con su Puerta de la Paz Mundial.
     pt:
       title: Começam os Jogos de Seul
-      summary: Após dois Jogos divididos por boicotes, atletas dos dois blocos da Guerra Fria desfilaram em Seul. O Parque Olímpico, sede da ginástica e da natação, guarda a lembrança com seu Portão da Paz.
+      summary: Após dois Jogos divididos por boicotes, atletas dos dois blocos da Guerra Fria desfilaram no estádio de Seul. O Parque Olímpico, sede da ginástica e da natação, guarda a lembrança com seu Portão da Paz Mundial.
     vi:
       title: Khai mạc Olympic Seoul
-      summary: Sau hai kỳ bị tẩy chay, vận động viên của cả hai phe Chiến tranh Lạnh cùng diễu hành ở Seoul. Công viên Olympic, nơi thi thể dục và bơi, lưu dấu sự kiện với Cổng Hòa bình.
+      summary: Sau hai kỳ bị tẩy chay, vận động viên của cả hai phe Chiến tranh Lạnh cùng diễu hành vào sân vận động ở Seoul. Công viên Olympic, nơi thi thể dục và bơi, lưu dấu sự kiện với Cổng Hòa bình Thế giới.
     th:
       title: เปิดโอลิมปิกโซล
-      summary: หลังการคว่ำบาตรสองสมัย นักกีฬาจากทั้งสองค่ายสงครามเย็นเดินเข้าสนามร่วมกันที่โซล สวนโอลิมปิกซึ่งใช้แข่งยิมนาสติกและว่ายน้ำมีประตูสันติภาพเป็นอนุสรณ์
+      summary: หลังการคว่ำบาตรสองสมัย นักกีฬาจากทั้งสองค่ายสงครามเย็นเดินเข้าสนามร่วมกันที่โซล สวนโอลิมปิกซึ่งใช้แข่งยิมนาสติกและว่ายน้ำมีประตูสันติภาพโลกเป็นอนุสรณ์
     id:
       title: Olimpiade Seoul dibuka
-      summary: Setelah dua Olimpiade terbelah boikot, atlet dari kedua kubu Perang Dingin berparade di Seoul. Taman Olimpiade, arena senam dan renang, mengenangnya dengan Gerbang Perdamaian.
+      summary: Setelah dua Olimpiade terbelah boikot, atlet dari kedua kubu Perang Dingin berparade di stadion Seoul. Taman Olimpiade, arena senam dan renang, mengenangnya dengan Gerbang Perdamaian Dunia.
 - id: 1940-liberation-army-founded
   year: 1940
   calendar: gregorian
@@ -49,10 +49,10 @@
       summary: The Provisional Government established its own army at a ceremony in Chongqing, China, to join the war against Japan. The signatures of the guests that day are held by the Independence Hall of Korea.
     ja:
       title: 韓国光復軍の創設
-      summary: 大韓民国臨時政府が中国の重慶で、自らの軍である韓国光復軍を創設しました。式典の参列者による署名は、独立記念館が所蔵しています。
+      summary: 大韓民国臨時政府が中国の重慶で、対日戦に加わるため自らの軍である韓国光復軍を創設しました。式典の参列者による署名は、独立記念館が所蔵しています。
     zh-Hans:
       title: 韩国光复军成立
-      summary: 大韩民国临时政府在中国重庆成立了自己的军队韩国光复军。当天来宾的签名现由独立纪念馆收藏。
+      summary: 大韩民国临时政府在中国重庆成立了自己的军队韩国光复军，以参加对日作战。当天来宾的签名现由独立纪念馆收藏。
     es:
       title: Nace el Ejército de Liberación
       summary: El Gobierno Provisional fundó su propio ejército en Chongqing, China, para combatir a Japón. Las firmas de los asistentes a la ceremonia se guardan en el Salón de la Independencia.

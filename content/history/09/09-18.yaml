@@ -21,16 +21,16 @@
       summary: 太宗把王位传给了当上世子仅两个月的第三子。这位在景福宫勤政殿即位的二十一岁君主，就是后来创制韩文的世宗。
     es:
       title: Sejong sube al trono
-      summary: El rey Taejong abdicó en su tercer hijo, heredero desde hacía solo dos meses. El joven de veintiún años, entronizado en el Palacio Gyeongbokgung, sería Sejong el Grande, creador del hangul.
+      summary: El rey Taejong abdicó en su tercer hijo, heredero desde hacía solo dos meses. El joven de veintiún años, entronizado en el salón Geunjeongjeon del Palacio Gyeongbokgung, sería Sejong el Grande, creador del hangul.
     pt:
       title: Sejong sobe ao trono
-      summary: O rei Taejong abdicou em favor do terceiro filho, herdeiro havia só dois meses. O jovem de vinte e um anos, entronizado no Palácio Gyeongbokgung, seria Sejong, o Grande, criador do hangul.
+      summary: O rei Taejong abdicou em favor do terceiro filho, herdeiro havia só dois meses. O jovem de vinte e um anos, entronizado no salão Geunjeongjeon do Palácio Gyeongbokgung, seria Sejong, o Grande, criador do hangul.
     vi:
       title: Vua Sejong lên ngôi
-      summary: Vua Taejong nhường ngôi cho người con thứ ba mới làm thế tử hai tháng. Vị vua hai mươi mốt tuổi đăng quang ở Cung điện Gyeongbokgung ấy là Sejong, người tạo ra chữ Hangeul.
+      summary: Vua Taejong nhường ngôi cho người con thứ ba mới làm thế tử hai tháng. Vị vua hai mươi mốt tuổi đăng quang ở điện Geunjeongjeon trong Cung điện Gyeongbokgung ấy là Sejong Đại đế, người tạo ra chữ Hangeul.
     th:
       title: พระเจ้าเซจงขึ้นครองราชย์
-      summary: พระเจ้าแทจงสละราชย์ให้โอรสองค์ที่สามซึ่งเป็นรัชทายาทเพียงสองเดือน กษัตริย์วัยยี่สิบเอ็ดที่ขึ้นครองราชย์ ณ พระราชวังคยองบกกุงคือพระเจ้าเซจง ผู้ประดิษฐ์อักษรฮันกึล
+      summary: พระเจ้าแทจงสละราชย์ให้โอรสองค์ที่สามซึ่งเป็นรัชทายาทเพียงสองเดือน กษัตริย์วัยยี่สิบเอ็ดที่ขึ้นครองราชย์ ณ ท้องพระโรงคึนจองจอนในพระราชวังคยองบกกุงคือพระเจ้าเซจงมหาราช ผู้ประดิษฐ์อักษรฮันกึล
     id:
       title: Sejong naik takhta
-      summary: Raja Taejong menyerahkan takhta kepada putra ketiganya, yang baru dua bulan menjadi putra mahkota. Pemuda dua puluh satu tahun yang dinobatkan di Istana Gyeongbokgung itu adalah Sejong, pencipta Hangeul.
+      summary: Raja Taejong menyerahkan takhta kepada putra ketiganya, yang baru dua bulan menjadi putra mahkota. Pemuda dua puluh satu tahun yang dinobatkan di Balai Geunjeongjeon di Istana Gyeongbokgung itu adalah Sejong yang Agung, pencipta Hangeul.

@@ -12,7 +12,7 @@
       summary: 실록은 이날 정조의 새 도시 수원을 두른 성이 완성되었다고 적었습니다. 거중기 같은 새 기계를 쓰고 일꾼에게 품삯을 준 덕분에 6킬로미터 가까운 성벽을 세 해가 안 되어 쌓았습니다.
     en:
       title: Hwaseong's walls are completed
-      summary: The Annals record the completion of the fortress around King Jeongjo's new city of Suwon. With paid laborers and newly designed lifting machines, nearly six kilometers of wall had gone up in under three years.
+      summary: The Annals record the completion of the fortress around King Jeongjo's new city of Suwon. With paid labourers and newly designed lifting machines, nearly six kilometres of wall had gone up in under three years.
     ja:
       title: 水原華城の城郭が完成
       summary: 実録はこの日、正祖の新都市、水原を囲む城が完成したと記しています。新しい起重機を使い、人夫に賃金を払ったことで、六キロ近い城壁が三年足らずで築かれました。

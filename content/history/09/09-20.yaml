@@ -21,10 +21,10 @@
       summary: 日本军舰云扬号的小艇擅自靠近江华岛，草芝镇守军开炮，日舰随后炮击报复。日本以此为由，次年迫使朝鲜开港。
     es:
       title: El incidente del Unyo
-      summary: El fuerte Chojijin disparó a un bote del buque japonés Unyo que se acercó sin permiso, y el barco lo bombardeó después. Japón usó el choque para forzar al año siguiente la apertura de los puertos.
+      summary: El fuerte Chojijin disparó a un bote del buque japonés Unyo que se acercó a Ganghwa sin permiso, y el barco lo bombardeó después. Japón usó el choque para forzar al año siguiente la apertura de los puertos coreanos.
     pt:
       title: O incidente do Unyo
-      summary: O forte Chojijin disparou contra um bote do navio japonês Unyo que se aproximara sem permissão, e foi depois bombardeado. O Japão usou o choque para forçar a abertura dos portos no ano seguinte.
+      summary: O forte Chojijin disparou contra um bote do navio japonês Unyo que se aproximara de Ganghwa sem permissão, e foi depois bombardeado. O Japão usou o choque para forçar a abertura dos portos coreanos no ano seguinte.
     vi:
       title: Sự kiện tàu Unyo
       summary: Pháo đài Chojijin bắn vào xuồng của chiến hạm Nhật Unyo tự ý tiến gần Ganghwa, rồi bị pháo kích trả đũa. Nhật lấy cớ đó ép Joseon mở cảng vào năm sau.
@@ -33,4 +33,4 @@
       summary: ป้อมโชจีจินยิงเรือเล็กจากเรือรบอุนโยของญี่ปุ่นที่เข้าใกล้คังฮวาโดยพลการ และถูกระดมยิงตอบโต้ ญี่ปุ่นใช้เหตุนี้กดดันให้เกาหลีเปิดเมืองท่าในปีถัดมา
     id:
       title: Insiden Unyo
-      summary: Benteng Chojijin menembaki sekoci kapal perang Jepang Unyo yang mendekat tanpa izin, lalu dibalas tembakan meriam. Jepang memakai bentrokan itu untuk memaksa Korea membuka pelabuhan setahun kemudian.
+      summary: Benteng Chojijin menembaki sekoci kapal perang Jepang Unyo yang mendekati Ganghwa tanpa izin, lalu dibalas tembakan meriam. Jepang memakai bentrokan itu untuk memaksa Korea membuka pelabuhan setahun kemudian.

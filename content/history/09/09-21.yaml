@@ -20,16 +20,16 @@
       summary: 汉拿山的封山令解除，持续七年多、令多达三万岛民丧生的武装冲突与镇压宣告结束。济州四三和平公园镌刻着遇难者的姓名。
     es:
       title: El Hallasan reabre tras la tragedia de Jeju
-      summary: Se levantó la prohibición de entrar en el Hallasan, tras siete años de levantamiento y represión con hasta treinta mil muertos. Los nombres de las víctimas están grabados en el Parque de la Paz del Tres de Abril.
+      summary: Se levantó la prohibición de entrar en el Hallasan, tras siete años de levantamiento y represión con hasta treinta mil isleños muertos. Los nombres de las víctimas conocidas están grabados en el Parque de la Paz del Tres de Abril de Jeju.
     pt:
       title: O Hallasan reabre após a tragédia de Jeju
-      summary: Caiu a proibição de entrar no Hallasan, após sete anos de levante e repressão com até trinta mil mortos. Os nomes das vítimas estão gravados no Parque da Paz Três de Abril.
+      summary: Caiu a proibição de entrar no Hallasan, após sete anos de levante e repressão com até trinta mil ilhéus mortos. Os nomes das vítimas conhecidas estão gravados no Parque da Paz Três de Abril, em Jeju.
     vi:
       title: Mở lại núi Hallasan, khép lại biến cố Jeju
-      summary: Lệnh cấm vào núi Hallasan được bãi bỏ, khép lại bảy năm nổi dậy và trấn áp khiến tới ba vạn dân đảo thiệt mạng. Tên các nạn nhân được khắc tại Công viên Hòa bình Jeju 3 tháng 4.
+      summary: Lệnh cấm vào núi Hallasan được bãi bỏ, khép lại bảy năm nổi dậy và trấn áp khiến tới ba vạn dân đảo thiệt mạng. Tên các nạn nhân đã xác định được khắc tại Công viên Hòa bình Jeju 3 tháng 4.
     th:
       title: เปิดเขาฮัลลาซัน ปิดฉากเหตุการณ์เชจู
-      summary: คำสั่งห้ามเข้าเขาฮัลลาซันถูกยกเลิก ปิดฉากการลุกฮือและปราบปรามเจ็ดปีที่คร่าชีวิตชาวเกาะมากถึงสามหมื่นคน ชื่อผู้เสียชีวิตจารึกไว้ที่สวนสันติภาพเชจู 3 เมษายน
+      summary: คำสั่งห้ามเข้าเขาฮัลลาซันถูกยกเลิก ปิดฉากการลุกฮือและปราบปรามเจ็ดปีที่คร่าชีวิตชาวเกาะมากถึงสามหมื่นคน ชื่อผู้เสียชีวิตที่ระบุตัวได้จารึกไว้ที่สวนสันติภาพเชจู 3 เมษายน
     id:
       title: Hallasan dibuka, tragedi Jeju berakhir
-      summary: Larangan memasuki Hallasan dicabut, menutup tujuh tahun pemberontakan dan penumpasan yang menewaskan hingga tiga puluh ribu warga. Nama para korban terukir di Taman Perdamaian Jeju Tiga April.
+      summary: Larangan memasuki Hallasan dicabut, menutup tujuh tahun pemberontakan dan penumpasan yang menewaskan hingga tiga puluh ribu warga pulau. Nama para korban yang diketahui terukir di Taman Perdamaian Jeju Tiga April.

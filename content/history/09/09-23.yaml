@@ -21,16 +21,16 @@
       summary: 赵宪的义兵与灵圭的僧兵在锦山迎战数量远胜于己的日军，全军覆没。四天后，弟子们把七百人的遗骸合葬，这就是七百义冢。
     es:
       title: Setecientos voluntarios caen en Geumsan
-      summary: La milicia de Jo Heon y los monjes de Yeonggyu atacaron a una fuerza japonesa muy superior y fueron aniquilados. Cuatro días después, los discípulos de Jo enterraron a setecientos bajo un solo túmulo.
+      summary: La milicia de Jo Heon y los monjes guerreros de Yeonggyu atacaron en Geumsan a una fuerza japonesa muy superior y fueron aniquilados. Cuatro días después, los discípulos de Jo enterraron a setecientos caídos bajo un solo túmulo.
     pt:
       title: Setecentos voluntários tombam em Geumsan
-      summary: A milícia de Jo Heon e os monges de Yeonggyu atacaram uma força japonesa muito maior e foram aniquilados. Quatro dias depois, discípulos de Jo sepultaram setecentos sob um único monte.
+      summary: A milícia de Jo Heon e os monges guerreiros de Yeonggyu atacaram uma força japonesa muito maior em Geumsan e foram aniquilados. Quatro dias depois, discípulos de Jo sepultaram setecentos mortos sob um único monte.
     vi:
       title: Bảy trăm nghĩa sĩ ngã xuống ở Geumsan
       summary: Nghĩa binh của Jo Heon và tăng binh của Yeonggyu đánh quân Nhật đông hơn hẳn ở Geumsan và hy sinh toàn bộ. Bốn ngày sau, học trò ông chôn bảy trăm người trong một nấm mộ.
     th:
       title: อาสาเจ็ดร้อยคนสิ้นชีพที่คึมซัน
-      summary: กองอาสาของโชฮอนและทหารพระของพระยองกยูเข้าตีทัพญี่ปุ่นที่ใหญ่กว่ามากและเสียชีวิตทั้งหมด สี่วันต่อมาศิษย์ของโชฮอนฝังร่างเจ็ดร้อยคนไว้ใต้เนินเดียว
+      summary: กองอาสาของโชฮอนและทหารพระของพระยองกยูเข้าตีทัพญี่ปุ่นที่ใหญ่กว่ามากที่คึมซันและเสียชีวิตทั้งหมด สี่วันต่อมาศิษย์ของโชฮอนฝังร่างเจ็ดร้อยคนไว้ใต้เนินเดียว
     id:
       title: Tujuh ratus sukarelawan gugur di Geumsan
-      summary: Milisi Jo Heon dan prajurit biksu Yeonggyu menyerang pasukan Jepang yang jauh lebih besar dan gugur semuanya. Empat hari kemudian, murid Jo memakamkan tujuh ratus orang dalam satu gundukan.
+      summary: Milisi Jo Heon dan prajurit biksu Yeonggyu menyerang pasukan Jepang yang jauh lebih besar di Geumsan dan gugur semuanya. Empat hari kemudian, murid Jo memakamkan tujuh ratus orang dalam satu gundukan.

@@ -21,16 +21,16 @@
       summary: 世宗在景福宫勤政殿设宴款待年迈的臣民。为免老人劳累，他下令不必向自己行拜礼。
     es:
       title: Sejong ofrece un banquete a los ancianos
-      summary: El rey Sejong invitó a sus súbditos ancianos a un festín en la sala del trono del Palacio Gyeongbokgung. Para ahorrarles el esfuerzo, ordenó que no se postraran ante él.
+      summary: El rey Sejong invitó a sus súbditos ancianos a un festín en Geunjeongjeon, la sala del trono del Palacio Gyeongbokgung. Para ahorrarles el esfuerzo, ordenó que los invitados no le hicieran las reverencias de costumbre.
     pt:
       title: Sejong oferece um banquete aos idosos
-      summary: O rei Sejong convidou súditos idosos para uma festa na sala do trono do Palácio Gyeongbokgung. Para poupá-los do esforço, ordenou que não se prostrassem diante dele.
+      summary: O rei Sejong convidou súditos idosos para uma festa em Geunjeongjeon, a sala do trono do Palácio Gyeongbokgung. Para poupá-los do esforço, ordenou que os convidados não lhe fizessem as reverências de costume.
     vi:
       title: Vua Sejong đãi tiệc người già
-      summary: Vua Sejong mời các bậc cao niên dự yến tại chính điện Cung điện Gyeongbokgung. Để các cụ đỡ nhọc, ông truyền miễn lạy.
+      summary: Vua Sejong mời các bậc cao niên dự yến tại chính điện Geunjeongjeon của Cung điện Gyeongbokgung. Để các cụ đỡ nhọc, ông truyền cho khách không phải quỳ lạy theo lệ.
     th:
       title: พระเจ้าเซจงเลี้ยงผู้สูงอายุ
-      summary: พระเจ้าเซจงเชิญราษฎรสูงวัยมางานเลี้ยงที่ท้องพระโรงพระราชวังคยองบกกุง พระองค์รับสั่งไม่ให้ผู้เฒ่าต้องหมอบคำนับเพื่อไม่ให้ลำบาก
+      summary: พระเจ้าเซจงเชิญราษฎรสูงวัยมางานเลี้ยงที่ท้องพระโรงคึนจองจอนในพระราชวังคยองบกกุง พระองค์รับสั่งไม่ให้ผู้เฒ่าต้องหมอบคำนับตามธรรมเนียมเพื่อไม่ให้ลำบาก
     id:
       title: Sejong menjamu para lansia
-      summary: Raja Sejong mengundang rakyat lanjut usia berpesta di balairung Istana Gyeongbokgung. Agar mereka tidak kepayahan, ia memerintahkan para tamu tak perlu bersujud.
+      summary: Raja Sejong mengundang rakyat lanjut usia berpesta di Geunjeongjeon, balairung Istana Gyeongbokgung. Agar mereka tidak kepayahan, ia memerintahkan para tamu tak perlu bersujud di hadapannya seperti lazimnya.

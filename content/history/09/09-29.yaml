@@ -21,16 +21,16 @@
       summary: 卷入党争的金正喜被判流放济州大静，圈禁于荆棘围篱之内。他在如今已复原的流放地锤炼书法，画下了《岁寒图》。
     es:
       title: Destierran a Kim Jeong-hui a Jeju
-      summary: Víctima de una purga, el erudito Kim Jeong-hui fue condenado a vivir tras un seto de espinos en Daejeong, Jeju. Allí, donde hay una casa reconstruida, perfeccionó su caligrafía y pintó Sehando.
+      summary: Víctima de una purga entre facciones, el erudito Kim Jeong-hui fue condenado a vivir tras un seto de espinos en Daejeong, Jeju. En aquel destierro, que hoy recuerda una casa reconstruida, perfeccionó su caligrafía y pintó Sehando.
     pt:
       title: Kim Jeong-hui é banido para Jeju
-      summary: Vítima de um expurgo, o erudito Kim Jeong-hui foi condenado a viver atrás de uma cerca de espinhos em Daejeong, Jeju. Ali, onde há uma casa reconstruída, aperfeiçoou a caligrafia e pintou Sehando.
+      summary: Vítima de um expurgo entre facções, o erudito Kim Jeong-hui foi condenado a viver atrás de uma cerca de espinhos em Daejeong, Jeju. Nesse exílio, hoje lembrado por uma casa reconstruída, aperfeiçoou a caligrafia e pintou Sehando.
     vi:
       title: Kim Jeong-hui bị đày ra Jeju
-      summary: Vướng vào tranh chấp phe phái, Kim Jeong-hui bị xử giam sau hàng rào gai ở Daejeong, Jeju. Tại nơi nay có căn nhà phục dựng, ông hoàn thiện thư pháp và vẽ Sehando.
+      summary: Vướng vào tranh chấp phe phái, học giả Kim Jeong-hui bị xử giam sau hàng rào gai ở Daejeong, Jeju. Ở chốn lưu đày ấy, nơi nay có căn nhà phục dựng, ông hoàn thiện thư pháp và vẽ Sehando.
     th:
       title: คิมจองฮีถูกเนรเทศไปเชจู
-      summary: ปราชญ์คิมจองฮีถูกกวาดล้างทางการเมืองและต้องโทษกักหลังรั้วหนามที่แทจองบนเกาะเชจู ณ ที่ซึ่งมีบ้านสร้างจำลองไว้ เขาขัดเกลาลายพู่กันและวาดภาพเซฮันโด
+      summary: ปราชญ์คิมจองฮีถูกกวาดล้างทางการเมืองและต้องโทษกักหลังรั้วหนามที่แทจองบนเกาะเชจู ระหว่างถูกเนรเทศเขาขัดเกลาฝีมือเขียนพู่กันจนสมบูรณ์และวาดภาพเซฮันโด โดยปัจจุบันมีบ้านพักที่สร้างขึ้นใหม่ไว้เป็นอนุสรณ์
     id:
       title: Kim Jeong-hui dibuang ke Jeju
-      summary: Terseret pertikaian faksi, Kim Jeong-hui dihukum kurung di balik pagar berduri di Daejeong, Jeju. Di tempat yang pondoknya kini dibangun ulang itu, ia menyempurnakan kaligrafi dan melukis Sehando.
+      summary: Terseret pertikaian faksi, cendekiawan Kim Jeong-hui dihukum kurung di balik pagar berduri di Daejeong, Jeju. Di tempat pengasingan yang pondoknya kini dibangun ulang itu, ia menyempurnakan kaligrafi dan melukis Sehando.

@@ -20,16 +20,16 @@
       summary: '1907年在海牙为国家主权奔走而客死的李儁，遗骸时隔五十六年回国。几天后他被安葬在北汉山麓的水逾里，如今环山步道从墓前经过。'
     es:
       title: Vuelven los restos del enviado Yi Jun
-      summary: Los restos de Yi Jun, muerto en La Haya en 1907 mientras defendía la soberanía coreana, regresaron tras cincuenta y seis años. Días después fue enterrado en Suyu-ri, en la falda del Bukhansan.
+      summary: Los restos de Yi Jun, muerto en La Haya en 1907 mientras defendía la soberanía coreana, regresaron tras cincuenta y seis años. Días después fue enterrado en Suyu-ri, en la falda del Bukhansan, junto al actual sendero circular.
     pt:
       title: Voltam os restos do enviado Yi Jun
-      summary: Os restos de Yi Jun, morto em Haia em 1907 ao defender a soberania coreana, retornaram após cinquenta e seis anos. Dias depois, ele foi sepultado em Suyu-ri, na encosta do Bukhansan.
+      summary: Os restos de Yi Jun, morto em Haia em 1907 ao defender a soberania coreana, retornaram após cinquenta e seis anos. Dias depois, ele foi sepultado em Suyu-ri, na encosta do Bukhansan, junto à atual trilha circular.
     vi:
       title: Hài cốt đặc sứ Yi Jun hồi hương
-      summary: Hài cốt Yi Jun, người mất ở La Hay năm 1907 khi đi kêu gọi cho chủ quyền đất nước, trở về sau năm mươi sáu năm. Vài ngày sau, ông được an táng ở Suyu-ri dưới chân núi Bukhansan.
+      summary: Hài cốt Yi Jun, người mất ở La Hay năm 1907 khi đi kêu gọi cho chủ quyền đất nước, trở về sau năm mươi sáu năm. Vài ngày sau, ông được an táng ở Suyu-ri dưới chân núi Bukhansan, cạnh đường mòn vòng quanh núi ngày nay.
     th:
       title: อัฐิทูตอีจุนกลับบ้านเกิด
-      summary: อัฐิของอีจุน ผู้เสียชีวิตที่กรุงเฮกใน ค.ศ. 1907 ขณะเรียกร้องอธิปไตยให้เกาหลี กลับมาหลังห้าสิบหกปี ไม่กี่วันต่อมาจึงฝังที่ซูยูรีเชิงเขาพุกฮันซัน
+      summary: อัฐิของอีจุน ผู้เสียชีวิตที่กรุงเฮกใน ค.ศ. 1907 ขณะเรียกร้องอธิปไตยให้เกาหลี กลับมาหลังห้าสิบหกปี ไม่กี่วันต่อมาจึงฝังที่ซูยูรีเชิงเขาพุกฮันซัน ริมเส้นทางเดินรอบเขาในปัจจุบัน
     id:
       title: Jenazah utusan Yi Jun pulang
-      summary: Jenazah Yi Jun, yang wafat di Den Haag pada 1907 saat memperjuangkan kedaulatan Korea, kembali setelah lima puluh enam tahun. Beberapa hari kemudian ia dimakamkan di Suyu-ri, di lereng Bukhansan.
+      summary: Jenazah Yi Jun, yang wafat di Den Haag pada 1907 saat memperjuangkan kedaulatan Korea, kembali setelah lima puluh enam tahun. Beberapa hari kemudian ia dimakamkan di Suyu-ri, di lereng Bukhansan, dekat jalur lingkar yang sekarang.
