@@ -11,7 +11,7 @@
       summary: 순종 황제가 기차로 수원에 내려가 사도세자와 정조가 잠든 융릉과 건릉을 참배했습니다. 백여 년 전 정조가 말과 가마의 긴 행렬을 이끌고 오가던 길이었습니다.
     en:
       title: The emperor takes a train to the royal tombs
-      summary: Emperor Sunjong traveled by rail to Suwon to pay respects at Yungneung and Geolleung, the tombs of Prince Sado and King Jeongjo. A century earlier, Jeongjo had made the same pilgrimage with long processions of horses and palanquins.
+      summary: Emperor Sunjong travelled by rail to Suwon to pay respects at Yungneung and Geolleung, the tombs of Prince Sado and King Jeongjo. A century earlier, Jeongjo had made the same pilgrimage with long processions of horses and palanquins.
     ja:
       title: 純宗、汽車で王陵へ
       summary: 純宗皇帝が汽車で水原に向かい、思悼世子と正祖の眠る隆陵と健陵に参拝しました。百年余り前には、正祖が馬や輿の長い行列で通った道のりです。
@@ -20,16 +20,16 @@
       summary: 纯宗皇帝乘火车前往水原，拜谒思悼世子的隆陵和正祖的健陵。一百多年前，正祖走这段路靠的是浩荡的车马仪仗。
     es:
       title: El emperador va en tren a las tumbas reales
-      summary: Sunjong viajó en tren a Suwon para honrar Yungneung y Geolleung, las tumbas de Sado y Jeongjo. Un siglo antes, Jeongjo hacía ese camino con largos cortejos de caballos y palanquines.
+      summary: El emperador Sunjong viajó en tren a Suwon para honrar Yungneung y Geolleung, las tumbas del príncipe Sado y del rey Jeongjo. Un siglo antes, Jeongjo hacía la misma peregrinación con largos cortejos de caballos y palanquines.
     pt:
       title: O imperador vai de trem aos túmulos reais
-      summary: Sunjong viajou de trem a Suwon para reverenciar Yungneung e Geolleung, túmulos de Sado e Jeongjo. Um século antes, Jeongjo fazia o trajeto com longos cortejos de cavalos e liteiras.
+      summary: O imperador Sunjong viajou de trem a Suwon para reverenciar Yungneung e Geolleung, túmulos do príncipe Sado e do rei Jeongjo. Um século antes, Jeongjo fazia a mesma peregrinação com longos cortejos de cavalos e liteiras.
     vi:
       title: Hoàng đế đi tàu hỏa viếng lăng
-      summary: Sunjong đi tàu xuống Suwon viếng Yungneung và Geolleung, lăng của Sado và Jeongjo. Một thế kỷ trước, Jeongjo đi chặng đường này với đoàn ngựa kiệu dài dằng dặc.
+      summary: Hoàng đế Sunjong đi tàu hỏa xuống Suwon viếng Yungneung và Geolleung, lăng của Thế tử Sado và vua Jeongjo. Một thế kỷ trước, Jeongjo đi chặng đường này với đoàn ngựa kiệu dài dằng dặc.
     th:
       title: จักรพรรดิประทับรถไฟไปสุสานหลวง
-      summary: จักรพรรดิซุนจงเสด็จโดยรถไฟไปซูวอนเพื่อสักการะยุงนึงและคอลลึง สุสานของซาโดและชองโจ ร้อยปีก่อนหน้านั้นพระเจ้าชองโจเสด็จเส้นทางเดียวกันด้วยขบวนม้าและเกี้ยว
+      summary: จักรพรรดิซุนจงเสด็จโดยรถไฟไปซูวอนเพื่อสักการะยุงนึงและคอลลึง สุสานขององค์ชายซาโดและพระเจ้าชองโจ ร้อยปีก่อนหน้านั้นพระเจ้าชองโจเสด็จเส้นทางเดียวกันด้วยขบวนม้าและเกี้ยวอันยาวเหยียด
     id:
       title: Kaisar naik kereta ke makam kerajaan
-      summary: Sunjong naik kereta api ke Suwon untuk berziarah ke Yungneung dan Geolleung, makam Sado dan Jeongjo. Seabad sebelumnya, Jeongjo menempuh rute itu dengan iringan panjang kuda dan tandu.
+      summary: Kaisar Sunjong naik kereta api ke Suwon untuk berziarah ke Yungneung dan Geolleung, makam Pangeran Sado dan Raja Jeongjo. Seabad sebelumnya, Jeongjo menempuh rute itu dengan iringan panjang kuda dan tandu.

@@ -15,22 +15,22 @@
       summary: King Taejo was laid to rest at Geonwolleung, the first of the nine tombs of Donggureung. Instead of turf, his mound is covered in tall silver grass, said to have been brought from his northern home, Hamheung.
     ja:
       title: 太祖、健元陵に葬られる
-      summary: 朝鮮を建てた太祖が、東九陵で最初の陵となる健元陵に葬られました。墳丘は芝ではなくススキに覆われ、故郷の咸興から移したものと伝わります。
+      summary: 朝鮮を建てた太祖が、東九陵で最初の陵となる健元陵に葬られました。墳丘は芝ではなくススキに覆われ、北方にある故郷の咸興から移したものと伝わります。
     zh-Hans:
       title: 太祖葬入健元陵
-      summary: 朝鲜开国君主太祖葬入东九陵的第一座陵墓健元陵。坟丘上长的不是草皮而是芒草，据说移自他的故乡咸兴。
+      summary: 朝鲜开国君主太祖葬入东九陵的第一座陵墓健元陵。坟丘上长的不是草皮而是芒草，据说移自他在北方的故乡咸兴。
     es:
       title: Entierro del fundador de Joseon
-      summary: El rey Taejo fue sepultado en Geonwolleung, la primera tumba de Donggureung. En vez de césped, cubre su túmulo una hierba plateada traída, según se dice, de su tierra, Hamheung.
+      summary: El rey Taejo fue sepultado en Geonwolleung, la primera de las nueve tumbas de Donggureung. En vez de césped, cubre su túmulo una hierba alta y plateada traída, según se dice, de su tierra norteña, Hamheung.
     pt:
       title: O fundador de Joseon é sepultado
-      summary: O rei Taejo foi sepultado em Geonwolleung, o primeiro túmulo de Donggureung. Em vez de grama, cobre o monte um capim prateado trazido, segundo se conta, de sua terra, Hamheung.
+      summary: O rei Taejo foi sepultado em Geonwolleung, o primeiro dos nove túmulos de Donggureung. Em vez de grama, cobre o monte um capim alto e prateado trazido, segundo se conta, de sua terra no norte, Hamheung.
     vi:
       title: An táng vua khai quốc Joseon
-      summary: Vua Taejo được an táng ở Geonwolleung, lăng đầu tiên của Donggureung. Mộ ông phủ cỏ lau thay cho cỏ thường, tương truyền mang từ quê nhà Hamheung.
+      summary: Vua Taejo được an táng ở Geonwolleung, lăng đầu tiên trong chín lăng của Donggureung. Mộ ông phủ cỏ lau thay cho cỏ thường, tương truyền mang từ quê nhà Hamheung ở miền bắc.
     th:
       title: ฝังพระศพปฐมกษัตริย์โชซอน
-      summary: พระศพพระเจ้าแทโจฝังที่คอนวอลลึง สุสานแรกของทงกูรึง เนินสุสานปกคลุมด้วยหญ้าดอกสีเงินแทนหญ้าสนาม เล่ากันว่านำมาจากฮัมฮึงบ้านเกิด
+      summary: พระศพพระเจ้าแทโจฝังที่คอนวอลลึง สุสานแรกในเก้าแห่งของทงกูรึง เนินสุสานปกคลุมด้วยหญ้าดอกสีเงินแทนหญ้าสนาม เล่ากันว่านำมาจากฮัมฮึงบ้านเกิดทางเหนือ
     id:
       title: Pendiri Joseon dimakamkan
-      summary: Raja Taejo dimakamkan di Geonwolleung, makam pertama di Donggureung. Gundukannya ditumbuhi ilalang perak, bukan rumput biasa, yang konon dibawa dari kampungnya, Hamheung.
+      summary: Raja Taejo dimakamkan di Geonwolleung, makam pertama dari sembilan makam di Donggureung. Gundukannya ditumbuhi ilalang perak, bukan rumput biasa, yang konon dibawa dari kampungnya di utara, Hamheung.

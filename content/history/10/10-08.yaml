@@ -21,16 +21,16 @@
       summary: 受日本公使指挥的军人和浪人凌晨闯入景福宫，杀害了寻求俄国支持的王妃。事发地乾清宫于2007年复原。
     es:
       title: Asesinato de la emperatriz Myeongseong
-      summary: Hombres armados dirigidos por el ministro japonés asaltaron al alba el Palacio Gyeongbokgung y mataron a la reina, que buscaba apoyo ruso. Geoncheonggung, la residencia donde murió, se reconstruyó en 2007.
+      summary: Soldados y hombres armados dirigidos por el ministro japonés asaltaron al alba el Palacio Gyeongbokgung y mataron a la reina, que buscaba apoyo ruso. Geoncheonggung, la residencia donde murió, se reconstruyó en 2007.
     pt:
       title: A imperatriz Myeongseong é assassinada
-      summary: Homens armados a mando do ministro japonês invadiram de madrugada o Palácio Gyeongbokgung e mataram a rainha, que buscava apoio russo. Geoncheonggung, a residência onde ela morreu, foi reconstruída em 2007.
+      summary: Soldados e homens armados a mando do ministro japonês invadiram de madrugada o Palácio Gyeongbokgung e mataram a rainha, que buscava apoio russo. Geoncheonggung, a residência onde ela morreu, foi reconstruída em 2007.
     vi:
       title: Hoàng hậu Myeongseong bị sát hại
-      summary: Rạng sáng, toán vũ trang do công sứ Nhật chỉ đạo xông vào Cung điện Gyeongbokgung, sát hại vị vương hậu đang tìm sự ủng hộ của Nga. Geoncheonggung, nơi bà mất, được phục dựng năm 2007.
+      summary: Rạng sáng, binh lính và toán vũ trang do công sứ Nhật chỉ đạo xông vào Cung điện Gyeongbokgung, sát hại vị vương hậu đang tìm sự ủng hộ của Nga. Geoncheonggung, nơi bà mất, được phục dựng năm 2007.
     th:
       title: จักรพรรดินีมยองซองถูกปลงพระชนม์
-      summary: กลุ่มติดอาวุธที่ทูตญี่ปุ่นบงการบุกพระราชวังคยองบกกุงยามรุ่งสางและปลงพระชนม์พระมเหสีผู้หันไปพึ่งรัสเซีย ตำหนักคอนชองกุงที่เกิดเหตุสร้างขึ้นใหม่ใน ค.ศ. 2007
+      summary: ทหารและกลุ่มติดอาวุธที่ทูตญี่ปุ่นบงการบุกพระราชวังคยองบกกุงยามรุ่งสางและปลงพระชนม์พระมเหสีผู้หันไปพึ่งรัสเซีย ตำหนักคอนชองกุงที่เกิดเหตุสร้างขึ้นใหม่ใน ค.ศ. 2007
     id:
       title: Maharani Myeongseong dibunuh
-      summary: Kelompok bersenjata atas arahan utusan Jepang menyerbu Istana Gyeongbokgung saat fajar dan membunuh sang ratu, yang mencari dukungan Rusia. Geoncheonggung, tempat ia tewas, dibangun kembali pada 2007.
+      summary: Tentara dan kelompok bersenjata atas arahan utusan Jepang menyerbu Istana Gyeongbokgung saat fajar dan membunuh sang ratu, yang mencari dukungan Rusia. Geoncheonggung, tempat ia tewas, dibangun kembali pada 2007.

@@ -11,7 +11,7 @@
       summary: 그해 1월 도쿄에서 일본 천황의 행렬에 수류탄을 던진 이봉창이 일본의 형무소에서 처형되었습니다. 유해는 1946년 고국으로 돌아와, 그가 자란 동네의 효창공원에 묻혔습니다.
     en:
       title: Lee Bong-chang is executed
-      summary: Independence activist Lee Bong-chang was executed in Tokyo for throwing a grenade at the Japanese emperor's procession that January. His remains came home in 1946 and lie in Hyochang Park, in the neighborhood where he grew up.
+      summary: Independence activist Lee Bong-chang was executed in Tokyo for throwing a grenade at the Japanese emperor's procession that January. His remains came home in 1946 and lie in Hyochang Park, in the neighbourhood where he grew up.
     ja:
       title: 李奉昌の処刑
       summary: 同年一月に天皇の車列へ手りゅう弾を投げた独立運動家の李奉昌が、東京で処刑されました。遺骨は1946年に帰国し、育った町にある孝昌公園に葬られました。
@@ -32,4 +32,4 @@
       summary: อีบงชัง นักสู้เพื่อเอกราช ถูกประหารที่โตเกียวฐานขว้างระเบิดใส่ขบวนจักรพรรดิญี่ปุ่นเมื่อเดือนมกราคม อัฐิกลับมาใน ค.ศ. 1946 และฝังที่สวนฮโยชังในย่านที่เขาเติบโต
     id:
       title: Lee Bong-chang dieksekusi
-      summary: Pejuang Lee Bong-chang dieksekusi di Tokyo karena melempar granat ke iringan kaisar Jepang pada Januari. Jenazahnya dipulangkan pada 1946 ke Taman Hyochang, di lingkungan tempat ia dibesarkan.
+      summary: Pejuang kemerdekaan Lee Bong-chang dieksekusi di Tokyo karena melempar granat ke iringan kaisar Jepang pada Januari. Jenazahnya dipulangkan pada 1946 dan dimakamkan di Taman Hyochang, di lingkungan tempat ia dibesarkan.

@@ -14,22 +14,22 @@
       summary: Gojong sacrificed to heaven at the new Hwangudan altar and took the title of emperor, asserting equality with China and Japan. The palace now called Deoksugung, a short walk away, became the imperial seat.
     ja:
       title: 大韓帝国の成立
-      summary: 高宗が新築の圜丘壇で天を祀って皇帝に即位し、清や日本と対等であることを示しました。今の徳寿宮が新しい帝国の皇宮となりました。
+      summary: 高宗が新築の圜丘壇で天を祀って皇帝に即位し、清や日本と対等であることを示しました。歩いてすぐの場所にある今の徳寿宮が新しい帝国の皇宮となりました。
     zh-Hans:
       title: 大韩帝国成立
-      summary: 高宗在新建的圜丘坛祭天称帝，宣示与清朝、日本地位对等。今天的德寿宫成为新帝国的皇宫。
+      summary: 高宗在新建的圜丘坛祭天称帝，宣示与清朝、日本地位对等。不远处的宫殿，即今天的德寿宫，成为新帝国的皇宫。
     es:
       title: Nace el Imperio coreano
-      summary: Gojong hizo ofrendas al cielo en el nuevo altar Hwangudan y se proclamó emperador, en igualdad con China y Japón. El actual Palacio Deoksugung pasó a ser la sede imperial.
+      summary: Gojong hizo ofrendas al cielo en el nuevo altar Hwangudan y se proclamó emperador, en igualdad con China y Japón. El actual Palacio Deoksugung, a pocos pasos, pasó a ser la sede imperial.
     pt:
       title: Nasce o Império Coreano
-      summary: Gojong fez oferendas ao céu no novo altar Hwangudan e proclamou-se imperador, em igualdade com a China e o Japão. O atual Palácio Deoksugung tornou-se a sede imperial.
+      summary: Gojong fez oferendas ao céu no novo altar Hwangudan e proclamou-se imperador, em igualdade com a China e o Japão. O atual Palácio Deoksugung, a poucos passos, tornou-se a sede imperial.
     vi:
       title: Đế quốc Đại Hàn ra đời
-      summary: Gojong tế trời tại đàn Hwangudan mới dựng và xưng đế, khẳng định vị thế ngang hàng Trung Quốc, Nhật Bản. Cung điện Deoksugung ngày nay trở thành hoàng cung.
+      summary: Gojong tế trời tại đàn Hwangudan mới dựng và xưng đế, khẳng định vị thế ngang hàng Trung Quốc, Nhật Bản. Cung điện Deoksugung ngày nay, cách đó một quãng đi bộ ngắn, trở thành hoàng cung.
     th:
       title: สถาปนาจักรวรรดิเกาหลี
-      summary: พระเจ้าโคจงบวงสรวงสวรรค์ที่แท่นฮวันกูดันและขึ้นเป็นจักรพรรดิ ประกาศฐานะเท่าเทียมจีนและญี่ปุ่น พระราชวังท็อกซูกุงในปัจจุบันกลายเป็นวังหลวงของจักรวรรดิ
+      summary: พระเจ้าโคจงบวงสรวงสวรรค์ที่แท่นฮวันกูดันที่สร้างใหม่และขึ้นเป็นจักรพรรดิ ประกาศฐานะเท่าเทียมจีนและญี่ปุ่น พระราชวังท็อกซูกุงในปัจจุบันซึ่งเดินไปไม่ไกลกลายเป็นวังหลวงของจักรวรรดิ
     id:
       title: Kekaisaran Korea lahir
-      summary: Gojong memuja langit di altar Hwangudan dan bergelar kaisar, menegaskan kesetaraan dengan Tiongkok dan Jepang. Istana Deoksugung sekarang menjadi pusat kekaisaran.
+      summary: Gojong memuja langit di altar baru Hwangudan dan bergelar kaisar, menegaskan kesetaraan dengan Tiongkok dan Jepang. Istana yang kini bernama Deoksugung, tak jauh dari sana, menjadi pusat kekaisaran.

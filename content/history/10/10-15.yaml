@@ -21,16 +21,16 @@
       summary: 以叙事诗歌咏高句丽建国的李奎报，在文集即将编成之际辞世。他被安葬在朝廷为躲避蒙古而迁驻的江华岛。
     es:
       title: Muere el poeta Yi Gyu-bo
-      summary: Yi Gyu-bo, que cantó la fundación de Goguryeo en una epopeya, murió poco antes de completarse sus obras reunidas. Fue enterrado en Ganghwa, refugio de la corte ante los mongoles.
+      summary: Yi Gyu-bo, que cantó la fundación de Goguryeo en una epopeya, murió poco antes de completarse sus obras reunidas. Fue enterrado en la isla de Ganghwa, refugio de la corte de Goryeo ante los mongoles.
     pt:
       title: Morre o poeta Yi Gyu-bo
-      summary: Yi Gyu-bo, que cantou a fundação de Goguryeo numa epopeia, morreu pouco antes de sua obra reunida ficar pronta. Foi sepultado em Ganghwa, refúgio da corte diante dos mongóis.
+      summary: Yi Gyu-bo, que cantou a fundação de Goguryeo numa epopeia, morreu pouco antes de sua obra reunida ficar pronta. Foi sepultado na ilha de Ganghwa, refúgio da corte de Goryeo diante dos mongóis.
     vi:
       title: Thi hào Yi Gyu-bo qua đời
-      summary: Yi Gyu-bo, tác giả sử thi về buổi lập quốc Goguryeo, mất ngay trước khi văn tập của ông hoàn thành. Ông được chôn ở Ganghwa, nơi triều đình đang lánh quân Mông Cổ.
+      summary: Yi Gyu-bo, tác giả sử thi về buổi lập quốc Goguryeo, mất ngay trước khi văn tập của ông hoàn thành. Ông được chôn ở đảo Ganghwa, nơi triều đình Goryeo đang lánh quân Mông Cổ.
     th:
       title: กวีอีคยูโบถึงแก่กรรม
-      summary: อีคยูโบ ผู้แต่งมหากาพย์การสร้างโคกูรยอ ถึงแก่กรรมก่อนหนังสือรวมผลงานจะเสร็จไม่นาน ร่างของเขาฝังบนเกาะคังฮวาที่ราชสำนักหลบภัยมองโกลอยู่
+      summary: อีคยูโบ ผู้แต่งมหากาพย์การสร้างโคกูรยอ ถึงแก่กรรมก่อนหนังสือรวมผลงานจะเสร็จไม่นาน ร่างของเขาฝังบนเกาะคังฮวาที่ราชสำนักโครยอหลบภัยมองโกลอยู่
     id:
       title: Penyair Yi Gyu-bo wafat
-      summary: Yi Gyu-bo, penggubah epik berdirinya Goguryeo, wafat menjelang kumpulan karyanya rampung. Ia dimakamkan di Ganghwa, tempat istana berlindung dari Mongol.
+      summary: Yi Gyu-bo, penggubah epik berdirinya Goguryeo, wafat menjelang kumpulan karyanya rampung. Ia dimakamkan di Pulau Ganghwa, tempat istana Goryeo berlindung dari Mongol.

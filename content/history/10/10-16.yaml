@@ -20,16 +20,16 @@
       summary: 釜山学生上街反对朴正熙的威权统治，两天后示威蔓延到马山。市民纷纷加入，使这场抗争成为民主化进程的里程碑，这一进程可在大韩民国历史博物馆了解。
     es:
       title: Empiezan las protestas de Busan y Masan
-      summary: Los estudiantes de Busan marcharon contra el régimen de Park Chung-hee, y la protesta llegó a Masan dos días después. Con el apoyo de los vecinos, fue un hito del movimiento democrático que recorre el Museo Nacional de Historia Contemporánea de Corea.
+      summary: Los estudiantes de Busan marcharon contra el régimen autoritario de Park Chung-hee, y la protesta llegó a Masan dos días después. Con el apoyo de los vecinos, fue un hito del movimiento democrático que recorre el Museo Nacional de Historia Contemporánea de Corea.
     pt:
       title: Começam os protestos de Busan e Masan
-      summary: Estudantes de Busan marcharam contra o regime de Park Chung-hee, e o protesto chegou a Masan dois dias depois. Com a adesão dos moradores, foi um marco do movimento democrático apresentado no Museu Nacional de História Contemporânea da Coreia.
+      summary: Estudantes de Busan marcharam contra o regime autoritário de Park Chung-hee, e o protesto chegou a Masan dois dias depois. Com a adesão dos moradores, foi um marco do movimento democrático apresentado no Museu Nacional de História Contemporânea da Coreia.
     vi:
       title: Phong trào dân chủ Busan và Masan
-      summary: Sinh viên Busan xuống đường phản đối chế độ Park Chung-hee, hai ngày sau phong trào lan tới Masan. Được người dân hưởng ứng, đây là một cột mốc của tiến trình dân chủ hóa mà Bảo tàng Lịch sử Đương đại Quốc gia Hàn Quốc giới thiệu.
+      summary: Sinh viên Busan xuống đường phản đối chế độ chuyên chế của Park Chung-hee, hai ngày sau phong trào lan tới Masan. Được người dân hưởng ứng, đây là một cột mốc của tiến trình dân chủ hóa mà Bảo tàng Lịch sử Đương đại Quốc gia Hàn Quốc giới thiệu.
     th:
       title: การประท้วงปูซานและมาซันเริ่มขึ้น
-      summary: นักศึกษาปูซานเดินขบวนต้านระบอบพักจองฮี และลามไปมาซันในสองวัน เมื่อประชาชนเข้าร่วม การประท้วงนี้จึงเป็นหมุดหมายของขบวนการประชาธิปไตย ซึ่งติดตามเรื่องราวได้ที่พิพิธภัณฑ์ประวัติศาสตร์ร่วมสมัยแห่งชาติเกาหลี
+      summary: นักศึกษาปูซานเดินขบวนต้านระบอบอำนาจนิยมของพักจองฮี และลามไปมาซันในสองวัน เมื่อประชาชนเข้าร่วม การประท้วงนี้จึงเป็นหมุดหมายของขบวนการประชาธิปไตย ซึ่งติดตามเรื่องราวได้ที่พิพิธภัณฑ์ประวัติศาสตร์ร่วมสมัยแห่งชาติเกาหลี
     id:
       title: Protes Busan dan Masan dimulai
-      summary: Mahasiswa Busan berunjuk rasa menentang rezim Park Chung-hee, dan aksi meluas ke Masan dua hari kemudian. Dengan dukungan warga, aksi ini menjadi tonggak gerakan demokrasi yang dikisahkan di Museum Nasional Sejarah Kontemporer Korea.
+      summary: Mahasiswa Busan berunjuk rasa menentang rezim otoriter Park Chung-hee, dan aksi meluas ke Masan dua hari kemudian. Dengan dukungan warga, aksi ini menjadi tonggak gerakan demokrasi yang dikisahkan di Museum Nasional Sejarah Kontemporer Korea.

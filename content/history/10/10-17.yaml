@@ -20,10 +20,10 @@
       summary: 朴正熙总统宣布戒严并解散国会，为不受连任限制的统治铺平道路。大韩民国历史博物馆介绍了此后七年的维新体制和民主化运动。
     es:
       title: La declaración Yushin de octubre
-      summary: Park Chung-hee impuso la ley marcial y disolvió la Asamblea para gobernar sin límite de mandatos. El Museo Nacional de Historia Contemporánea trata los siete años siguientes y la oposición democrática.
+      summary: El presidente Park Chung-hee impuso la ley marcial y disolvió la Asamblea Nacional para gobernar sin límite de mandatos. El Museo Nacional de Historia Contemporánea trata los siete años siguientes y la oposición democrática.
     pt:
       title: A declaração Yushin de outubro
-      summary: Park Chung-hee impôs a lei marcial e dissolveu a Assembleia para governar sem limite de mandatos. O Museu Nacional de História Contemporânea aborda os sete anos seguintes e a oposição democrática.
+      summary: O presidente Park Chung-hee impôs a lei marcial e dissolveu a Assembleia Nacional para governar sem limite de mandatos. O Museu Nacional de História Contemporânea aborda os sete anos seguintes e a oposição democrática.
     vi:
       title: Tuyên bố Duy tân tháng Mười
       summary: Tổng thống Park Chung-hee thiết quân luật và giải tán Quốc hội, mở đường cầm quyền không giới hạn nhiệm kỳ. Bảo tàng Lịch sử Đương đại giới thiệu bảy năm sau đó cùng phong trào dân chủ.

@@ -15,25 +15,25 @@
       summary: Within a year of the move to Seoul, the new dynasty finished both its palace and its ancestral shrine. Classical rules put the ancestors on a south-facing king's left, so Jongmyo stands east of Gyeongbokgung.
     ja:
       title: 景福宮と宗廟が完成
-      summary: 漢陽への遷都から一年で、新しい宮殿と王室の祖廟がともに完成しました。王の左手に祖先を祀るという古来の定めに従い、宗廟は景福宮の東に置かれました。
+      summary: 漢陽への遷都から一年で、新しい宮殿と王室の祖廟がともに完成しました。南面する王の左手に祖先を祀るという古来の定めに従い、宗廟は景福宮の東に置かれました。
     zh-Hans:
       title: 景福宫与宗庙落成
-      summary: 迁都汉阳不到一年，新王朝的宫殿和祖庙同时竣工。依照左祖的古制，宗庙建在景福宫的东面。
+      summary: 迁都汉阳不到一年，新王朝的宫殿和祖庙同时竣工。依照君王面南、祖庙居左的古制，宗庙建在景福宫的东面。
     es:
       title: Se terminan Gyeongbokgung y Jongmyo
-      summary: Al año de trasladarse a Seúl, la nueva dinastía acabó su palacio y su santuario ancestral. La norma clásica ponía a los antepasados a la izquierda del rey, y por eso Jongmyo está al este de Gyeongbokgung.
+      summary: Antes de cumplirse un año del traslado a Seúl, la nueva dinastía acabó su palacio y su santuario ancestral. La norma clásica ponía a los antepasados a la izquierda del rey, que miraba al sur, y por eso Jongmyo está al este de Gyeongbokgung.
     pt:
       title: Gyeongbokgung e Jongmyo ficam prontos
-      summary: Um ano após a mudança para Seul, a nova dinastia concluiu o palácio e o santuário ancestral. A norma clássica punha os antepassados à esquerda do rei, por isso Jongmyo fica a leste de Gyeongbokgung.
+      summary: Menos de um ano após a mudança para Seul, a nova dinastia concluiu o palácio e o santuário ancestral. A norma clássica punha os antepassados à esquerda do rei, voltado para o sul, por isso Jongmyo fica a leste de Gyeongbokgung.
     vi:
       title: Hoàn thành Gyeongbokgung và Jongmyo
-      summary: Chưa đầy một năm sau khi dời đô, triều đại mới xây xong cung điện và tông miếu. Phép xưa đặt tổ tiên bên trái nhà vua, nên Jongmyo nằm phía đông Gyeongbokgung.
+      summary: Chưa đầy một năm sau khi dời đô về Seoul, triều đại mới xây xong cung điện và tông miếu. Phép xưa đặt tổ tiên bên trái nhà vua ngồi hướng nam, nên Jongmyo nằm phía đông Gyeongbokgung.
     th:
       title: คยองบกกุงและชงมโยสร้างเสร็จ
-      summary: ภายในหนึ่งปีหลังย้ายเมืองหลวง ราชวงศ์ใหม่สร้างวังและศาลบรรพชนเสร็จพร้อมกัน แบบแผนโบราณให้บรรพชนอยู่ทางซ้ายของกษัตริย์ ชงมโยจึงอยู่ทางตะวันออกของคยองบกกุง
+      summary: ภายในหนึ่งปีหลังย้ายเมืองหลวงมาโซล ราชวงศ์ใหม่สร้างวังและศาลบรรพชนเสร็จพร้อมกัน แบบแผนโบราณให้บรรพชนอยู่ทางซ้ายของกษัตริย์ซึ่งหันพระพักตร์ไปทางใต้ ชงมโยจึงอยู่ทางตะวันออกของคยองบกกุง
     id:
       title: Gyeongbokgung dan Jongmyo rampung
-      summary: Dalam setahun sejak pindah ke Seoul, dinasti baru menyelesaikan istana dan kuil leluhurnya. Aturan klasik menempatkan leluhur di kiri raja, sehingga Jongmyo berada di timur Gyeongbokgung.
+      summary: Dalam setahun sejak pindah ke Seoul, dinasti baru menyelesaikan istana dan kuil leluhurnya. Aturan klasik menempatkan leluhur di kiri raja yang menghadap selatan, sehingga Jongmyo berada di timur Gyeongbokgung.
 - id: 1920-battle-of-cheongsan-ri
   year: 1920
   calendar: gregorian
@@ -56,16 +56,16 @@
       summary: 金佐镇、洪范图率领的独立军在中国东北的山谷与日军连战六天。此役在韩国被视为独立军最大的胜利，独立纪念馆有专门展示。
     es:
       title: Comienza la batalla de Cheongsan-ri
-      summary: Los independentistas de Kim Jwa-jin y Hong Beom-do iniciaron seis días de combates con tropas japonesas en Manchuria. Recordada en Corea como su mayor victoria, la batalla se expone en el Salón de la Independencia.
+      summary: Los independentistas de Kim Jwa-jin y Hong Beom-do iniciaron seis días de combates con tropas japonesas en los valles de Manchuria. Recordada en Corea como su mayor victoria, la batalla se expone en el Salón de la Independencia.
     pt:
       title: Começa a Batalha de Cheongsan-ri
-      summary: Os independentistas de Kim Jwa-jin e Hong Beom-do iniciaram seis dias de combates com tropas japonesas na Manchúria. Lembrada na Coreia como sua maior vitória, a batalha é tema do Salão da Independência.
+      summary: Os independentistas de Kim Jwa-jin e Hong Beom-do iniciaram seis dias de combates com tropas japonesas nos vales da Manchúria. Lembrada na Coreia como sua maior vitória, a batalha é tema do Salão da Independência.
     vi:
       title: Trận Cheongsan-ri bắt đầu
-      summary: Quân độc lập của Kim Jwa-jin và Hong Beom-do mở đầu sáu ngày giao chiến với quân Nhật ở Mãn Châu. Được người Hàn nhớ là chiến thắng lớn nhất của họ, trận đánh được trưng bày ở Nhà kỷ niệm Độc lập.
+      summary: Quân độc lập của Kim Jwa-jin và Hong Beom-do mở đầu sáu ngày giao chiến với quân Nhật trong các thung lũng Mãn Châu. Được người Hàn nhớ là chiến thắng lớn nhất của họ, trận đánh được trưng bày ở Nhà kỷ niệm Độc lập.
     th:
       title: ยุทธการชองซันรีเริ่มขึ้น
-      summary: กองกำลังกู้ชาติของคิมจวาจินและฮงบอมโดเริ่มรบกับญี่ปุ่นนานหกวันในแมนจูเรีย ชาวเกาหลีจดจำว่าเป็นชัยชนะใหญ่ที่สุดของกองกำลังนี้ และมีจัดแสดงที่หอรำลึกเอกราช
+      summary: กองกำลังกู้ชาติของคิมจวาจินและฮงบอมโดเริ่มรบกับญี่ปุ่นนานหกวันในหุบเขาของแมนจูเรีย ชาวเกาหลีจดจำว่าเป็นชัยชนะใหญ่ที่สุดของกองกำลังนี้ และมีจัดแสดงที่หอรำลึกเอกราช
     id:
       title: Pertempuran Cheongsan-ri dimulai
-      summary: Pejuang pimpinan Kim Jwa-jin dan Hong Beom-do memulai enam hari pertempuran melawan Jepang di Manchuria. Dikenang di Korea sebagai kemenangan terbesar mereka, pertempuran ini dipamerkan di Gedung Kemerdekaan.
+      summary: Pejuang kemerdekaan pimpinan Kim Jwa-jin dan Hong Beom-do memulai enam hari pertempuran melawan Jepang di lembah-lembah Manchuria. Dikenang di Korea sebagai kemenangan terbesar mereka, pertempuran ini dipamerkan di Gedung Kemerdekaan.

@@ -20,16 +20,16 @@
       summary: 临时政府主席金九的纪念馆在其墓地所在的孝昌公园开馆。展览从他投身东学的青年时代，讲到力阻分裂的晚年。
     es:
       title: Abre el museo de Kim Gu
-      summary: Un museo sobre el líder del Gobierno Provisional abrió junto a su tumba, en el parque Hyochang. Abarca desde su juventud en el movimiento Donghak hasta sus intentos de evitar la división.
+      summary: Un museo sobre Kim Gu, líder del Gobierno Provisional, abrió junto a su tumba, en el parque Hyochang. Abarca desde su juventud en el movimiento Donghak hasta sus últimos intentos de evitar la división de Corea.
     pt:
       title: Abre o museu de Kim Gu
-      summary: Um museu sobre o líder do Governo Provisório abriu ao lado de seu túmulo, no parque Hyochang. Vai da juventude no movimento Donghak aos esforços para evitar a divisão.
+      summary: Um museu sobre Kim Gu, líder do Governo Provisório, abriu ao lado de seu túmulo, no parque Hyochang. Vai da juventude no movimento Donghak aos últimos esforços para evitar a divisão da Coreia.
     vi:
       title: Mở cửa nhà lưu niệm Kim Gu
-      summary: Nhà lưu niệm lãnh tụ Chính phủ lâm thời mở cửa cạnh mộ ông ở công viên Hyochang. Trưng bày trải từ thời trẻ theo Đông học đến những nỗ lực cuối đời ngăn chia cắt.
+      summary: Nhà lưu niệm Kim Gu, lãnh tụ Chính phủ lâm thời, mở cửa cạnh mộ ông ở công viên Hyochang. Trưng bày trải từ thời trẻ theo Đông học đến những nỗ lực cuối đời ngăn chia cắt đất nước.
     th:
       title: เปิดพิพิธภัณฑ์คิมกู
-      summary: พิพิธภัณฑ์ของผู้นำรัฐบาลเฉพาะกาลเปิดข้างสุสานของเขาในสวนฮโยชัง นิทรรศการเล่าตั้งแต่วัยหนุ่มในขบวนการทงฮักจนถึงความพยายามยับยั้งการแบ่งประเทศ
+      summary: พิพิธภัณฑ์ของคิมกู ผู้นำรัฐบาลเฉพาะกาล เปิดข้างสุสานของเขาในสวนฮโยชัง นิทรรศการเล่าตั้งแต่วัยหนุ่มในขบวนการทงฮักจนถึงความพยายามครั้งสุดท้ายที่จะยับยั้งการแบ่งประเทศ
     id:
       title: Museum Kim Gu dibuka
-      summary: Museum tentang pemimpin Pemerintahan Sementara ini dibuka di samping makamnya di Taman Hyochang. Isinya merentang dari masa muda dalam gerakan Donghak hingga upayanya mencegah pembelahan.
+      summary: Museum tentang Kim Gu, pemimpin Pemerintahan Sementara, dibuka di samping makamnya di Taman Hyochang. Isinya merentang dari masa muda dalam gerakan Donghak hingga upaya terakhirnya mencegah pembelahan Korea.

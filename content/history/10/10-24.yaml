@@ -12,7 +12,7 @@
       summary: 열두 살의 고종이 왕실의 두 어른을 모시고, 즉위 전까지 살던 운현궁을 찾았습니다. 아버지 흥선대원군의 이 집은 그 무렵 궁궐에 버금가게 커져 정치의 중심이 되었습니다.
     en:
       title: The boy king visits his old home
-      summary: Twelve-year-old King Gojong brought two dowager queens to Unhyeongung, where he had lived until his accession. The house of his father, the Daewongun, was being enlarged almost to palace scale as the real center of power.
+      summary: Twelve-year-old King Gojong brought two dowager queens to Unhyeongung, where he had lived until his accession. The house of his father, the Daewongun, was being enlarged almost to palace scale as the real centre of power.
     ja:
       title: 少年王が生家を訪ねる
       summary: 十二歳の高宗が二人の大妃とともに、即位まで暮らした雲峴宮を訪れました。父の興宣大院君のこの屋敷は宮殿さながらに拡張され、政治の中心となりました。

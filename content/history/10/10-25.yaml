@@ -21,10 +21,10 @@
       summary: 李舜臣仅凭十三艘战船，借狭窄海峡的急流击退130多艘日本战船。在海南右水营，至今仍能俯瞰轰鸣的潮水。
     es:
       title: Batalla de Myeongnyang
-      summary: Con solo trece naves, Yi Sun-sin aprovechó la marea de un estrecho para rechazar a más de 130 barcos japoneses. Desde Usuyeong, en Haenam, aún se ve y se oye rugir la corriente.
+      summary: Con solo trece naves de guerra, Yi Sun-sin aprovechó la veloz marea de un estrecho para rechazar a más de 130 barcos japoneses. Desde Usuyeong, en Haenam, aún se ve y se oye rugir la corriente.
     pt:
       title: Batalha de Myeongnyang
-      summary: Com apenas treze navios, Yi Sun-sin usou a maré de um estreito para repelir mais de 130 embarcações japonesas. De Usuyeong, em Haenam, ainda se vê e se ouve a correnteza rugir.
+      summary: Com apenas treze navios de guerra, Yi Sun-sin usou a maré veloz de um estreito para repelir mais de 130 embarcações japonesas. De Usuyeong, em Haenam, ainda se vê e se ouve a correnteza rugir.
     vi:
       title: Đại thắng Myeongnyang
       summary: Chỉ với mười ba chiến thuyền, Yi Sun-sin lợi dụng dòng triều xiết ở eo biển hẹp đẩy lùi hơn 130 thuyền Nhật. Từ Usuyeong ở Haenam, nay vẫn thấy và nghe dòng nước gầm réo.
@@ -33,7 +33,7 @@
       summary: ด้วยเรือเพียงสิบสามลำ อีซุนชินใช้กระแสน้ำเชี่ยวในช่องแคบขับไล่เรือญี่ปุ่นกว่า 130 ลำ จากอูซูยองในแฮนัมยังมองเห็นและได้ยินเสียงน้ำคำรามจนทุกวันนี้
     id:
       title: Pertempuran Myeongnyang
-      summary: Dengan tiga belas kapal saja, Yi Sun-sin memanfaatkan arus selat sempit untuk menghalau lebih dari 130 kapal Jepang. Dari Usuyeong di Haenam, gemuruh arus itu masih dapat disaksikan.
+      summary: Dengan tiga belas kapal perang saja, Yi Sun-sin memanfaatkan arus deras selat sempit untuk menghalau lebih dari 130 kapal Jepang. Dari Usuyeong di Haenam, gemuruh arus itu masih dapat dilihat dan didengar.
 - id: 1900-imperial-ordinance-41
   year: 1900
   calendar: gregorian
@@ -50,22 +50,22 @@
       summary: The Korean Empire made Ulleungdo a county with authority over the islets of Jukdo and Seokdo. Korea identifies Seokdo as Dokdo, a reading that Japan disputes, and many Koreans mark the date as Dokdo Day.
     ja:
       title: 大韓帝国勅令第41号
-      summary: 大韓帝国が鬱陵島を郡に昇格させ、近くの竹嶼と石島も管轄させました。韓国は石島を独島とみなしてこの日を独島の日としていますが、日本はこの解釈に異を唱えています。
+      summary: 大韓帝国が鬱陵島を郡に昇格させ、近くの竹嶼と石島も管轄させました。韓国は石島を独島とみなし、多くの韓国人がこの日を独島の日としていますが、日本はこの解釈に異を唱えています。
     zh-Hans:
       title: 大韩帝国第41号敕令
-      summary: 大韩帝国把郁陵岛升格为郡，并令其管辖竹屿和石岛。韩国认为石岛即独岛，把这天作为独岛日纪念，日本则对此有异议。
+      summary: 大韩帝国把郁陵岛升格为郡，并令其管辖竹屿和石岛。韩国认为石岛即独岛，许多韩国人把这天作为独岛日纪念，日本则对此有异议。
     es:
       title: Ordenanza imperial cuarenta y uno
-      summary: El Imperio coreano hizo de Ulleungdo un condado con autoridad sobre Jukdo y Seokdo. Corea identifica Seokdo con Dokdo, lectura que Japón discute, y celebra la fecha como Día de Dokdo.
+      summary: El Imperio coreano hizo de Ulleungdo un condado con autoridad sobre los islotes de Jukdo y Seokdo. Corea identifica Seokdo con Dokdo, lectura que Japón discute, y muchos coreanos celebran la fecha como Día de Dokdo.
     pt:
       title: Decreto imperial quarenta e um
-      summary: O Império Coreano fez de Ulleungdo um condado com autoridade sobre Jukdo e Seokdo. A Coreia identifica Seokdo como Dokdo, leitura que o Japão contesta, e celebra a data como Dia de Dokdo.
+      summary: O Império Coreano fez de Ulleungdo um condado com autoridade sobre as ilhotas de Jukdo e Seokdo. A Coreia identifica Seokdo como Dokdo, leitura que o Japão contesta, e muitos coreanos celebram a data como Dia de Dokdo.
     vi:
       title: Sắc lệnh số 41
-      summary: Đế quốc Đại Hàn nâng Ulleungdo thành huyện, quản lý cả Jukdo và Seokdo. Hàn Quốc coi Seokdo là Dokdo và kỷ niệm ngày này là Ngày Dokdo, còn Nhật Bản phản đối cách hiểu đó.
+      summary: Đế quốc Đại Hàn nâng Ulleungdo thành huyện, quản lý cả hai đảo nhỏ Jukdo và Seokdo. Hàn Quốc coi Seokdo là Dokdo và nhiều người Hàn kỷ niệm ngày này là Ngày Dokdo, còn Nhật Bản phản đối cách hiểu đó.
     th:
       title: พระราชกฤษฎีกาฉบับที่ 41
-      summary: จักรวรรดิเกาหลียกอุลลึงโดเป็นอำเภอและให้ดูแลเกาะชุกโดกับซอกโด เกาหลีถือว่าซอกโดคือทกโดและรำลึกวันนี้เป็นวันทกโด ขณะที่ญี่ปุ่นโต้แย้งการตีความนี้
+      summary: จักรวรรดิเกาหลียกอุลลึงโดเป็นอำเภอและให้ดูแลเกาะชุกโดกับซอกโด เกาหลีถือว่าซอกโดคือทกโดและชาวเกาหลีจำนวนมากรำลึกวันนี้เป็นวันทกโด ขณะที่ญี่ปุ่นโต้แย้งการตีความนี้
     id:
       title: Titah Kekaisaran Nomor 41
-      summary: Kekaisaran Korea menjadikan Ulleungdo kabupaten yang membawahi Jukdo dan Seokdo. Korea memaknai Seokdo sebagai Dokdo, tafsir yang dibantah Jepang, dan memperingati tanggal ini sebagai Hari Dokdo.
+      summary: Kekaisaran Korea menjadikan Ulleungdo kabupaten yang membawahi pulau kecil Jukdo dan Seokdo. Korea memaknai Seokdo sebagai Dokdo, tafsir yang dibantah Jepang, dan banyak orang Korea memperingati tanggal ini sebagai Hari Dokdo.

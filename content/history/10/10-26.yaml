@@ -20,19 +20,19 @@
       summary: 独立运动家安重根在哈尔滨车站击毙了把韩国变为保护国的伊藤博文。南山的纪念馆展示了事件经过、审判和他的狱中墨迹。
     es:
       title: An Jung-geun mata a Ito Hirobumi
-      summary: En la estación de Harbin, el independentista mató a tiros al estadista japonés que impuso el protectorado a Corea. Su museo del Namsan presenta el atentado, el juicio y sus caligrafías de prisión.
+      summary: En la estación de Harbin, el independentista An Jung-geun mató a tiros al estadista japonés que impuso el protectorado a Corea. Su museo del Namsan presenta el atentado, el juicio y sus caligrafías de prisión.
     pt:
       title: An Jung-geun mata Ito Hirobumi
-      summary: Na estação de Harbin, o independentista matou a tiros o estadista japonês que impusera o protetorado à Coreia. Seu museu no Namsan apresenta o atentado, o julgamento e suas caligrafias da prisão.
+      summary: Na estação de Harbin, o independentista An Jung-geun matou a tiros o estadista japonês que impusera o protetorado à Coreia. Seu museu no Namsan apresenta o atentado, o julgamento e suas caligrafias da prisão.
     vi:
       title: An Jung-geun bắn Ito Hirobumi
-      summary: Tại ga Cáp Nhĩ Tân, An Jung-geun bắn chết chính khách Nhật đã áp đặt chế độ bảo hộ lên Hàn Quốc. Nhà tưởng niệm trên núi Namsan trưng bày sự kiện, phiên tòa và thư pháp ông viết trong tù.
+      summary: Tại ga Cáp Nhĩ Tân, nhà hoạt động độc lập An Jung-geun bắn chết chính khách Nhật đã áp đặt chế độ bảo hộ lên Hàn Quốc. Nhà tưởng niệm trên núi Namsan trưng bày sự kiện, phiên tòa và thư pháp ông viết trong tù.
     th:
       title: อันจุงกึนยิงอิโต ฮิโรบูมิ
-      summary: ที่สถานีฮาร์บิน อันจุงกึนยิงสังหารรัฐบุรุษญี่ปุ่นผู้บังคับให้เกาหลีเป็นรัฐอารักขา หอรำลึกบนเขานัมซันจัดแสดงเหตุการณ์ การพิจารณาคดี และลายพู่กันจากในคุก
+      summary: ที่สถานีฮาร์บิน อันจุงกึน นักสู้เพื่อเอกราช ยิงสังหารรัฐบุรุษญี่ปุ่นผู้บังคับให้เกาหลีเป็นรัฐอารักขา หอรำลึกบนเขานัมซันจัดแสดงเหตุการณ์ การพิจารณาคดี และลายพู่กันจากในคุก
     id:
       title: An Jung-geun menembak Ito Hirobumi
-      summary: Di stasiun Harbin, An Jung-geun menembak mati negarawan Jepang yang memaksakan protektorat atas Korea. Museumnya di Namsan menampilkan peristiwa itu, persidangan, dan kaligrafinya dari penjara.
+      summary: Di stasiun Harbin, pejuang kemerdekaan An Jung-geun menembak mati negarawan Jepang yang memaksakan protektorat atas Korea. Museumnya di Namsan menampilkan peristiwa itu, persidangan, dan kaligrafinya dari penjara.
 - id: 1979-park-chung-hee-assassinated
   year: 1979
   calendar: gregorian
@@ -55,16 +55,16 @@
       summary: 执政十八年的朴正熙在晚宴上被中央情报部长金载圭枪杀。青瓦台前的事发地如今是木槿花园，他的墓在国立首尔显忠院。
     es:
       title: Asesinato del presidente Park Chung-hee
-      summary: Tras dieciocho años en el poder, Park murió en una cena por disparos de su jefe de inteligencia, Kim Jae-gyu. El lugar, junto a Cheong Wa Dae, es hoy un jardín de hibiscos, y él yace en el Cementerio Nacional de Seúl.
+      summary: Tras dieciocho años en el poder, Park Chung-hee murió en una cena por disparos de su jefe de inteligencia, Kim Jae-gyu. El lugar, junto a Cheong Wa Dae, es hoy un jardín de hibiscos, y él yace en el Cementerio Nacional de Seúl.
     pt:
       title: O presidente Park Chung-hee é assassinado
-      summary: Após dezoito anos no poder, Park foi morto a tiros num jantar por seu chefe de inteligência, Kim Jae-gyu. O local, junto a Cheong Wa Dae, é hoje um jardim de hibiscos, e ele jaz no Cemitério Nacional de Seul.
+      summary: Após dezoito anos no poder, Park Chung-hee foi morto a tiros num jantar por seu chefe de inteligência, Kim Jae-gyu. O local, junto a Cheong Wa Dae, é hoje um jardim de hibiscos, e ele jaz no Cemitério Nacional de Seul.
     vi:
       title: Tổng thống Park Chung-hee bị ám sát
-      summary: Sau mười tám năm cầm quyền, Park bị giám đốc tình báo Kim Jae-gyu bắn chết trong bữa tối. Hiện trường cạnh Nhà Xanh nay là vườn dâm bụt, còn mộ ông ở Nghĩa trang Quốc gia Seoul.
+      summary: Sau mười tám năm cầm quyền, Park Chung-hee bị giám đốc tình báo Kim Jae-gyu bắn chết trong bữa tối. Hiện trường cạnh Nhà Xanh nay là vườn dâm bụt, còn mộ ông ở Nghĩa trang Quốc gia Seoul.
     th:
       title: ประธานาธิบดีพักจองฮีถูกลอบสังหาร
       summary: หลังครองอำนาจสิบแปดปี พักจองฮีถูกคิมแจกยู หัวหน้าหน่วยข่าวกรอง ยิงระหว่างมื้อค่ำ ที่เกิดเหตุหน้าชองวาแดเป็นสวนชบาในปัจจุบัน ส่วนร่างของเขาอยู่ที่สุสานแห่งชาติโซล
     id:
       title: Presiden Park Chung-hee dibunuh
-      summary: Setelah delapan belas tahun berkuasa, Park ditembak saat makan malam oleh kepala intelijennya, Kim Jae-gyu. Lokasinya di dekat Cheong Wa Dae kini taman kembang sepatu, dan ia dimakamkan di Pemakaman Nasional Seoul.
+      summary: Setelah delapan belas tahun berkuasa, Park Chung-hee ditembak saat makan malam oleh kepala intelijennya, Kim Jae-gyu. Lokasinya di dekat Cheong Wa Dae kini taman kembang sepatu, dan ia dimakamkan di Pemakaman Nasional Seoul.

@@ -20,16 +20,16 @@
       summary: 在日本主导下拆除殿阁而建的昌庆宫动物园和植物园向公众开放。动物已在20世纪80年代迁走，白色玻璃温室仍留在池塘后面。
     es:
       title: Abre un zoo en Changgyeonggung
-      summary: Un zoo y un jardín botánico, creados bajo dirección japonesa donde había salas reales, abrieron en el Palacio Changgyeonggung. Los animales se fueron en los años ochenta, pero el invernadero blanco sigue tras el estanque.
+      summary: Un zoo y un jardín botánico, creados bajo dirección japonesa donde había salas reales, abrieron al público en el Palacio Changgyeonggung. Los animales se fueron en los años ochenta, pero el invernadero blanco sigue tras el estanque.
     pt:
       title: Um zoológico abre em Changgyeonggung
-      summary: Um zoológico e um jardim botânico, criados sob direção japonesa no lugar de salões reais, abriram no Palácio Changgyeonggung. Os animais saíram nos anos 1980, mas a estufa branca continua atrás do lago.
+      summary: Um zoológico e um jardim botânico, criados sob direção japonesa no lugar de salões reais, abriram ao público no Palácio Changgyeonggung. Os animais saíram nos anos 1980, mas a estufa branca continua atrás do lago.
     vi:
       title: Vườn thú mở cửa trong Changgyeonggung
-      summary: Vườn thú và vườn bách thảo do Nhật chủ trương xây trên nền điện các mở cửa trong Cung điện Changgyeonggung. Muông thú dời đi vào thập niên 1980, nhưng nhà kính trắng vẫn còn sau hồ.
+      summary: Vườn thú và vườn bách thảo do Nhật chủ trương xây trên nền điện các mở cửa đón công chúng trong Cung điện Changgyeonggung. Muông thú dời đi vào thập niên 1980, nhưng nhà kính trắng vẫn còn sau hồ.
     th:
       title: เปิดสวนสัตว์ในชังกยองกุง
       summary: สวนสัตว์และสวนพฤกษศาสตร์ที่ญี่ปุ่นให้รื้อตำหนักเพื่อสร้างเปิดให้ชมในพระราชวังชังกยองกุง สัตว์ย้ายออกในทศวรรษ 1980 แต่เรือนกระจกสีขาวยังอยู่หลังสระ
     id:
       title: Kebun binatang dibuka di Changgyeonggung
-      summary: Kebun binatang dan kebun raya, yang dibangun atas arahan Jepang menggantikan balai kerajaan, dibuka di Istana Changgyeonggung. Satwanya pindah pada 1980-an, tetapi rumah kaca putihnya masih berdiri di balik kolam.
+      summary: Kebun binatang dan kebun raya, yang dibangun atas arahan Jepang menggantikan balai kerajaan, dibuka untuk umum di Istana Changgyeonggung. Satwanya pindah pada 1980-an, tetapi rumah kaca putihnya masih berdiri di balik kolam.

@@ -15,25 +15,25 @@
       summary: Yi Seong-gye, the famed archer and general who would found the Joseon dynasty, was born on the northeastern frontier. His heirs built Gyeonggijeon in Jeonju, the family's ancestral home, to enshrine his portrait.
     ja:
       title: 李成桂の誕生
-      summary: 弓の名手として知られ、後に朝鮮を建てる李成桂が東北の辺境で生まれました。王室は一族の本貫である全州に慶基殿を建て、その肖像を祀りました。
+      summary: 弓の名手として知られ、後に朝鮮を建てる武将、李成桂が東北の辺境で生まれました。王室は一族の本貫である全州に慶基殿を建て、その肖像を祀りました。
     zh-Hans:
       title: 李成桂诞生
-      summary: 以箭术闻名、后来建立朝鲜王朝的李成桂生于东北边陲。王室在家族的祖籍全州修建庆基殿，供奉他的御真。
+      summary: 以箭术闻名、后来建立朝鲜王朝的将领李成桂生于东北边陲。王室在家族的祖籍全州修建庆基殿，供奉他的御真。
     es:
       title: Nace Yi Seong-gye
-      summary: El célebre arquero y general que fundaría Joseon nació en la frontera nororiental. Sus herederos levantaron Gyeonggijeon en Jeonju, cuna del linaje, para venerar su retrato.
+      summary: Yi Seong-gye, el célebre arquero y general que fundaría la dinastía Joseon, nació en la frontera nororiental. Sus herederos levantaron Gyeonggijeon en Jeonju, cuna del linaje, para venerar su retrato.
     pt:
       title: Nasce Yi Seong-gye
-      summary: O célebre arqueiro e general que fundaria Joseon nasceu na fronteira nordeste. Seus herdeiros ergueram Gyeonggijeon em Jeonju, berço da família, para venerar seu retrato.
+      summary: Yi Seong-gye, o célebre arqueiro e general que fundaria a dinastia Joseon, nasceu na fronteira nordeste. Seus herdeiros ergueram Gyeonggijeon em Jeonju, berço da família, para venerar seu retrato.
     vi:
       title: Yi Seong-gye chào đời
-      summary: Vị tướng giỏi cung tên sau này lập ra Joseon sinh ở vùng biên đông bắc. Con cháu ông dựng Gyeonggijeon tại quê tổ Jeonju để thờ chân dung ông.
+      summary: Yi Seong-gye, vị tướng giỏi cung tên sau này lập ra triều Joseon, sinh ở vùng biên đông bắc. Con cháu ông dựng Gyeonggijeon tại quê tổ Jeonju để thờ chân dung ông.
     th:
       title: อีซองกเยถือกำเนิด
-      summary: แม่ทัพนักธนูผู้จะสถาปนาโชซอนเกิดที่ชายแดนตะวันออกเฉียงเหนือ ทายาทสร้างคยองกีจอนในชอนจู ถิ่นต้นตระกูล เพื่อประดิษฐานพระบรมสาทิสลักษณ์
+      summary: อีซองกเย แม่ทัพและนักธนูเลื่องชื่อผู้จะสถาปนาราชวงศ์โชซอน เกิดที่ชายแดนตะวันออกเฉียงเหนือ ทายาทสร้างคยองกีจอนในชอนจู ถิ่นต้นตระกูล เพื่อประดิษฐานพระบรมสาทิสลักษณ์
     id:
       title: Yi Seong-gye lahir
-      summary: Pemanah dan jenderal termasyhur yang kelak mendirikan Joseon lahir di perbatasan timur laut. Penerusnya membangun Gyeonggijeon di Jeonju, tanah leluhur keluarga, untuk menyemayamkan potretnya.
+      summary: Yi Seong-gye, pemanah dan jenderal termasyhur yang kelak mendirikan Dinasti Joseon, lahir di perbatasan timur laut. Penerusnya membangun Gyeonggijeon di Jeonju, tanah leluhur keluarga, untuk menyemayamkan potretnya.
 - id: 1374-king-gongmin-killed
   year: 1374
   calendar: gregorian
@@ -87,22 +87,22 @@
       summary: Uicheon, a Goryeo prince who became a monk, studied in Song China and founded the Cheontae school, died in his forties. Seonamsa Temple, which he is credited with rebuilding, keeps a treasured portrait of him.
     ja:
       title: 大覚国師の義天が入寂
-      summary: 高麗の王子に生まれて出家し、宋に学んで天台宗を開いた義天が亡くなりました。彼が再興したと伝わる仙岩寺には、宝物に指定された肖像画があります。
+      summary: 高麗の王子に生まれて出家し、宋に学んで天台宗を開いた義天が四十代で亡くなりました。彼が再興したと伝わる仙岩寺には、宝物に指定された肖像画があります。
     zh-Hans:
       title: 大觉国师义天圆寂
-      summary: 出身高丽王子、入宋求法并创立天台宗的义天圆寂。相传由他重建的仙岩寺藏有他的画像，已被列为宝物。
+      summary: 出身高丽王子、入宋求法并创立天台宗的义天圆寂，年仅四十多岁。相传由他重建的仙岩寺藏有他的画像，已被列为宝物。
     es:
       title: Muere el príncipe monje Uicheon
-      summary: Murió Uicheon, príncipe de Goryeo que se hizo monje, estudió en la China Song y fundó la escuela Cheontae. El Templo Seonamsa, cuya reconstrucción se le atribuye, guarda un preciado retrato suyo.
+      summary: Murió con menos de cincuenta años Uicheon, príncipe de Goryeo que se hizo monje, estudió en la China Song y fundó la escuela Cheontae. El Templo Seonamsa, cuya reconstrucción se le atribuye, guarda un preciado retrato suyo.
     pt:
       title: Morre o príncipe monge Uicheon
-      summary: Morreu Uicheon, príncipe de Goryeo que se fez monge, estudou na China Song e fundou a escola Cheontae. O Templo Seonamsa, cuja reconstrução lhe é atribuída, guarda um precioso retrato seu.
+      summary: Morreu na casa dos quarenta anos Uicheon, príncipe de Goryeo que se fez monge, estudou na China Song e fundou a escola Cheontae. O Templo Seonamsa, cuja reconstrução lhe é atribuída, guarda um precioso retrato seu.
     vi:
       title: Quốc sư Uicheon viên tịch
-      summary: Uicheon, vương tử Goryeo xuất gia, du học nhà Tống và lập tông Thiên Thai, viên tịch. Chùa Seonamsa, tương truyền do ngài trùng tu, còn giữ bức chân dung quý của ngài.
+      summary: Uicheon, vương tử Goryeo xuất gia, du học nhà Tống và lập tông Thiên Thai, viên tịch khi chưa đầy năm mươi tuổi. Chùa Seonamsa, tương truyền do ngài trùng tu, còn giữ bức chân dung quý của ngài.
     th:
       title: พระอึยชอนมรณภาพ
-      summary: อึยชอน เจ้าชายโครยอผู้ออกบวช ไปศึกษาที่จีนสมัยซ่ง และตั้งนิกายชอนแท มรณภาพ วัดซอนอัมซาซึ่งเชื่อว่าท่านบูรณะเก็บรักษาภาพเหมือนล้ำค่าของท่านไว้
+      summary: อึยชอน เจ้าชายโครยอผู้ออกบวช ไปศึกษาที่จีนสมัยซ่ง และตั้งนิกายชอนแท มรณภาพในวัยสี่สิบกว่าปี วัดซอนอัมซาซึ่งเชื่อว่าท่านบูรณะเก็บรักษาภาพเหมือนล้ำค่าของท่านไว้
     id:
       title: Pangeran biksu Uicheon wafat
-      summary: Uicheon, pangeran Goryeo yang menjadi biksu, belajar di Tiongkok Song, dan mendirikan aliran Cheontae, wafat. Kuil Seonamsa, yang konon ia bangun kembali, menyimpan potretnya yang berharga.
+      summary: Uicheon, pangeran Goryeo yang menjadi biksu, belajar di Tiongkok Song, dan mendirikan aliran Cheontae, wafat pada usia empat puluhan. Kuil Seonamsa, yang konon ia bangun kembali, menyimpan potretnya yang berharga.

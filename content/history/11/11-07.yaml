@@ -21,16 +21,16 @@
       summary: 钻研金石、自成一体的书法家金正喜辞世，享年七十岁。奉恩寺的板殿匾额相传是他去世前三天写下的绝笔。
     es:
       title: Muere el calígrafo Kim Jeong-hui
-      summary: Kim Jeong-hui, estudioso de inscripciones antiguas y calígrafo originalísimo, murió a los setenta años. El rótulo de la sala de planchas del Templo Bongeunsa sería su última obra, trazada tres días antes.
+      summary: Kim Jeong-hui, estudioso de inscripciones antiguas y el calígrafo más original de Corea, murió a los setenta años. El rótulo de la sala de planchas del Templo Bongeunsa sería su última obra, trazada tres días antes.
     pt:
       title: Morre o calígrafo Kim Jeong-hui
-      summary: Kim Jeong-hui, estudioso de inscrições antigas e calígrafo originalíssimo, morreu aos setenta anos. A placa do salão de matrizes do Templo Bongeunsa seria sua última obra, traçada três dias antes.
+      summary: Kim Jeong-hui, estudioso de inscrições antigas e o calígrafo mais original da Coreia, morreu aos setenta anos. A placa do salão de matrizes do Templo Bongeunsa seria sua última obra, traçada três dias antes.
     vi:
       title: Nhà thư pháp Kim Jeong-hui qua đời
-      summary: Kim Jeong-hui, nhà nghiên cứu văn bia và bậc thầy thư pháp độc đáo, mất ở tuổi bảy mươi. Bức hoành nhà mộc bản Chùa Bongeunsa tương truyền là tuyệt bút, viết ba ngày trước đó.
+      summary: Kim Jeong-hui, nhà nghiên cứu văn bia và bậc thầy thư pháp độc đáo nhất Hàn Quốc, mất ở tuổi bảy mươi. Bức hoành nhà mộc bản Chùa Bongeunsa tương truyền là tuyệt bút, viết ba ngày trước đó.
     th:
       title: คิมจองฮีถึงแก่กรรม
-      summary: คิมจองฮี ผู้ศึกษาจารึกโบราณและนักเขียนพู่กันผู้มีเอกลักษณ์ ถึงแก่กรรมในวัยเจ็ดสิบ ป้ายหอแม่พิมพ์ที่วัดพงอึนซาเล่ากันว่าเป็นผลงานสุดท้ายซึ่งเขียนสามวันก่อนหน้านั้น
+      summary: คิมจองฮี ผู้ศึกษาจารึกโบราณและนักเขียนพู่กันผู้มีเอกลักษณ์ที่สุดของเกาหลี ถึงแก่กรรมในวัยเจ็ดสิบ ป้ายหอแม่พิมพ์ที่วัดพงอึนซาเล่ากันว่าเป็นผลงานสุดท้ายซึ่งเขียนสามวันก่อนหน้านั้น
     id:
       title: Kaligrafer Kim Jeong-hui wafat
-      summary: Kim Jeong-hui, peneliti prasasti dan kaligrafer yang sangat orisinal, wafat pada usia tujuh puluh. Papan nama balai cetakan kayu Kuil Bongeunsa konon karya terakhirnya, ditulis tiga hari sebelumnya.
+      summary: Kim Jeong-hui, peneliti prasasti kuno dan kaligrafer paling orisinal di Korea, wafat pada usia tujuh puluh. Papan nama balai cetakan kayu Kuil Bongeunsa konon karya terakhirnya, ditulis tiga hari sebelumnya.

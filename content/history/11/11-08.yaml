@@ -21,16 +21,16 @@
       summary: 金时敏率3800人迎战数倍于己的日军，坚守六天后迫使敌军撤退。他因伤去世，晋州城内立有他的战功碑和铜像。
     es:
       title: Comienza el primer sitio de Jinju
-      summary: Kim Si-min y 3800 defensores resistieron seis días a un ejército japonés varias veces mayor, que se retiró. Él murió de sus heridas, y una estela y una estatua lo recuerdan en Jinjuseong.
+      summary: Kim Si-min y 3800 defensores resistieron seis días a un ejército japonés varias veces mayor, que se retiró. Él murió de sus heridas, y una estela y una estatua conmemoran la victoria en la fortaleza Jinjuseong.
     pt:
       title: Começa o primeiro cerco de Jinju
-      summary: Kim Si-min e 3.800 defensores resistiram seis dias a um exército japonês várias vezes maior, que recuou. Ele morreu dos ferimentos, e uma estela e uma estátua o lembram em Jinjuseong.
+      summary: Kim Si-min e 3.800 defensores resistiram seis dias a um exército japonês várias vezes maior, que recuou. Ele morreu dos ferimentos, e uma estela e uma estátua celebram a vitória na fortaleza Jinjuseong.
     vi:
       title: Trận giữ thành Jinju lần thứ nhất
-      summary: Kim Si-min cùng 3.800 người cầm cự sáu ngày, buộc quân Nhật đông gấp nhiều lần phải rút. Ông mất vì vết thương, và trong thành Jinjuseong có bia cùng tượng của ông.
+      summary: Kim Si-min cùng 3.800 người cầm cự sáu ngày, buộc quân Nhật đông gấp nhiều lần phải rút. Ông mất vì vết thương, và trong thành Jinjuseong có bia cùng tượng tưởng niệm chiến thắng của ông.
     th:
       title: ศึกล้อมชินจูครั้งแรก
-      summary: คิมชีมินกับกำลัง 3,800 นายต้านทัพญี่ปุ่นที่มากกว่าหลายเท่าอยู่หกวันจนข้าศึกถอย เขาเสียชีวิตจากบาดแผล และในป้อมชินจูซองมีศิลาจารึกกับรูปปั้นรำลึก
+      summary: คิมชีมินกับกำลัง 3,800 นายต้านทัพญี่ปุ่นที่มากกว่าหลายเท่าอยู่หกวันจนข้าศึกถอย เขาเสียชีวิตจากบาดแผล และในป้อมชินจูซองมีศิลาจารึกกับรูปปั้นรำลึกถึงชัยชนะครั้งนี้
     id:
       title: Pengepungan Jinju pertama dimulai
-      summary: Kim Si-min dan 3.800 pembela bertahan enam hari hingga pasukan Jepang yang berlipat jumlahnya mundur. Ia wafat akibat lukanya, dan prasasti serta patung di Jinjuseong mengenangnya.
+      summary: Kim Si-min dan 3.800 pembela bertahan enam hari hingga pasukan Jepang yang berlipat jumlahnya mundur. Ia wafat akibat lukanya, dan prasasti serta patung di Benteng Jinjuseong mengenang kemenangan itu.

@@ -21,16 +21,16 @@
       summary: 梁宪洙率猎手趁夜渡海到江华岛，在环绕传灯寺的山城击退法军。法军不久撤离，东门内立有他的胜战碑。
     es:
       title: Rechazan a los franceses en Ganghwa
-      summary: Los cazadores de Yang Heon-su, llegados de noche, repelieron a los franceses desde las murallas del Templo Jeondeungsa. La expedición pronto dejó la isla, y una estela junto a la puerta este recuerda la victoria.
+      summary: Los cazadores de Yang Heon-su, llegados de noche a Ganghwa, repelieron a los franceses desde las murallas del Templo Jeondeungsa. La expedición pronto dejó la isla, y una estela junto a la puerta este recuerda la victoria.
     pt:
       title: Franceses são repelidos em Ganghwa
-      summary: Os caçadores de Yang Heon-su, chegados à noite, repeliram os franceses das muralhas do Templo Jeondeungsa. A expedição logo deixou a ilha, e uma estela junto ao portão leste lembra a vitória.
+      summary: Os caçadores de Yang Heon-su, chegados à noite a Ganghwa, repeliram os franceses das muralhas do Templo Jeondeungsa. A expedição logo deixou a ilha, e uma estela junto ao portão leste lembra a vitória.
     vi:
       title: Đẩy lùi quân Pháp ở Ganghwa
-      summary: Đội thợ săn của Yang Heon-su vượt biển ban đêm rồi đẩy lùi quân Pháp từ vòng thành quanh Chùa Jeondeungsa. Quân Pháp sớm rời đảo, và bia chiến thắng đứng phía trong cổng đông.
+      summary: Đội thợ săn của Yang Heon-su vượt biển sang Ganghwa ban đêm rồi đẩy lùi quân Pháp từ vòng thành quanh Chùa Jeondeungsa. Quân Pháp sớm rời đảo, và bia chiến thắng đứng phía trong cổng đông.
     th:
       title: ขับไล่ทหารฝรั่งเศสที่คังฮวา
-      summary: พรานปืนของยังฮอนซูซึ่งข้ามมาในเวลากลางคืนขับไล่ทหารฝรั่งเศสจากกำแพงรอบวัดชอนดึงซา ไม่นานฝรั่งเศสก็ออกจากเกาะ และศิลาจารึกชัยชนะตั้งอยู่ในประตูตะวันออก
+      summary: พรานปืนของยังฮอนซูซึ่งข้ามมาเกาะคังฮวาในเวลากลางคืนขับไล่ทหารฝรั่งเศสจากกำแพงรอบวัดชอนดึงซา ไม่นานฝรั่งเศสก็ออกจากเกาะ และศิลาจารึกชัยชนะตั้งอยู่ในประตูตะวันออก
     id:
       title: Pasukan Prancis dihalau di Ganghwa
-      summary: Para pemburu pimpinan Yang Heon-su, yang menyeberang malam hari, menghalau Prancis dari tembok sekeliling Kuil Jeondeungsa. Prancis segera meninggalkan pulau, dan prasasti kemenangan berdiri di gerbang timur.
+      summary: Para pemburu pimpinan Yang Heon-su, yang menyeberang ke Ganghwa pada malam hari, menghalau Prancis dari tembok sekeliling Kuil Jeondeungsa. Prancis segera meninggalkan pulau, dan prasasti kemenangan berdiri di sisi dalam gerbang timur.

@@ -32,4 +32,4 @@
       summary: ไฟเผาตำหนักแทโจจอนและที่ประทับของอดีตจักรพรรดิซุนจง การสร้างใหม่ใช้ตำหนักที่รื้อจากคยองบกกุง ไม้เก่าจึงอยู่ร่วมกับหน้าต่างกระจกและโคมไฟฟ้า
     id:
       title: Kediaman Changdeokgung terbakar
-      summary: Api melalap Daejojeon dan kediaman mantan kaisar Sunjong. Bangunan itu didirikan lagi dari balai yang dibongkar di Gyeongbokgung, sehingga kayu tua kini berpadu dengan kaca dan lampu listrik.
+      summary: Api melalap Daejojeon dan kediaman mantan kaisar Sunjong. Bangunan itu didirikan lagi dari balai yang dibongkar di Gyeongbokgung, sehingga kayu tua kini berpadu dengan jendela kaca dan lampu listrik.

@@ -11,7 +11,7 @@
       summary: 스물두 살의 재단사 전태일이 평화시장 앞에서 근로기준법을 지키라고 외치며 분신해 숨졌습니다. 한국 노동운동의 전환점이 된 그 자리의 청계천 다리에 그의 동상이 있습니다.
     en:
       title: Jeon Tae-il dies for workers' rights
-      summary: Garment cutter Jeon Tae-il, aged twenty-two, took his own life in protest outside Pyeonghwa Market, demanding that labor laws be obeyed. His death galvanized Korea's labor movement, and his statue stands on the Cheonggyecheon bridge beside the spot.
+      summary: Garment cutter Jeon Tae-il, aged twenty-two, took his own life in protest outside Pyeonghwa Market, demanding that labour laws be obeyed. His death galvanised Korea's labour movement, and his statue stands on the Cheonggyecheon bridge beside the spot.
     ja:
       title: 全泰壱、労働者の権利を訴える
       summary: 二十二歳の裁断師、全泰壱が平和市場の前で労働法の順守を叫び、抗議の末に自ら命を絶ちました。労働運動の転機となったその場所の清渓川の橋に、銅像があります。

@@ -21,10 +21,10 @@
       summary: 被叔父夺位、流放清泠浦的端宗十六岁去世，实录称是自尽，后世记载则说是被杀。当地小吏暗中掩埋他的地方，就是今天的庄陵。
     es:
       title: Muere el depuesto rey Danjong
-      summary: 'Destronado por su tío y desterrado a Cheongnyeongpo, murió a los dieciséis años: se suicidó según los Anales y fue ejecutado según otros relatos. Un funcionario lo enterró en secreto donde hoy está Jangneung.'
+      summary: 'Destronado por su tío y desterrado a Cheongnyeongpo, Danjong murió a los dieciséis años: se suicidó según los Anales y fue ejecutado según relatos posteriores. Un funcionario local lo enterró en secreto donde hoy está Jangneung.'
     pt:
       title: Morre o rei deposto Danjong
-      summary: Destronado pelo tio e exilado em Cheongnyeongpo, morreu aos dezesseis anos, por suicídio segundo os Anais e executado segundo outros relatos. Um funcionário o sepultou em segredo onde hoje fica Jangneung.
+      summary: Destronado pelo tio e exilado em Cheongnyeongpo, Danjong morreu aos dezesseis anos, por suicídio segundo os Anais e executado segundo relatos posteriores. Um funcionário local o sepultou em segredo onde hoje fica Jangneung.
     vi:
       title: Phế vương Danjong qua đời
       summary: Bị chú cướp ngôi và đày tới Cheongnyeongpo, Danjong mất năm mười sáu tuổi, Thực lục chép là tự vẫn còn đời sau nói bị giết. Một viên lại lén chôn ông ở nơi nay là Jangneung.

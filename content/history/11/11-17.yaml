@@ -14,22 +14,22 @@
       summary: With Japanese troops surrounding the palace, Ito Hirobumi pressed ministers late into the night to sign away control of foreign affairs. Emperor Gojong never accepted the treaty, concluded in Jungmyeongjeon, a brick hall of Deoksugung Palace.
     ja:
       title: 第二次日韓協約
-      summary: 日本軍が宮殿を囲む中、伊藤博文は深夜まで大臣たちに迫り、外交権を奪う条約に同意させました。高宗が最後まで認めなかったこの条約の現場は、徳寿宮の重明殿です。
+      summary: 日本軍が宮殿を囲む中、伊藤博文は深夜まで大臣たちに迫り、外交権を奪う条約に同意させました。高宗が最後まで認めなかったこの条約の現場は、徳寿宮にあるれんが造りの重明殿です。
     zh-Hans:
       title: 乙巳条约
-      summary: 在日军包围宫殿之际，伊藤博文逼迫大臣直至深夜，签下剥夺外交权的条约。高宗始终不予承认，签约地点是德寿宫重明殿。
+      summary: 在日军包围宫殿之际，伊藤博文逼迫大臣直至深夜，签下剥夺外交权的条约。高宗始终不予承认，签约地点是德寿宫的砖砌建筑重明殿。
     es:
       title: Se impone el tratado de protectorado
-      summary: Con el palacio cercado por tropas japonesas, Ito Hirobumi presionó de noche a los ministros para que cedieran la diplomacia. Gojong nunca aceptó el tratado, cerrado en Jungmyeongjeon, del Palacio Deoksugung.
+      summary: Con el palacio cercado por tropas japonesas, Ito Hirobumi presionó hasta bien entrada la noche a los ministros para que cedieran la diplomacia. El emperador Gojong nunca aceptó el tratado, cerrado en Jungmyeongjeon, un edificio de ladrillo del Palacio Deoksugung.
     pt:
       title: O tratado de protetorado é imposto
-      summary: Com o palácio cercado por tropas japonesas, Ito Hirobumi pressionou os ministros noite adentro a ceder a diplomacia. Gojong nunca aceitou o tratado, firmado em Jungmyeongjeon, no Palácio Deoksugung.
+      summary: Com o palácio cercado por tropas japonesas, Ito Hirobumi pressionou os ministros noite adentro a ceder a diplomacia. O imperador Gojong nunca aceitou o tratado, firmado em Jungmyeongjeon, um edifício de tijolos do Palácio Deoksugung.
     vi:
       title: Hiệp ước bảo hộ bị áp đặt
-      summary: Giữa vòng vây quân Nhật, Ito Hirobumi ép các đại thần đến khuya để họ ký nhượng quyền ngoại giao. Gojong không bao giờ công nhận hiệp ước ký tại Jungmyeongjeon thuộc Cung điện Deoksugung này.
+      summary: Giữa vòng vây quân Nhật, Ito Hirobumi ép các đại thần đến khuya để họ ký nhượng quyền ngoại giao. Hoàng đế Gojong không bao giờ công nhận hiệp ước ký tại tòa nhà gạch Jungmyeongjeon thuộc Cung điện Deoksugung này.
     th:
       title: เกาหลีถูกบังคับทำสนธิสัญญาอารักขา
-      summary: ขณะทหารญี่ปุ่นล้อมวัง อิโต ฮิโรบูมิกดดันเสนาบดีจนดึกให้ยกอำนาจการทูต จักรพรรดิโคจงไม่เคยยอมรับสนธิสัญญาซึ่งทำขึ้นที่ชุงมยองจอนในพระราชวังท็อกซูกุง
+      summary: ขณะทหารญี่ปุ่นล้อมวัง อิโต ฮิโรบูมิกดดันเสนาบดีจนดึกให้ยกอำนาจการทูต จักรพรรดิโคจงไม่เคยยอมรับสนธิสัญญาซึ่งทำขึ้นที่ตำหนักอิฐชุงมยองจอนในพระราชวังท็อกซูกุง
     id:
       title: Perjanjian protektorat dipaksakan
-      summary: Saat istana dikepung tentara Jepang, Ito Hirobumi menekan para menteri hingga larut agar menyerahkan urusan luar negeri. Gojong tak pernah mengakui perjanjian yang dibuat di Jungmyeongjeon, Istana Deoksugung, itu.
+      summary: Saat istana dikepung tentara Jepang, Ito Hirobumi menekan para menteri hingga larut agar menyerahkan urusan luar negeri. Kaisar Gojong tak pernah mengakui perjanjian yang dibuat di Jungmyeongjeon, gedung bata di Istana Deoksugung.

@@ -20,16 +20,16 @@
       summary: 遇害两年后，王妃以皇后之礼葬于首尔东郊。1919年迁至南杨州的洪陵，与高宗合葬。
     es:
       title: Entierro de la emperatriz Myeongseong
-      summary: Dos años después de su asesinato, la reina fue enterrada al este de Seúl con honores de emperatriz. En 1919 la trasladaron a Hongneung, en Namyangju, donde comparte tumba con Gojong.
+      summary: Dos años después de su asesinato, la reina fue enterrada al este de Seúl con honores de emperatriz. En 1919 la trasladaron a Hongneung, en Namyangju, donde comparte tumba con el emperador Gojong.
     pt:
       title: A imperatriz Myeongseong é sepultada
-      summary: Dois anos após o assassinato, a rainha foi sepultada a leste de Seul com honras de imperatriz. Em 1919, foi levada para Hongneung, em Namyangju, onde divide o túmulo com Gojong.
+      summary: Dois anos após o assassinato, a rainha foi sepultada a leste de Seul com honras de imperatriz. Em 1919, foi levada para Hongneung, em Namyangju, onde divide o túmulo com o imperador Gojong.
     vi:
       title: An táng hoàng hậu Myeongseong
-      summary: Hai năm sau khi bị sát hại, bà được an táng ở phía đông Seoul theo nghi lễ hoàng hậu. Năm 1919, mộ dời về Hongneung ở Namyangju và hợp táng với Gojong.
+      summary: Hai năm sau khi bị sát hại, vương hậu được an táng ở phía đông Seoul theo nghi lễ hoàng hậu. Năm 1919, mộ dời về Hongneung ở Namyangju và hợp táng với Hoàng đế Gojong.
     th:
       title: ฝังพระศพจักรพรรดินีมยองซอง
       summary: สองปีหลังถูกปลงพระชนม์ พระศพได้รับการฝังทางตะวันออกของโซลอย่างจักรพรรดินี ใน ค.ศ. 1919 จึงย้ายไปสุสานฮงนึงในนัมยังจูและฝังร่วมกับจักรพรรดิโคจง
     id:
       title: Maharani Myeongseong dimakamkan
-      summary: Dua tahun setelah dibunuh, sang ratu dimakamkan di timur Seoul dengan upacara maharani. Pada 1919 jenazahnya dipindahkan ke Hongneung di Namyangju, satu makam dengan Gojong.
+      summary: Dua tahun setelah dibunuh, sang ratu dimakamkan di timur Seoul dengan upacara maharani. Pada 1919 jenazahnya dipindahkan ke Hongneung di Namyangju, satu makam dengan Kaisar Gojong.

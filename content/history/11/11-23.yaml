@@ -21,16 +21,16 @@
       summary: 韩国最高峰汉拿山顶的火山口湖白鹿潭被指定为名胜。湖名源于仙人与白鹿在此嬉游的传说。
     es:
       title: El lago del Hallasan, Sitio Escénico
-      summary: Se protegió Baengnokdam, el lago del cráter de la montaña más alta de Corea del Sur. Su nombre, lago del ciervo blanco, viene de una leyenda de inmortales que paseaban allí con ciervos.
+      summary: Se declaró Sitio Paisajístico Baengnokdam, el lago de cráter en la cima de la montaña más alta de Corea del Sur. Su nombre, lago del ciervo blanco, viene de una leyenda de inmortales que paseaban por sus orillas con ciervos blancos.
     pt:
       title: O lago do Hallasan vira Sítio Paisagístico
-      summary: Foi protegido Baengnokdam, o lago da cratera da montanha mais alta da Coreia do Sul. O nome, lago do cervo branco, vem de uma lenda de imortais que ali passeavam com cervos.
+      summary: Foi declarado Sítio Paisagístico Baengnokdam, o lago de cratera no cume da montanha mais alta da Coreia do Sul. O nome, lago do cervo branco, vem de uma lenda de imortais que passeavam por suas margens com cervos brancos.
     vi:
       title: Hồ Baengnokdam thành danh thắng
-      summary: Hồ miệng núi lửa trên đỉnh Hallasan, núi cao nhất Hàn Quốc, được xếp hạng danh thắng. Tên hồ nghĩa là đầm hươu trắng, theo truyền thuyết các tiên dạo chơi cùng hươu.
+      summary: Hồ miệng núi lửa Baengnokdam trên đỉnh Hallasan, núi cao nhất Hàn Quốc, được xếp hạng danh thắng. Tên hồ nghĩa là đầm hươu trắng, theo truyền thuyết các tiên dạo chơi ven hồ cùng hươu trắng.
     th:
       title: ขึ้นทะเบียนทะเลสาบแพงนกดัม
-      summary: ทะเลสาบปล่องภูเขาไฟบนยอดฮัลลาซัน ภูเขาสูงสุดของเกาหลีใต้ ได้ขึ้นทะเบียนเป็นแหล่งทัศนียภาพ ชื่อแปลว่าสระกวางขาว ตามตำนานเซียนที่มาเที่ยวเล่นกับกวาง
+      summary: ทะเลสาบปล่องภูเขาไฟแพ็งนกดัมบนยอดฮัลลาซัน ภูเขาสูงสุดของเกาหลีใต้ ได้ขึ้นทะเบียนเป็นแหล่งทัศนียภาพ ชื่อแปลว่าสระกวางขาว ตามตำนานเซียนที่มาเที่ยวเล่นริมน้ำกับกวางขาว
     id:
       title: Danau kawah Hallasan dilindungi
-      summary: Baengnokdam, danau kawah di gunung tertinggi Korea Selatan, ditetapkan sebagai Situs Pemandangan. Namanya berarti danau rusa putih, dari legenda para dewa yang bermain bersama rusa di sana.
+      summary: Baengnokdam, danau kawah di puncak gunung tertinggi Korea Selatan, ditetapkan sebagai Situs Panorama. Namanya berarti danau rusa putih, dari legenda para dewa yang bermain bersama rusa putih di tepinya.

@@ -20,16 +20,16 @@
       summary: 为纪念定都六百年，首尔把六百件生活物品装入钟形容器埋入地下。它位于南山谷韩屋村，将在2394年的同一天开启。
     es:
       title: Seúl entierra una cápsula del tiempo
-      summary: Por sus seis siglos como capital, Seúl enterró seiscientos objetos cotidianos en una cápsula con forma de campana. Está en la aldea Namsangol y se abrirá este mismo día de 2394.
+      summary: Por sus seis siglos como capital, Seúl enterró seiscientos objetos cotidianos en una cápsula con forma de campana. Está en la aldea hanok de Namsangol y se abrirá este mismo día de 2394.
     pt:
       title: Seul enterra uma cápsula do tempo
-      summary: Pelos seis séculos como capital, Seul enterrou seiscentos objetos cotidianos numa cápsula em forma de sino. Ela fica na vila Namsangol e será aberta neste mesmo dia de 2394.
+      summary: Pelos seis séculos como capital, Seul enterrou seiscentos objetos cotidianos numa cápsula em forma de sino. Ela fica na vila hanok de Namsangol e será aberta neste mesmo dia de 2394.
     vi:
       title: Seoul chôn hộp thời gian
-      summary: Kỷ niệm sáu thế kỷ là kinh đô, Seoul chôn sáu trăm vật dụng đời thường trong chiếc hộp hình chuông. Hộp nằm ở làng Namsangol và sẽ mở đúng ngày này năm 2394.
+      summary: Kỷ niệm sáu thế kỷ là kinh đô, Seoul chôn sáu trăm vật dụng đời thường trong chiếc hộp hình chuông. Hộp nằm ở khuôn viên làng hanok Namsangol và sẽ mở đúng ngày này năm 2394.
     th:
       title: โซลฝังแคปซูลเวลา
-      summary: ในวาระหกร้อยปีแห่งการเป็นเมืองหลวง โซลฝังของใช้หกร้อยชิ้นในแคปซูลรูประฆัง แคปซูลอยู่ในหมู่บ้านนัมซันกลและจะเปิดในวันเดียวกันของ ค.ศ. 2394
+      summary: ในวาระหกร้อยปีแห่งการเป็นเมืองหลวง โซลฝังของใช้ในชีวิตประจำวันหกร้อยชิ้นในแคปซูลรูประฆัง แคปซูลอยู่ในหมู่บ้านฮันอกนัมซันกลและจะเปิดในวันเดียวกันของ ค.ศ. 2394
     id:
       title: Seoul mengubur kapsul waktu
-      summary: Menandai enam abad sebagai ibu kota, Seoul mengubur enam ratus benda sehari-hari dalam kapsul berbentuk lonceng. Kapsul di Desa Namsangol itu akan dibuka pada tanggal ini tahun 2394.
+      summary: Menandai enam abad sebagai ibu kota, Seoul mengubur enam ratus benda sehari-hari dalam kapsul berbentuk lonceng. Kapsul di Desa Hanok Namsangol itu akan dibuka pada tanggal ini tahun 2394.

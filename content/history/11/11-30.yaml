@@ -20,16 +20,16 @@
       summary: 请求废除保护条约的上疏未果，闵泳焕给同胞和外国使节留下遗书后自尽。他在仁寺洞西侧的离世之处立有纪念碑。
     es:
       title: Min Yeong-hwan muere en protesta
-      summary: Al fracasar sus peticiones contra el protectorado, el estadista se quitó la vida y dejó cartas al pueblo y a los diplomáticos. Un monumento señala el lugar, en el borde oeste de Insa-dong.
+      summary: Al fracasar sus peticiones contra el tratado de protectorado, el estadista Min Yeong-hwan se quitó la vida y dejó cartas al pueblo y a los diplomáticos extranjeros. Un monumento señala el lugar de su muerte, en el borde oeste de Insa-dong.
     pt:
       title: Min Yeong-hwan morre em protesto
-      summary: Quando suas petições contra o protetorado fracassaram, o estadista tirou a própria vida e deixou cartas ao povo e aos diplomatas. Um monumento marca o local, na borda oeste de Insa-dong.
+      summary: Quando suas petições contra o tratado de protetorado fracassaram, o estadista Min Yeong-hwan tirou a própria vida e deixou cartas ao povo e aos diplomatas estrangeiros. Um monumento marca o local da morte, na borda oeste de Insa-dong.
     vi:
       title: Min Yeong-hwan tuẫn tiết
-      summary: Dâng sớ chống hiệp ước bảo hộ không thành, ông tuẫn tiết, để lại thư cho đồng bào và sứ thần các nước. Một đài tưởng niệm đánh dấu nơi ấy ở rìa tây Insa-dong.
+      summary: Dâng sớ chống hiệp ước bảo hộ không thành, đại thần Min Yeong-hwan tuẫn tiết, để lại thư cho đồng bào và sứ thần các nước. Một đài tưởng niệm đánh dấu nơi ông mất ở rìa tây Insa-dong.
     th:
       title: มินยองฮวันสละชีพประท้วง
       summary: เมื่อฎีกาค้านสนธิสัญญาอารักขาไม่เป็นผล มินยองฮวันปลิดชีพตนโดยทิ้งจดหมายถึงประชาชนและทูตต่างชาติ อนุสรณ์ตั้งอยู่ ณ จุดนั้นทางตะวันตกของอินซาดง
     id:
       title: Min Yeong-hwan wafat sebagai protes
-      summary: Setelah petisinya menentang protektorat gagal, negarawan ini mengakhiri hidup dan meninggalkan surat bagi rakyat serta utusan asing. Sebuah tugu menandai lokasinya di tepi barat Insa-dong.
+      summary: Setelah petisinya menentang perjanjian protektorat gagal, negarawan Min Yeong-hwan mengakhiri hidup dan meninggalkan surat bagi rakyat serta utusan asing. Sebuah tugu menandai tempat wafatnya di tepi barat Insa-dong.

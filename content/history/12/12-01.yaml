@@ -21,16 +21,16 @@
       summary: 肃宗召见大臣，商议为241年前含冤而死的少年国王复位的礼节。几天后他被追尊为端宗，宁越的坟墓升格为庄陵。
     es:
       title: Se rehabilita a un rey depuesto
-      summary: Sukjong planeó con sus ministros rehabilitar a un rey niño muerto en desgracia 241 años antes. Días después recibió el nombre de Danjong, y su sepultura pasó a ser la tumba real Jangneung.
+      summary: El rey Sukjong planeó con sus ministros rehabilitar a un rey niño muerto en desgracia 241 años antes. Días después recibió el nombre de Danjong, y su sepultura de Yeongwol pasó a ser la tumba real Jangneung.
     pt:
       title: Um rei deposto é reabilitado
-      summary: Sukjong planejou com os ministros reabilitar um rei menino morto em desgraça 241 anos antes. Dias depois, ele recebeu o nome Danjong, e sua sepultura virou o túmulo real Jangneung.
+      summary: O rei Sukjong planejou com os ministros reabilitar um rei menino morto em desgraça 241 anos antes. Dias depois, ele recebeu o nome Danjong, e sua sepultura em Yeongwol virou o túmulo real Jangneung.
     vi:
       title: Bàn việc phục vị cho Danjong
       summary: Vua Sukjong cùng các đại thần bàn việc phục vị cho vị vua trẻ chết oan 241 năm trước. Ít ngày sau, ông được tôn là Danjong và mộ ở Yeongwol thành lăng Jangneung.
     th:
       title: หารือคืนพระยศพระเจ้าทันจง
-      summary: พระเจ้าซุกจงหารือกับเสนาบดีเรื่องคืนพระยศแก่ยุวกษัตริย์ที่สิ้นอย่างไร้เกียรติเมื่อ 241 ปีก่อน ไม่กี่วันต่อมาจึงถวายพระนามทันจง และยกหลุมศพเป็นสุสานหลวงชังนึง
+      summary: พระเจ้าซุกจงหารือกับเสนาบดีเรื่องคืนพระยศแก่ยุวกษัตริย์ที่สิ้นอย่างไร้เกียรติเมื่อ 241 ปีก่อน ไม่กี่วันต่อมาจึงถวายพระนามทันจง และยกหลุมศพที่ยองวอลเป็นสุสานหลวงชังนึง
     id:
       title: Nama raja yang digulingkan dipulihkan
-      summary: Sukjong dan para menteri merancang pemulihan raja belia yang wafat terhina 241 tahun sebelumnya. Beberapa hari kemudian ia digelari Danjong, dan kuburnya menjadi makam kerajaan Jangneung.
+      summary: Raja Sukjong dan para menteri merancang pemulihan raja belia yang wafat terhina 241 tahun sebelumnya. Beberapa hari kemudian ia digelari Danjong, dan kuburnya di Yeongwol menjadi makam kerajaan Jangneung.

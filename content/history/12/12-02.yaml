@@ -20,16 +20,16 @@
       summary: 自751年起营建佛国寺的新罗宰相金大城未及完工便去世，工程由国家完成。相传他为今生父母建佛国寺，为前世父母建石窟庵。
     es:
       title: Muere el constructor de Bulguksa
-      summary: El ministro Kim Dae-seong murió sin acabar Bulguksa, iniciado en 751, y el Estado lo terminó. Según la leyenda, lo erigió por sus padres de esta vida, y Seokguram por los de una anterior.
+      summary: El ministro de Silla Kim Dae-seong murió sin acabar el Templo Bulguksa, iniciado en 751, y el Estado lo terminó. Según la leyenda, lo erigió por sus padres de esta vida, y la gruta Seokguram por los de una anterior.
     pt:
       title: Morre o construtor de Bulguksa
-      summary: O ministro Kim Dae-seong morreu sem concluir Bulguksa, iniciado em 751, e o Estado o terminou. Segundo a lenda, ergueu o templo pelos pais desta vida, e Seokguram pelos de uma vida anterior.
+      summary: O ministro de Silla Kim Dae-seong morreu sem concluir o Templo Bulguksa, iniciado em 751, e o Estado o terminou. Segundo a lenda, ergueu o templo pelos pais desta vida, e a gruta Seokguram pelos de uma vida anterior.
     vi:
       title: Người dựng Chùa Bulguksa qua đời
-      summary: Tể tướng Kim Dae-seong mất khi Bulguksa, khởi công năm 751, còn dang dở, và triều đình xây tiếp. Tương truyền ông dựng chùa cho cha mẹ đời này, còn Seokguram cho cha mẹ đời trước.
+      summary: Tể tướng Silla Kim Dae-seong mất khi Chùa Bulguksa, khởi công năm 751, còn dang dở, và triều đình xây tiếp. Tương truyền ông dựng chùa cho cha mẹ đời này, còn hang Seokguram cho cha mẹ đời trước.
     th:
       title: ผู้สร้างวัดพุลกุกซาถึงแก่กรรม
-      summary: เสนาบดีคิมแดซองถึงแก่กรรมก่อนวัดพุลกุกซาที่เริ่มใน ค.ศ. 751 จะเสร็จ รัฐจึงสร้างต่อ ตำนานว่าเขาสร้างวัดให้พ่อแม่ชาตินี้ และสร้างซอกกูรัมให้พ่อแม่ชาติก่อน
+      summary: เสนาบดีคิมแดซองแห่งชิลลาถึงแก่กรรมก่อนวัดพุลกุกซาที่เริ่มใน ค.ศ. 751 จะเสร็จ รัฐจึงสร้างต่อ ตำนานว่าเขาสร้างวัดให้พ่อแม่ชาตินี้ และสร้างถ้ำซอกกูรัมให้พ่อแม่ชาติก่อน
     id:
       title: Pembangun Bulguksa wafat
-      summary: Menteri Kim Dae-seong wafat sebelum Bulguksa, yang dimulai pada 751, selesai, lalu negara merampungkannya. Konon kuil itu untuk orang tuanya di kehidupan ini, dan Seokguram untuk orang tua di kehidupan lampau.
+      summary: Menteri Silla Kim Dae-seong wafat sebelum Kuil Bulguksa, yang dimulai pada 751, selesai, lalu negara merampungkannya. Konon kuil itu ia bangun untuk orang tuanya di kehidupan ini, dan Gua Seokguram untuk orang tua di kehidupan lampau.

@@ -20,16 +20,16 @@
       summary: 外汇几近枯竭的韩国以严厉的结构调整为条件，接受国际货币基金组织的援助。大韩民国历史博物馆记录了随后的失业潮和民众献金运动。
     es:
       title: Corea acepta un rescate financiero
-      summary: Casi sin divisas, Corea aceptó la ayuda del Fondo Monetario Internacional a cambio de un duro ajuste. El Museo Nacional de Historia Contemporánea recuerda los despidos y la colecta ciudadana de oro.
+      summary: Casi sin divisas, Corea aceptó la ayuda del Fondo Monetario Internacional a cambio de un duro ajuste. El Museo Nacional de Historia Contemporánea recuerda los despidos masivos y la colecta ciudadana de oro que siguieron.
     pt:
       title: A Coreia aceita um resgate financeiro
-      summary: Quase sem reservas, a Coreia aceitou ajuda do Fundo Monetário Internacional em troca de duro ajuste. O Museu Nacional de História Contemporânea lembra as demissões e a coleta popular de ouro.
+      summary: Quase sem reservas, a Coreia aceitou ajuda do Fundo Monetário Internacional em troca de duro ajuste. O Museu Nacional de História Contemporânea lembra as demissões em massa e a coleta popular de ouro que se seguiram.
     vi:
       title: Hàn Quốc nhận gói cứu trợ
-      summary: Gần cạn ngoại tệ, Hàn Quốc nhận cứu trợ của Quỹ Tiền tệ Quốc tế kèm điều kiện tái cơ cấu khắc nghiệt. Bảo tàng Lịch sử Đương đại nhắc lại làn sóng sa thải và phong trào góp vàng.
+      summary: Gần cạn ngoại tệ, Hàn Quốc nhận cứu trợ của Quỹ Tiền tệ Quốc tế kèm điều kiện tái cơ cấu khắc nghiệt. Bảo tàng Lịch sử Đương đại nhắc lại làn sóng sa thải và phong trào người dân góp vàng sau đó.
     th:
       title: เกาหลีรับเงินกู้ฉุกเฉิน
-      summary: เมื่อเงินสำรองเกือบหมด เกาหลีรับความช่วยเหลือจากกองทุนการเงินระหว่างประเทศแลกกับการปรับโครงสร้างอย่างหนัก พิพิธภัณฑ์ประวัติศาสตร์ร่วมสมัยเล่าถึงการเลิกจ้างและการระดมทองคำที่ตามมา
+      summary: เมื่อเงินสำรองเกือบหมด เกาหลีรับความช่วยเหลือจากกองทุนการเงินระหว่างประเทศแลกกับการปรับโครงสร้างอย่างหนัก พิพิธภัณฑ์ประวัติศาสตร์ร่วมสมัยเล่าถึงการเลิกจ้างครั้งใหญ่และการระดมทองคำของประชาชนที่ตามมา
     id:
       title: Korea menerima dana talangan
       summary: Dengan devisa nyaris habis, Korea menerima bantuan Dana Moneter Internasional dengan syarat restrukturisasi berat. Museum Nasional Sejarah Kontemporer mengenang pemecatan massal dan gerakan pengumpulan emas sesudahnya.
@@ -49,22 +49,22 @@
       summary: A year after their Korean-style church burned down, Daegu's Catholics held their first Mass in the brick building that replaced it. Its twin spires are now a landmark on the city's Modern History Streets.
     ja:
       title: 大邱の桂山聖堂で初ミサ
-      summary: 韓屋の聖堂が焼けた翌年、同じ場所に建てられたれんがの聖堂で初のミサが行われました。二つの尖塔は、今では大邱近代路地の象徴です。
+      summary: 韓屋の聖堂が焼けた翌年、同じ場所に建てられたれんがの聖堂で大邱の信者たちが初のミサをささげました。二つの尖塔は、今では大邱近代路地の象徴です。
     zh-Hans:
       title: 大邱桂山圣堂首台弥撒
       summary: 韩屋式教堂焚毁的次年，原址新建的砖砌教堂举行了首台弥撒。它的双尖塔如今是大邱近代胡同的地标。
     es:
       title: Primera misa en la catedral de Gyesan
-      summary: Un año después de arder su iglesia de estilo coreano, los católicos de Daegu estrenaron otra de ladrillo. Sus dos agujas son hoy un símbolo de la ruta de historia moderna de la ciudad.
+      summary: Un año después de arder su iglesia de estilo coreano, los católicos de Daegu celebraron la primera misa en el templo de ladrillo que la sustituyó. Sus dos agujas son hoy un símbolo de la ruta de historia moderna de la ciudad.
     pt:
       title: Primeira missa na Catedral de Gyesan
-      summary: Um ano após o incêndio de sua igreja em estilo coreano, os católicos de Daegu estrearam outra de tijolos. Suas duas torres são hoje símbolo do roteiro de história moderna da cidade.
+      summary: Um ano após o incêndio de sua igreja em estilo coreano, os católicos de Daegu celebraram a primeira missa no templo de tijolos que a substituiu. Suas duas torres são hoje símbolo do roteiro de história moderna da cidade.
     vi:
       title: Thánh lễ đầu tiên ở nhà thờ Gyesan
-      summary: Một năm sau khi nhà thờ kiểu Hàn bị cháy, giáo dân Daegu dự lễ đầu tiên trong nhà thờ gạch mới. Đôi tháp nhọn nay là biểu tượng của phố lịch sử cận đại.
+      summary: Một năm sau khi nhà thờ kiểu Hàn bị cháy, giáo dân Daegu dự thánh lễ đầu tiên trong nhà thờ gạch mới. Đôi tháp nhọn nay là biểu tượng của phố lịch sử cận đại trong thành phố.
     th:
       title: มิสซาแรกที่อาสนวิหารคเยซัน
       summary: หนึ่งปีหลังโบสถ์ทรงเกาหลีถูกไฟไหม้ ชาวคาทอลิกแทกูร่วมมิสซาแรกในโบสถ์อิฐหลังใหม่ ยอดแหลมคู่เป็นสัญลักษณ์ของตรอกประวัติศาสตร์สมัยใหม่ในปัจจุบัน
     id:
       title: Misa pertama di Katedral Gyesan
-      summary: Setahun setelah gereja bergaya Koreanya terbakar, umat Daegu menggelar misa pertama di gedung bata penggantinya. Menara kembarnya kini menjadi ikon jalur sejarah modern kota itu.
+      summary: Setahun setelah gereja bergaya Koreanya terbakar, umat Katolik Daegu menggelar misa pertama di gedung bata penggantinya. Menara kembarnya kini menjadi ikon jalur sejarah modern kota itu.

@@ -26,7 +26,7 @@
       summary: Ahn Eak-tai, autor do hino nacional e regente na Europa, nasceu em Pyongyang. Seu trabalho para o Japão na guerra é controverso, e seus restos vieram da Espanha para o Cemitério Nacional de Seul.
     vi:
       title: Tác giả quốc ca chào đời
-      summary: Ahn Eak-tai, người soạn quốc ca và chỉ huy dàn nhạc ở châu Âu, sinh tại Bình Nhưỡng. Việc ông cộng tác với Nhật còn gây tranh cãi, và hài cốt được đưa từ Tây Ban Nha về Nghĩa trang Quốc gia Seoul.
+      summary: Ahn Eak-tai, người soạn quốc ca và chỉ huy dàn nhạc ở châu Âu, sinh tại Bình Nhưỡng. Việc ông cộng tác với Nhật thời chiến còn gây tranh cãi, và hài cốt được đưa từ Tây Ban Nha về Nghĩa trang Quốc gia Seoul.
     th:
       title: ผู้ประพันธ์เพลงชาติถือกำเนิด
       summary: อันอิกแท ผู้แต่งทำนองเพลงชาติและวาทยกรในยุโรป เกิดที่เปียงยาง งานที่ทำให้ญี่ปุ่นยามสงครามยังเป็นข้อถกเถียง และอัฐิถูกย้ายจากสเปนมาสุสานแห่งชาติโซล

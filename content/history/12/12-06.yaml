@@ -21,16 +21,16 @@
       summary: 代表8世纪新罗佛教艺术巅峰的石窟庵和佛国寺被列入世界遗产。它们与同届入选的宗庙、海印寺藏经板殿同为韩国首批世界遗产。
     es:
       title: Seokguram y Bulguksa, Patrimonio Mundial
-      summary: La Unesco inscribió la gruta y el templo, cumbre del arte budista de Silla del siglo octavo. Con Jongmyo y los depósitos de Haeinsa, fueron los primeros sitios coreanos de la lista.
+      summary: La Unesco inscribió la gruta y el templo, cumbre del arte budista de Silla del siglo octavo. Con el Santuario Jongmyo y los depósitos de planchas de Haeinsa, inscritos en la misma sesión, fueron los primeros sitios coreanos del Patrimonio Mundial.
     pt:
       title: Seokguram e Bulguksa viram Patrimônio Mundial
-      summary: A Unesco inscreveu a gruta e o templo, auge da arte budista de Silla no século oitavo. Com Jongmyo e os depósitos de Haeinsa, foram os primeiros sítios coreanos da lista.
+      summary: A Unesco inscreveu a gruta e o templo, auge da arte budista de Silla no século oitavo. Com o Santuário Jongmyo e os depósitos de matrizes de Haeinsa, inscritos na mesma sessão, foram os primeiros sítios coreanos do Patrimônio Mundial.
     vi:
       title: Seokguram và Bulguksa thành Di sản Thế giới
-      summary: UNESCO ghi danh hang và chùa, đỉnh cao nghệ thuật Phật giáo Silla thế kỷ 8. Cùng Jongmyo và kho mộc bản Haeinsa, đây là những Di sản Thế giới đầu tiên của Hàn Quốc.
+      summary: UNESCO ghi danh hang và chùa, đỉnh cao nghệ thuật Phật giáo Silla thế kỷ 8. Cùng Đền Jongmyo và kho mộc bản Haeinsa được ghi danh trong cùng kỳ họp, đây là những Di sản Thế giới đầu tiên của Hàn Quốc.
     th:
       title: ซอกกูรัมและพุลกุกซาเป็นมรดกโลก
-      summary: ยูเนสโกขึ้นทะเบียนถ้ำและวัดอันเป็นสุดยอดพุทธศิลป์ชิลลาในคริสต์ศตวรรษที่ 8 นับเป็นมรดกโลกชุดแรกของเกาหลีพร้อมกับชงมโยและหอแม่พิมพ์วัดแฮอินซา
+      summary: ยูเนสโกขึ้นทะเบียนถ้ำและวัดอันเป็นสุดยอดพุทธศิลป์ชิลลาในคริสต์ศตวรรษที่ 8 นับเป็นมรดกโลกชุดแรกของเกาหลีพร้อมกับศาลชงมโยและหอแม่พิมพ์วัดแฮอินซาซึ่งขึ้นทะเบียนในการประชุมคราวเดียวกัน
     id:
       title: Seokguram dan Bulguksa menjadi Warisan Dunia
-      summary: UNESCO menetapkan gua dan kuil puncak seni Buddha Silla abad kedelapan ini. Bersama Jongmyo dan gudang cetakan Haeinsa, inilah Warisan Dunia pertama Korea.
+      summary: UNESCO menetapkan gua dan kuil puncak seni Buddha Silla abad kedelapan ini. Bersama Kuil Jongmyo dan gudang cetakan kayu Haeinsa yang ditetapkan dalam sidang yang sama, inilah Warisan Dunia pertama Korea.

@@ -21,16 +21,16 @@
       summary: 五年前从庆州大陵苑天马冢出土的新罗金冠被指定为国宝。金冠形如树枝和鹿角，缀满曲玉，现藏于国立庆州博物馆。
     es:
       title: Una corona de Silla, Tesoro Nacional
-      summary: Se declaró Tesoro Nacional la corona de oro hallada cinco años antes en Cheonmachong, en Daereungwon. Con forma de ramas y astas y cargada de jades, pertenece al Museo Nacional de Gyeongju.
+      summary: Se declaró Tesoro Nacional la corona de oro hallada cinco años antes en Cheonmachong, una tumba de Daereungwon, en Gyeongju. Con forma de ramas y astas y cargada de jades curvos, pertenece al Museo Nacional de Gyeongju.
     pt:
       title: Uma coroa de Silla vira Tesouro Nacional
-      summary: Foi declarada Tesouro Nacional a coroa de ouro achada cinco anos antes em Cheonmachong, em Daereungwon. Em forma de galhos e chifres, cheia de jades, pertence ao Museu Nacional de Gyeongju.
+      summary: Foi declarada Tesouro Nacional a coroa de ouro achada cinco anos antes em Cheonmachong, um túmulo de Daereungwon, em Gyeongju. Em forma de galhos e chifres, cheia de jades curvos, pertence ao Museu Nacional de Gyeongju.
     vi:
       title: Vương miện Cheonmachong thành quốc bảo
-      summary: Vương miện vàng khai quật năm năm trước từ mộ Cheonmachong ở Daereungwon được công nhận là quốc bảo. Mang hình cành cây, gạc hươu và đính đầy ngọc, nó thuộc Bảo tàng Quốc gia Gyeongju.
+      summary: Vương miện vàng khai quật năm năm trước từ mộ Cheonmachong ở Daereungwon, Gyeongju, được công nhận là quốc bảo. Mang hình cành cây, gạc hươu và đính đầy ngọc cong, nó thuộc Bảo tàng Quốc gia Gyeongju.
     th:
       title: มงกุฎทองชอนมาชงเป็นสมบัติชาติ
-      summary: มงกุฎทองที่ขุดพบเมื่อห้าปีก่อนจากสุสานชอนมาชงในแทรึงวอนได้เป็นสมบัติประจำชาติ มงกุฎรูปกิ่งไม้และเขากวางประดับหยกนี้อยู่ที่พิพิธภัณฑสถานแห่งชาติคยองจู
+      summary: มงกุฎทองที่ขุดพบเมื่อห้าปีก่อนจากสุสานชอนมาชงในแทรึงวอน เมืองคยองจู ได้เป็นสมบัติประจำชาติ มงกุฎรูปกิ่งไม้และเขากวางประดับหยกโค้งนี้อยู่ที่พิพิธภัณฑสถานแห่งชาติคยองจู
     id:
       title: Mahkota emas Silla menjadi Harta Nasional
-      summary: Mahkota yang digali lima tahun sebelumnya dari Cheonmachong di Daereungwon ditetapkan sebagai Harta Nasional. Berbentuk ranting dan tanduk serta berhias giok, mahkota itu milik Museum Nasional Gyeongju.
+      summary: Mahkota emas yang digali lima tahun sebelumnya dari makam Cheonmachong di Daereungwon, Gyeongju, ditetapkan sebagai Harta Nasional. Berbentuk ranting dan tanduk serta berhias giok lengkung, mahkota itu milik Museum Nasional Gyeongju.

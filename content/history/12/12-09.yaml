@@ -21,16 +21,16 @@
       summary: 得知江华鼎足山城完工，显宗下令把实录移入城内史库。这套由传灯寺僧人守护的实录留存至今，史库已在寺后复原。
     es:
       title: Los Anales van a un archivo de montaña
-      summary: Lista la fortaleza del Jeongjoksan, el rey Hyeonjong ordenó llevar allí los Anales. Custodiada por los monjes de Jeondeungsa, esa copia se conserva, y el archivo se ha reconstruido tras el templo.
+      summary: Lista la fortaleza del Jeongjoksan, en Ganghwa, el rey Hyeonjong ordenó llevar allí los Anales. Custodiada por los monjes del Templo Jeondeungsa, esa copia se conserva, y el archivo se ha reconstruido tras el templo.
     pt:
       title: Os Anais vão para um arquivo na montanha
-      summary: Pronta a fortaleza do Jeongjoksan, o rei Hyeonjong mandou levar os Anais para lá. Guardada pelos monges de Jeondeungsa, essa cópia sobrevive, e o arquivo foi reconstruído atrás do templo.
+      summary: Pronta a fortaleza do Jeongjoksan, em Ganghwa, o rei Hyeonjong mandou levar os Anais para lá. Guardada pelos monges do Templo Jeondeungsa, essa cópia sobrevive, e o arquivo foi reconstruído atrás do templo.
     vi:
       title: Dời Thực lục lên núi Jeongjoksan
-      summary: Khi thành Jeongjoksan hoàn tất, vua Hyeonjong lệnh dời Thực lục vào kho sử trong thành. Bộ sách do các sư Chùa Jeondeungsa canh giữ vẫn còn, và kho được dựng lại sau chùa.
+      summary: Được tin thành Jeongjoksan ở Ganghwa hoàn tất, vua Hyeonjong lệnh dời Thực lục vào kho sử trong thành. Bộ sách do các sư Chùa Jeondeungsa canh giữ vẫn còn, và kho được dựng lại sau chùa.
     th:
       title: สั่งย้ายพงศาวดารขึ้นเขา
-      summary: เมื่อป้อมชองจกซันเสร็จ พระเจ้าฮยอนจงสั่งย้ายพงศาวดารเข้าไปเก็บ ชุดที่พระวัดชอนดึงซาเฝ้ารักษายังอยู่ถึงวันนี้ และหอเก็บได้รับการสร้างใหม่หลังวัด
+      summary: เมื่อทรงทราบว่าป้อมชองจกซันบนเกาะคังฮวาสร้างเสร็จ พระเจ้าฮยอนจงสั่งย้ายพงศาวดารเข้าไปเก็บ ชุดที่พระวัดชอนดึงซาเฝ้ารักษายังอยู่ถึงวันนี้ และหอเก็บได้รับการสร้างใหม่หลังวัด
     id:
       title: Babad dipindahkan ke arsip gunung
-      summary: Begitu benteng Jeongjoksan siap, Raja Hyeonjong memerintahkan Babad disimpan di dalamnya. Salinan yang dijaga biksu Jeondeungsa itu masih ada, dan arsipnya dibangun ulang di belakang kuil.
+      summary: Begitu benteng Jeongjoksan di Ganghwa siap, Raja Hyeonjong memerintahkan Babad disimpan di dalamnya. Salinan yang dijaga biksu Kuil Jeondeungsa itu masih ada, dan arsipnya dibangun ulang di belakang kuil.

@@ -21,16 +21,16 @@
       summary: 在外戚专权下在位三十四年的纯祖于庆熙宫去世。因儿子早逝，五天后七岁的孙子在同一宫殿的崇政门即位。
     es:
       title: El rey Sunjo muere en Gyeonghuigung
-      summary: Sunjo murió tras treinta y cuatro años de reinado dominados por sus parientes políticos. Fallecido ya su hijo, su nieto de siete años fue entronizado cinco días después en el mismo palacio.
+      summary: Sunjo murió en el Palacio Gyeonghuigung tras treinta y cuatro años de reinado dominados por sus parientes políticos. Fallecido ya su hijo, su nieto de siete años fue entronizado cinco días después en la puerta del salón del trono del mismo palacio.
     pt:
       title: O rei Sunjo morre em Gyeonghuigung
-      summary: Sunjo morreu após trinta e quatro anos de reinado dominados pela família da rainha. Como o filho já falecera, o neto de sete anos foi entronizado cinco dias depois no mesmo palácio.
+      summary: Sunjo morreu no Palácio Gyeonghuigung após trinta e quatro anos de reinado dominados pela família da rainha. Como o filho já falecera, o neto de sete anos foi entronizado cinco dias depois no portão do salão do trono do mesmo palácio.
     vi:
       title: Vua Sunjo mất ở Gyeonghuigung
-      summary: Sunjo mất sau ba mươi tư năm trị vì dưới sự lấn át của ngoại thích. Vì con trai mất trước, năm ngày sau người cháu bảy tuổi lên ngôi ngay tại cung này.
+      summary: Sunjo mất tại Cung điện Gyeonghuigung sau ba mươi tư năm trị vì dưới sự lấn át của ngoại thích. Vì con trai mất trước, năm ngày sau người cháu bảy tuổi lên ngôi ngay tại cổng chính điện của cung này.
     th:
       title: พระเจ้าซุนโจสวรรคตที่คยองฮีกุง
-      summary: พระเจ้าซุนโจสวรรคตหลังครองราชย์สามสิบสี่ปีใต้อิทธิพลราชินิกุล เนื่องจากโอรสสิ้นไปก่อน พระนัดดาวัยเจ็ดขวบจึงขึ้นครองราชย์ในวังเดียวกันอีกห้าวันต่อมา
+      summary: พระเจ้าซุนโจสวรรคตที่พระราชวังคยองฮีกุงหลังครองราชย์สามสิบสี่ปีใต้อิทธิพลราชินิกุล เนื่องจากโอรสสิ้นไปก่อน พระนัดดาวัยเจ็ดขวบจึงขึ้นครองราชย์ที่ประตูท้องพระโรงของวังเดียวกันในอีกห้าวันต่อมา
     id:
       title: Raja Sunjo wafat di Gyeonghuigung
-      summary: Sunjo wafat setelah tiga puluh empat tahun bertakhta di bawah dominasi keluarga permaisuri. Karena putranya telah tiada, cucunya yang berusia tujuh tahun dinobatkan lima hari kemudian di istana yang sama.
+      summary: Sunjo wafat di Istana Gyeonghuigung setelah tiga puluh empat tahun bertakhta di bawah dominasi keluarga permaisuri. Karena putranya telah tiada, cucunya yang berusia tujuh tahun dinobatkan lima hari kemudian di gerbang balai takhta istana yang sama.

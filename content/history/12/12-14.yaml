@@ -21,16 +21,16 @@
       summary: 做了二十四年世子的仁宗在昌庆宫明政殿檐下接受群臣朝贺。这位以孝闻名的国王八个月后去世，是朝鲜在位最短的君主。
     es:
       title: Empieza el reinado más breve de Joseon
-      summary: Tras veinticuatro años como heredero, Injong recibió el homenaje de la corte en Myeongjeongjeon, en Changgyeonggung. Célebre por su piedad filial, murió solo ocho meses después.
+      summary: Tras veinticuatro años como heredero, Injong recibió el homenaje de la corte bajo el alero del salón Myeongjeongjeon, en el Palacio Changgyeonggung. Célebre por su piedad filial, murió solo ocho meses después.
     pt:
       title: Começa o reinado mais curto de Joseon
-      summary: Após vinte e quatro anos como herdeiro, Injong recebeu a homenagem da corte em Myeongjeongjeon, em Changgyeonggung. Célebre pela devoção filial, morreu apenas oito meses depois.
+      summary: Após vinte e quatro anos como herdeiro, Injong recebeu a homenagem da corte sob o beiral do salão Myeongjeongjeon, no Palácio Changgyeonggung. Célebre pela devoção filial, morreu apenas oito meses depois.
     vi:
       title: Triều vua ngắn nhất Joseon bắt đầu
-      summary: Sau hai mươi tư năm làm thế tử, Injong nhận lễ mừng tại điện Myeongjeongjeon ở Changgyeonggung. Nổi tiếng hiếu thảo, ông qua đời chỉ tám tháng sau.
+      summary: Sau hai mươi tư năm làm thế tử, Injong nhận lễ mừng của bá quan dưới mái hiên điện Myeongjeongjeon ở Cung điện Changgyeonggung. Nổi tiếng hiếu thảo, ông qua đời chỉ tám tháng sau.
     th:
       title: รัชกาลที่สั้นที่สุดของโชซอนเริ่มขึ้น
-      summary: หลังเป็นรัชทายาทยี่สิบสี่ปี พระเจ้าอินจงรับการถวายพระพรที่มยองจองจอนในชังกยองกุง กษัตริย์ผู้เลื่องชื่อด้านความกตัญญูสวรรคตในแปดเดือนต่อมา
+      summary: หลังเป็นรัชทายาทยี่สิบสี่ปี พระเจ้าอินจงรับการถวายพระพรจากเหล่าขุนนางใต้ชายคาท้องพระโรงมยองจองจอนในพระราชวังชังกยองกุง กษัตริย์ผู้เลื่องชื่อด้านความกตัญญูสวรรคตในแปดเดือนต่อมา
     id:
       title: Masa takhta tersingkat Joseon dimulai
-      summary: Setelah dua puluh empat tahun menjadi putra mahkota, Injong menerima sembah pejabat di Myeongjeongjeon, Changgyeonggung. Raja yang terkenal berbakti ini wafat delapan bulan kemudian.
+      summary: Setelah dua puluh empat tahun menjadi putra mahkota, Injong menerima sembah pejabat di bawah cucuran atap Balai Myeongjeongjeon, Istana Changgyeonggung. Raja yang terkenal berbakti ini wafat hanya delapan bulan kemudian.

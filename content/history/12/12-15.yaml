@@ -20,16 +20,16 @@
       summary: 在中国军队进逼下，联合国军和韩军开始为期十天的海上撤退，同时运走近十万难民。许多人在巨济上岸，当地的战俘营遗址公园立有纪念碑。
     es:
       title: Comienza la evacuación de Hungnam
-      summary: Ante el avance chino, tropas de la ONU y coreanas iniciaron diez días de evacuación marítima con casi cien mil refugiados. Muchos llegaron a Geoje, cuyo parque del campo de prisioneros tiene un monumento al rescate.
+      summary: Ante el avance chino, tropas de la ONU y coreanas iniciaron diez días de evacuación marítima que llevaron también al sur a casi cien mil refugiados. Muchos llegaron a Geoje, cuyo parque del campo de prisioneros tiene un monumento al rescate.
     pt:
       title: Começa a evacuação de Hungnam
-      summary: Diante do avanço chinês, tropas da ONU e coreanas iniciaram dez dias de retirada por mar com quase cem mil refugiados. Muitos chegaram a Geoje, cujo parque do campo de prisioneiros tem um monumento ao resgate.
+      summary: Diante do avanço chinês, tropas da ONU e coreanas iniciaram dez dias de retirada por mar, levando também para o sul quase cem mil refugiados. Muitos chegaram a Geoje, cujo parque do campo de prisioneiros tem um monumento ao resgate.
     vi:
       title: Cuộc di tản Hungnam bắt đầu
-      summary: Trước đà tiến của quân Trung Quốc, quân Liên Hợp Quốc và Hàn Quốc rút bằng đường biển trong mười ngày cùng gần mười vạn dân. Nhiều người cập đảo Geoje, nơi công viên trại tù binh có đài kỷ niệm.
+      summary: Trước đà tiến của quân Trung Quốc, quân Liên Hợp Quốc và Hàn Quốc rút bằng đường biển trong mười ngày cùng gần mười vạn dân tị nạn xuôi nam. Nhiều người cập đảo Geoje, nơi công viên trại tù binh có đài kỷ niệm cuộc giải cứu.
     th:
       title: เริ่มอพยพฮึงนัม
-      summary: ทหารสหประชาชาติและเกาหลีใต้ถอยหนีทัพจีนทางทะเลนานสิบวัน พร้อมผู้ลี้ภัยเกือบแสนคน หลายคนขึ้นฝั่งที่คอเจ ซึ่งมีอนุสาวรีย์อยู่ในอุทยานค่ายเชลยศึก
+      summary: ทหารสหประชาชาติและเกาหลีใต้ถอยหนีทัพจีนทางทะเลนานสิบวัน และพาผู้ลี้ภัยเกือบแสนคนลงใต้มาด้วย หลายคนขึ้นฝั่งที่คอเจ ซึ่งมีอนุสาวรีย์รำลึกการช่วยเหลือครั้งนี้อยู่ในอุทยานค่ายเชลยศึก
     id:
       title: Evakuasi Hungnam dimulai
-      summary: Terdesak Tiongkok, pasukan PBB dan Korea memulai evakuasi laut sepuluh hari bersama hampir seratus ribu pengungsi. Banyak yang mendarat di Geoje, dan tugu di taman kamp tawanan mengenangnya.
+      summary: Terdesak Tiongkok, pasukan PBB dan Korea memulai evakuasi laut sepuluh hari yang turut membawa hampir seratus ribu pengungsi ke selatan. Banyak yang mendarat di Geoje, dan tugu di taman kamp tawanan perang mengenang penyelamatan itu.

@@ -21,16 +21,16 @@
       summary: 在七年战争的最后一战中，朝鲜与明朝水军重创撤退的日军，李舜臣却中弹身亡。他的遗体最先上岸的南海观音浦建有祠堂。
     es:
       title: Yi Sun-sin cae en Noryang
-      summary: Las flotas coreana y Ming vencieron a los japoneses en la última batalla de siete años de guerra, pero una bala mató a Yi Sun-sin. Un santuario en Gwaneumpo señala dónde llegó a tierra su cuerpo.
+      summary: Las flotas coreana y Ming vencieron a los japoneses en retirada en la última batalla de siete años de guerra, pero una bala mató a Yi Sun-sin. Un santuario en Gwaneumpo, en Namhae, señala dónde llegó primero a tierra su cuerpo.
     pt:
       title: Yi Sun-sin tomba em Noryang
-      summary: As frotas coreana e Ming venceram os japoneses na última batalha de sete anos de guerra, mas uma bala matou Yi Sun-sin. Um santuário em Gwaneumpo marca onde seu corpo chegou à terra.
+      summary: As frotas coreana e Ming venceram os japoneses em retirada na última batalha de sete anos de guerra, mas uma bala matou Yi Sun-sin. Um santuário em Gwaneumpo, em Namhae, marca onde seu corpo chegou primeiro à terra.
     vi:
       title: Yi Sun-sin tử trận ở Noryang
-      summary: Thủy quân Joseon và nhà Minh thắng quân Nhật trong trận cuối của cuộc chiến bảy năm, nhưng Yi Sun-sin trúng đạn hy sinh. Ngôi đền ở Gwaneumpo đánh dấu nơi thi hài ông được đưa lên bờ.
+      summary: Thủy quân Joseon và nhà Minh thắng quân Nhật đang rút lui trong trận cuối của cuộc chiến bảy năm, nhưng Yi Sun-sin trúng đạn hy sinh. Ngôi đền ở Gwaneumpo, Namhae, đánh dấu nơi thi hài ông được đưa lên bờ đầu tiên.
     th:
       title: อีซุนชินสิ้นชีพที่โนรยัง
-      summary: กองเรือเกาหลีและหมิงชนะญี่ปุ่นในศึกสุดท้ายของสงครามเจ็ดปี แต่อีซุนชินถูกยิงเสียชีวิต ศาลที่ควานึมโพคือจุดที่นำร่างของเขาขึ้นฝั่งเป็นแห่งแรก
+      summary: กองเรือเกาหลีและหมิงชนะญี่ปุ่นที่กำลังถอยทัพในศึกสุดท้ายของสงครามเจ็ดปี แต่อีซุนชินถูกยิงเสียชีวิต ศาลที่ควานึมโพบนเกาะนัมแฮคือจุดที่นำร่างของเขาขึ้นฝั่งเป็นแห่งแรก
     id:
       title: Yi Sun-sin gugur di Noryang
-      summary: Armada Korea dan Ming mengalahkan Jepang dalam pertempuran terakhir perang tujuh tahun, tetapi Yi Sun-sin tewas tertembak. Kuil di Gwaneumpo menandai tempat jenazahnya pertama didaratkan.
+      summary: Armada Korea dan Ming mengalahkan Jepang yang sedang mundur dalam pertempuran terakhir perang tujuh tahun, tetapi Yi Sun-sin tewas tertembak. Kuil di Gwaneumpo, Namhae, menandai tempat jenazahnya pertama didaratkan.

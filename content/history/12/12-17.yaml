@@ -21,10 +21,10 @@
       summary: 掌握高丽实权三十年、资助雕刻大藏经的崔瑀死于江华岛。高丽宫址正是他为对抗蒙古而强行迁都留下的遗迹。
     es:
       title: Muere el caudillo Choe U
-      summary: Choe U, dueño del poder en Goryeo durante treinta años y mecenas del Tripitaka, murió en Ganghwa. El sitio del palacio recuerda su decisión de mudar la capital para resistir a los mongoles.
+      summary: Choe U, dueño del poder en la sombra en Goryeo durante treinta años y mecenas de la talla del Tripitaka, murió en Ganghwa. El sitio del palacio recuerda su decisión de mudar la capital para resistir a los mongoles.
     pt:
       title: Morre o governante militar Choe U
-      summary: Choe U, senhor do poder em Goryeo por trinta anos e patrono do Tripitaka, morreu em Ganghwa. O sítio do palácio lembra sua decisão de mudar a capital para resistir aos mongóis.
+      summary: Choe U, senhor do poder nos bastidores em Goryeo por trinta anos e patrono do entalhe do Tripitaka, morreu em Ganghwa. O sítio do palácio lembra sua decisão de mudar a capital para resistir aos mongóis.
     vi:
       title: Quyền thần Choe U qua đời
       summary: Choe U, người nắm thực quyền Goryeo ba mươi năm và bảo trợ khắc Đại tạng kinh, mất ở Ganghwa. Di tích cung điện là dấu vết cuộc dời đô ông quyết định để chống Mông Cổ.
@@ -33,4 +33,4 @@
       summary: ชเวอู ผู้กุมอำนาจโครยอสามสิบปีและอุปถัมภ์การแกะพระไตรปิฎก ถึงแก่กรรมที่คังฮวา ที่ตั้งพระราชวังคือร่องรอยการย้ายเมืองหลวงที่เขาผลักดันเพื่อต้านมองโกล
     id:
       title: Penguasa militer Choe U wafat
-      summary: Choe U, penguasa sejati Goryeo selama tiga puluh tahun dan penyokong Tripitaka, wafat di Ganghwa. Situs istana di sana adalah jejak keputusannya memindahkan ibu kota demi melawan Mongol.
+      summary: Choe U, penguasa sejati Goryeo selama tiga puluh tahun dan penyokong pemahatan Tripitaka, wafat di Ganghwa. Situs istana di sana adalah jejak keputusannya memindahkan ibu kota demi melawan Mongol.

@@ -20,16 +20,16 @@
       summary: 这座高中棒球圣地、1982年职业棒球首战的举办地，在反对声中开始拆除。原址建起的东大门设计广场旁，仍保留着旧运动场的照明塔。
     es:
       title: Derriban el estadio de Dongdaemun
-      summary: Pese a las protestas, empezó a demolerse la cuna del béisbol escolar, sede del primer partido profesional en 1982. Junto a la Dongdaemun Design Plaza quedan torres de luz del antiguo complejo.
+      summary: Pese a las protestas, empezó a demolerse la cuna del béisbol escolar, sede del primer partido profesional de Corea en 1982. La Dongdaemun Design Plaza ocupa hoy el antiguo complejo deportivo, cuyas torres de iluminación siguen a su lado.
     pt:
       title: O estádio de Dongdaemun vem abaixo
-      summary: Apesar dos protestos, começou a demolição do berço do beisebol escolar, palco do primeiro jogo profissional em 1982. Ao lado da Dongdaemun Design Plaza restam torres de luz do antigo complexo.
+      summary: Apesar dos protestos, começou a demolição do berço do beisebol escolar, palco do primeiro jogo profissional da Coreia em 1982. A Dongdaemun Design Plaza ocupa hoje o antigo complexo esportivo, cujas torres de iluminação continuam ao lado.
     vi:
       title: Phá dỡ sân bóng chày Dongdaemun
-      summary: Bất chấp phản đối, cái nôi bóng chày học đường, nơi có trận chuyên nghiệp đầu tiên năm 1982, bắt đầu bị dỡ. Cạnh Dongdaemun Design Plaza vẫn còn cột đèn của khu thể thao cũ.
+      summary: Bất chấp phản đối, cái nôi bóng chày học đường, nơi có trận chuyên nghiệp đầu tiên năm 1982, bắt đầu bị dỡ. Dongdaemun Design Plaza nay nằm trên nền khu thể thao cũ, bên cạnh vẫn còn những cột đèn pha năm xưa.
     th:
       title: รื้อสนามเบสบอลทงแดมุน
-      summary: แม้มีเสียงค้าน สนามเบสบอลมัธยมอันเป็นตำนานและที่จัดเกมอาชีพนัดแรกใน ค.ศ. 1982 ก็เริ่มถูกรื้อ ข้างทงแดมุนดีไซน์พลาซายังเหลือเสาไฟของสนามกีฬาเดิม
+      summary: แม้มีเสียงค้าน สนามเบสบอลมัธยมอันเป็นตำนานและที่จัดเกมอาชีพนัดแรกใน ค.ศ. 1982 ก็เริ่มถูกรื้อ ปัจจุบันทงแดมุนดีไซน์พลาซาตั้งอยู่แทนที่สนามกีฬาเดิม โดยยังเหลือเสาไฟส่องสนามอยู่ข้าง ๆ
     id:
       title: Stadion bisbol Dongdaemun dibongkar
-      summary: Meski diprotes, rumah bisbol sekolah dan lokasi laga profesional pertama pada 1982 mulai dibongkar. Menara lampu kompleks lama masih berdiri di samping Dongdaemun Design Plaza.
+      summary: Meski diprotes, rumah bisbol sekolah dan lokasi laga profesional pertama Korea pada 1982 mulai dibongkar. Dongdaemun Design Plaza kini menempati bekas kompleks olahraga itu, dan menara lampu sorotnya masih berdiri di sampingnya.

@@ -15,22 +15,22 @@
       summary: More than a hundred National Treasures were designated at once under a new heritage law. Sungnyemun Gate was number one and the marble pagoda in Tapgol Park number two, though the numbers, now retired, were never a ranking.
     ja:
       title: 崇礼門が国宝第一号に
-      summary: 新しい文化財保護法のもと、百件余りが一斉に国宝に指定されました。崇礼門が第一号、タプコル公園の石塔が第二号でしたが、番号は順位ではなく、今は使われていません。
+      summary: 新しい文化財保護法のもと、百件余りが一斉に国宝に指定されました。崇礼門が第一号、タプコル公園の大理石の塔が第二号でしたが、番号は順位ではなく、今は使われていません。
     zh-Hans:
       title: 崇礼门成为第一号国宝
-      summary: 根据新的文物保护法，一百多项遗产同时被指定为国宝。崇礼门是第一号，塔谷公园的石塔是第二号，不过编号并非排名，现已停用。
+      summary: 根据新的文物保护法，一百多项遗产同时被指定为国宝。崇礼门是第一号，塔谷公园的大理石塔是第二号，不过编号并非排名，现已停用。
     es:
       title: Sungnyemun encabeza los Tesoros Nacionales
-      summary: Una nueva ley permitió declarar de una vez más de cien Tesoros Nacionales. Sungnyemun fue el primero y la pagoda del parque Tapgol el segundo, aunque los números, ya retirados, no indicaban rango.
+      summary: Una nueva ley de patrimonio permitió declarar de una vez más de cien Tesoros Nacionales. La puerta Sungnyemun fue el primero y la pagoda de mármol del parque Tapgol el segundo, aunque los números, ya retirados, no indicaban rango.
     pt:
       title: Sungnyemun abre a lista de Tesouros Nacionais
-      summary: Sob uma nova lei, mais de cem Tesouros Nacionais foram declarados de uma vez. Sungnyemun foi o primeiro e o pagode do parque Tapgol o segundo, mas os números, já abolidos, não indicavam hierarquia.
+      summary: Sob uma nova lei do patrimônio, mais de cem Tesouros Nacionais foram declarados de uma vez. O portão Sungnyemun foi o primeiro e o pagode de mármore do parque Tapgol o segundo, mas os números, já abolidos, não indicavam hierarquia.
     vi:
       title: Sungnyemun thành quốc bảo số một
-      summary: Theo luật di sản mới, hơn một trăm quốc bảo được công nhận cùng lúc. Sungnyemun mang số một, tháp ở công viên Tapgol số hai, dù số hiệu không phải thứ hạng và nay đã bỏ.
+      summary: Theo luật di sản mới, hơn một trăm quốc bảo được công nhận cùng lúc. Cổng Sungnyemun mang số một, tháp cẩm thạch ở công viên Tapgol số hai, dù số hiệu không phải thứ hạng và nay đã bỏ.
     th:
       title: ซุงนเยมุนเป็นสมบัติชาติหมายเลขหนึ่ง
-      summary: สมบัติประจำชาติกว่าร้อยรายการขึ้นทะเบียนพร้อมกันตามกฎหมายใหม่ ซุงนเยมุนเป็นหมายเลขหนึ่งและเจดีย์ในสวนทัปกลเป็นหมายเลขสอง แต่เลขนี้ไม่ใช่อันดับและเลิกใช้แล้ว
+      summary: สมบัติประจำชาติกว่าร้อยรายการขึ้นทะเบียนพร้อมกันตามกฎหมายมรดกวัฒนธรรมฉบับใหม่ ประตูซุงนเยมุนเป็นหมายเลขหนึ่งและเจดีย์หินอ่อนในสวนทัปกลเป็นหมายเลขสอง แต่เลขนี้ไม่ใช่อันดับและเลิกใช้แล้ว
     id:
       title: Sungnyemun membuka daftar Harta Nasional
-      summary: Lebih dari seratus Harta Nasional ditetapkan sekaligus menurut undang-undang baru. Sungnyemun bernomor satu dan pagoda Taman Tapgol nomor dua, meski nomor yang kini dihapus itu bukan peringkat.
+      summary: Lebih dari seratus Harta Nasional ditetapkan sekaligus menurut undang-undang cagar budaya yang baru. Gerbang Sungnyemun bernomor satu dan pagoda marmer Taman Tapgol nomor dua, meski nomor yang kini dihapus itu bukan peringkat.

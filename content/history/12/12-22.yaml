@@ -20,16 +20,16 @@
       summary: 青年志士李在明重伤了刚参加完比利时国王追悼会的亲日总理李完用。他次年被处死，明洞圣堂前立有标示事发地的石碑。
     es:
       title: Atentado contra el primer ministro
-      summary: El joven Yi Jae-myeong hirió de gravedad al projaponés Yi Wan-yong al salir de un funeral por el rey belga. Fue ejecutado al año siguiente, y una piedra ante la catedral de Myeongdong señala el lugar.
+      summary: El joven activista Yi Jae-myeong hirió de gravedad al primer ministro projaponés Yi Wan-yong al salir de un funeral por el rey belga. El atacante fue ejecutado al año siguiente, y una piedra ante la catedral de Myeongdong señala el lugar.
     pt:
       title: Atentado contra o primeiro-ministro
-      summary: O jovem Yi Jae-myeong feriu gravemente o pró-japonês Yi Wan-yong na saída de uma missa pelo rei belga. Foi executado no ano seguinte, e uma pedra diante da Catedral de Myeongdong marca o local.
+      summary: O jovem ativista Yi Jae-myeong feriu gravemente o primeiro-ministro pró-japonês Yi Wan-yong na saída de uma missa pelo rei belga. O autor do ataque foi executado no ano seguinte, e uma pedra diante da Catedral de Myeongdong marca o local.
     vi:
       title: Yi Jae-myeong tấn công Yi Wan-yong
-      summary: Yi Jae-myeong làm thủ tướng thân Nhật Yi Wan-yong trọng thương sau lễ tưởng niệm vua Bỉ. Anh bị xử tử năm sau, và tấm bia trước nhà thờ Myeongdong đánh dấu hiện trường.
+      summary: Nhà hoạt động trẻ Yi Jae-myeong làm thủ tướng thân Nhật Yi Wan-yong trọng thương sau lễ tưởng niệm vua Bỉ. Anh bị xử tử năm sau, và tấm bia trước nhà thờ Myeongdong đánh dấu hiện trường.
     th:
       title: อีแจมยองลอบทำร้ายนายกรัฐมนตรี
-      summary: อีแจมยองทำร้ายอีวันยง นายกรัฐมนตรีฝ่ายนิยมญี่ปุ่น จนสาหัสหลังพิธีไว้อาลัยกษัตริย์เบลเยียม เขาถูกประหารในปีถัดมา และมีป้ายหินหน้าอาสนวิหารมยองดงบอกจุดเกิดเหตุ
+      summary: นักเคลื่อนไหวหนุ่มอีแจมยองทำร้ายอีวันยง นายกรัฐมนตรีฝ่ายนิยมญี่ปุ่น จนสาหัสหลังพิธีไว้อาลัยกษัตริย์เบลเยียม เขาถูกประหารในปีถัดมา และมีป้ายหินหน้าอาสนวิหารมยองดงบอกจุดเกิดเหตุ
     id:
       title: Serangan terhadap perdana menteri
-      summary: Pemuda Yi Jae-myeong melukai parah Yi Wan-yong yang pro-Jepang seusai misa arwah raja Belgia. Ia dieksekusi setahun kemudian, dan batu di depan Katedral Myeongdong menandai lokasinya.
+      summary: Aktivis muda Yi Jae-myeong melukai parah Perdana Menteri Yi Wan-yong yang pro-Jepang seusai misa arwah raja Belgia. Sang penyerang dieksekusi setahun kemudian, dan batu di depan Katedral Myeongdong menandai lokasinya.

@@ -21,10 +21,10 @@
       summary: 成宗命庆尚道观察使调查海印寺大藏经的数量和目录。这八万多块经板在崇儒的朝代也得到保护，至今仍藏于该寺。
     es:
       title: El rey manda contar el Tripitaka
-      summary: Seongjong ordenó al gobernador provincial inventariar el canon budista del Templo Haeinsa. Protegidas incluso por un Estado confuciano, sus más de ochenta mil planchas siguen allí.
+      summary: El rey Seongjong ordenó al gobernador provincial inventariar el canon budista del Templo Haeinsa. Protegidas incluso por un Estado confuciano, sus más de ochenta mil planchas de madera siguen hoy en el mismo templo.
     pt:
       title: O rei manda contar o Tripitaka
-      summary: Seongjong mandou o governador provincial inventariar o cânone budista do Templo Haeinsa. Protegidas até por um Estado confuciano, suas mais de oitenta mil matrizes continuam lá.
+      summary: O rei Seongjong mandou o governador provincial inventariar o cânone budista do Templo Haeinsa. Protegidas até por um Estado confuciano, suas mais de oitenta mil matrizes de madeira continuam hoje no mesmo templo.
     vi:
       title: Lệnh kiểm kê Đại tạng kinh
       summary: Vua Seongjong sai quan đầu tỉnh kiểm kê Đại tạng kinh ở Chùa Haeinsa. Được gìn giữ cả dưới triều Nho giáo, hơn tám vạn mộc bản nay vẫn ở chùa.
@@ -33,4 +33,4 @@
       summary: พระเจ้าซองจงสั่งเจ้าเมืองทำบัญชีพระไตรปิฎกที่วัดแฮอินซา แม่พิมพ์กว่าแปดหมื่นแผ่นได้รับการรักษาแม้ในรัฐขงจื๊อ และยังอยู่ที่วัดเดิม
     id:
       title: Raja memerintahkan pendataan Tripitaka
-      summary: Seongjong menyuruh gubernur mendata kitab Buddha di Kuil Haeinsa. Dilindungi bahkan oleh negara Konfusius, delapan puluh ribu lebih papan cetaknya masih tersimpan di sana.
+      summary: Raja Seongjong menyuruh gubernur provinsi mendata kitab Buddha di Kuil Haeinsa. Dilindungi bahkan oleh negara Konfusius, delapan puluh ribu lebih papan cetaknya masih tersimpan di sana.

@@ -20,16 +20,16 @@
       summary: 学者们依照村民的线索乘船前往，在蔚州河边的崖壁上找到了鲸、虎和鹿的图像。这项圣诞节的发现包含世界上最早的捕鲸场景之一。
     es:
       title: Descubren las ballenas de Bangudae
-      summary: Avisados por vecinos, unos investigadores llegaron en barca a un risco de Ulju con ballenas, tigres y ciervos grabados. El hallazgo navideño incluye algunas de las escenas balleneras más antiguas.
+      summary: Avisados por vecinos, unos investigadores llegaron en barca a un risco a orillas de un río de Ulju y hallaron ballenas, tigres y ciervos grabados. El hallazgo navideño incluye algunas de las escenas balleneras más antiguas que se conocen.
     pt:
       title: As baleias de Bangudae são descobertas
-      summary: Avisados por moradores, pesquisadores foram de barco a um penhasco de Ulju com baleias, tigres e cervos gravados. O achado natalino inclui algumas das mais antigas cenas de caça à baleia.
+      summary: Avisados por moradores, pesquisadores foram de barco a um penhasco à beira de um rio em Ulju e encontraram baleias, tigres e cervos gravados. O achado natalino inclui algumas das mais antigas cenas conhecidas de caça à baleia.
     vi:
       title: Phát hiện tranh khắc Bangudae
-      summary: Theo lời dân làng, các học giả đi thuyền tới vách đá ở Ulju và thấy hình cá voi, hổ, hươu. Phát hiện ngày Giáng sinh này có những cảnh săn cá voi thuộc loại sớm nhất.
+      summary: Theo lời dân làng, các học giả đi thuyền tới vách đá ven sông ở Ulju và thấy hình khắc cá voi, hổ, hươu. Phát hiện ngày Giáng sinh này có những cảnh săn cá voi thuộc loại sớm nhất từng được biết đến.
     th:
       title: ค้นพบภาพวาฬพันกูแด
       summary: นักวิชาการล่องเรือตามคำบอกของชาวบ้านและพบภาพวาฬ เสือ และกวางบนผาริมน้ำในอุลจู การค้นพบวันคริสต์มาสนี้มีภาพล่าวาฬที่เก่าแก่ที่สุดชุดหนึ่ง
     id:
       title: Paus Bangudae ditemukan
-      summary: Berbekal petunjuk warga, para peneliti berperahu ke tebing di Ulju dan menemukan ukiran paus, harimau, dan rusa. Temuan hari Natal itu memuat sebagian gambar perburuan paus tertua.
+      summary: Berbekal petunjuk warga, para peneliti berperahu ke tebing tepi sungai di Ulju dan menemukan ukiran paus, harimau, dan rusa. Temuan hari Natal itu memuat sebagian gambar perburuan paus tertua yang diketahui.

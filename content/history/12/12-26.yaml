@@ -20,16 +20,16 @@
       summary: 韩国首座讲述开埠以来历史的国立近现代史博物馆在光化门前开馆。馆舍由旧政府大楼改建，屋顶可俯瞰整个景福宫。
     es:
       title: Abre un museo de la Corea moderna
-      summary: Junto a Gwanghwamun abrió el primer museo nacional dedicado a la historia desde la apertura de los puertos. Ocupa un antiguo edificio oficial cuya azotea domina Gyeongbokgung.
+      summary: Junto a Gwanghwamun abrió el primer museo nacional dedicado a la historia de Corea desde la apertura de los puertos. Ocupa un antiguo edificio oficial cuya azotea domina todo el Palacio Gyeongbokgung.
     pt:
       title: Abre um museu da Coreia moderna
-      summary: Junto a Gwanghwamun abriu o primeiro museu nacional dedicado à história desde a abertura dos portos. Ocupa um antigo prédio do governo cujo terraço dá vista para Gyeongbokgung.
+      summary: Junto a Gwanghwamun abriu o primeiro museu nacional dedicado à história da Coreia desde a abertura dos portos. Ocupa um antigo prédio do governo cujo terraço dá vista para todo o Palácio Gyeongbokgung.
     vi:
       title: Mở cửa Bảo tàng Lịch sử Đương đại
-      summary: Bảo tàng quốc gia đầu tiên về lịch sử từ thời mở cảng đón khách cạnh Gwanghwamun. Tòa nhà vốn là công sở, có sân thượng nhìn bao quát Gyeongbokgung.
+      summary: Bảo tàng quốc gia đầu tiên về lịch sử Hàn Quốc từ thời mở cảng đón khách cạnh Gwanghwamun. Tòa nhà vốn là công sở, có sân thượng nhìn bao quát toàn bộ Cung điện Gyeongbokgung.
     th:
       title: เปิดพิพิธภัณฑ์ประวัติศาสตร์ร่วมสมัย
-      summary: พิพิธภัณฑ์แห่งชาติแห่งแรกที่เล่าประวัติศาสตร์นับแต่เปิดเมืองท่าเปิดข้างควังฮวามุน อาคารดัดแปลงจากที่ทำการรัฐบาลและมีดาดฟ้ามองเห็นคยองบกกุง
+      summary: พิพิธภัณฑ์แห่งชาติแห่งแรกที่เล่าประวัติศาสตร์เกาหลีนับแต่เปิดเมืองท่าเปิดข้างควังฮวามุน อาคารดัดแปลงจากที่ทำการรัฐบาลและมีดาดฟ้ามองเห็นพระราชวังคยองบกกุงได้ทั้งหมด
     id:
       title: Museum Korea modern dibuka
-      summary: Museum nasional pertama tentang sejarah sejak pembukaan pelabuhan dibuka di dekat Gwanghwamun. Gedungnya bekas kantor pemerintah, dengan atap yang menghadap Gyeongbokgung.
+      summary: Museum nasional pertama tentang sejarah Korea sejak pembukaan pelabuhan dibuka di dekat Gwanghwamun. Gedungnya bekas kantor pemerintah, dengan teras atap yang menghadap seluruh Istana Gyeongbokgung.

@@ -21,16 +21,16 @@
       summary: '2009年在弥勒寺址西塔内发现的百济舍利庄严具被指定为国宝。639年的金板记载，发愿者是出身百济贵族的王后，而非传说中的新罗公主。'
     es:
       title: El relicario de Mireuksa, Tesoro Nacional
-      summary: Se declaró Tesoro Nacional el relicario hallado en 2009 en la pagoda oeste de Mireuksa. Su lámina de oro de 639 nombra como donante a una reina de la nobleza de Baekje, no a la legendaria princesa de Silla.
+      summary: Se declaró Tesoro Nacional el relicario de Baekje hallado en 2009 en la pagoda oeste de Mireuksa. Su lámina de oro de 639 nombra como donante a una reina de la nobleza de Baekje, no a la legendaria princesa de Silla.
     pt:
       title: O relicário de Mireuksa vira Tesouro Nacional
-      summary: Foi declarado Tesouro Nacional o relicário achado em 2009 no pagode oeste de Mireuksa. Sua placa de ouro de 639 aponta como doadora uma rainha da nobreza de Baekje, e não a lendária princesa de Silla.
+      summary: Foi declarado Tesouro Nacional o relicário de Baekje achado em 2009 no pagode oeste de Mireuksa. Sua placa de ouro de 639 aponta como doadora uma rainha da nobreza de Baekje, e não a lendária princesa de Silla.
     vi:
       title: Bộ xá lợi Mireuksa thành quốc bảo
-      summary: Bộ đồ đựng xá lợi tìm thấy năm 2009 trong tháp tây Mireuksa được công nhận là quốc bảo. Lá vàng đề năm 639 ghi thí chủ là vương hậu gốc quý tộc Baekje, không phải công chúa Silla trong truyền thuyết.
+      summary: Bộ đồ đựng xá lợi thời Baekje tìm thấy năm 2009 trong tháp tây Mireuksa được công nhận là quốc bảo. Lá vàng đề năm 639 ghi thí chủ là vương hậu gốc quý tộc Baekje, không phải công chúa Silla trong truyền thuyết.
     th:
       title: ผอบพระธาตุมีรึกซาเป็นสมบัติชาติ
-      summary: ชุดผอบพระธาตุที่พบใน ค.ศ. 2009 ในเจดีย์ตะวันตกวัดมีรึกซาได้เป็นสมบัติประจำชาติ แผ่นทองจาก ค.ศ. 639 ระบุว่าผู้สร้างคือมเหสีจากตระกูลขุนนางแพ็กเจ ไม่ใช่เจ้าหญิงชิลลาในตำนาน
+      summary: ชุดผอบพระธาตุสมัยแพ็กเจที่พบใน ค.ศ. 2009 ในเจดีย์ตะวันตกวัดมีรึกซาได้เป็นสมบัติประจำชาติ แผ่นทองจาก ค.ศ. 639 ระบุว่าผู้สร้างคือมเหสีจากตระกูลขุนนางแพ็กเจ ไม่ใช่เจ้าหญิงชิลลาในตำนาน
     id:
       title: Relikuarium Mireuksa menjadi Harta Nasional
-      summary: Relikuarium yang ditemukan pada 2009 di pagoda barat Mireuksa ditetapkan sebagai Harta Nasional. Lempeng emas bertahun 639 menyebut penyumbangnya ratu dari bangsawan Baekje, bukan putri Silla dalam legenda.
+      summary: Relikuarium Baekje yang ditemukan pada 2009 di pagoda barat Mireuksa ditetapkan sebagai Harta Nasional. Lempeng emas bertahun 639 menyebut penyumbangnya ratu dari bangsawan Baekje, bukan putri Silla dalam legenda.

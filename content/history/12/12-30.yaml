@@ -20,16 +20,16 @@
       summary: 吟咏天空、风和星星，愿一生无愧的尹东柱生于中国东北的明东村。首尔的文学馆陈列着从他故居运来的木井栏。
     es:
       title: Nace el poeta Yun Dong-ju
-      summary: El poeta del cielo, el viento, las estrellas y la vida sin deshonra nació en una aldea coreana de Manchuria. Su museo de Seúl exhibe el brocal de madera del pozo de su casa.
+      summary: Yun Dong-ju, poeta del cielo, el viento, las estrellas y la vida sin deshonra, nació en una aldea coreana de Manchuria. Su museo de Seúl exhibe el brocal de madera de un pozo traído de la casa de su infancia.
     pt:
       title: Nasce o poeta Yun Dong-ju
-      summary: O poeta do céu, do vento, das estrelas e da vida sem desonra nasceu numa aldeia coreana da Manchúria. Seu museu em Seul exibe a borda de madeira do poço de sua casa.
+      summary: Yun Dong-ju, poeta do céu, do vento, das estrelas e da vida sem desonra, nasceu numa aldeia coreana da Manchúria. Seu museu em Seul exibe a borda de madeira de um poço, trazida da casa de sua infância.
     vi:
       title: Nhà thơ Yun Dong-ju chào đời
-      summary: Thi sĩ của trời, gió, sao và lẽ sống không hổ thẹn sinh tại một làng người Hàn ở Mãn Châu. Bảo tàng ở Seoul trưng bày khung giếng gỗ mang từ nhà cũ của ông.
+      summary: Yun Dong-ju, thi sĩ của trời, gió, sao và lẽ sống không hổ thẹn, sinh tại một làng người Hàn ở Mãn Châu. Bảo tàng ở Seoul trưng bày khung giếng gỗ mang từ ngôi nhà thời thơ ấu của ông.
     th:
       title: กวียุนดงจูถือกำเนิด
-      summary: กวีผู้เขียนถึงฟ้า ลม ดาว และชีวิตที่ไม่มีสิ่งใดให้ละอาย เกิดในหมู่บ้านชาวเกาหลีที่แมนจูเรีย พิพิธภัณฑ์ในโซลจัดแสดงขอบบ่อน้ำไม้จากบ้านเกิดของเขา
+      summary: ยุนดงจู กวีผู้เขียนถึงฟ้า ลม ดาว และชีวิตที่ไม่มีสิ่งใดให้ละอาย เกิดในหมู่บ้านชาวเกาหลีที่แมนจูเรีย พิพิธภัณฑ์ในโซลจัดแสดงขอบบ่อน้ำไม้จากบ้านเกิดของเขา
     id:
       title: Penyair Yun Dong-ju lahir
-      summary: Penyair langit, angin, bintang, dan hidup tanpa cela ini lahir di desa Korea di Manchuria. Museumnya di Seoul memajang bingkai sumur kayu dari rumah masa kecilnya.
+      summary: Yun Dong-ju, penyair langit, angin, bintang, dan hidup tanpa cela, lahir di desa Korea di Manchuria. Museumnya di Seoul memajang bingkai sumur kayu dari rumah masa kecilnya.

@@ -20,16 +20,16 @@
       summary: 几代人赏樱、看动物的昌庆苑关闭，开始复原为昌庆宫。动物迁往次年春天开放的果川首尔大公园。
     es:
       title: Cierra el zoo del palacio
-      summary: Changgyeongwon, famoso por sus animales y cerezos, cerró para volver a ser el Palacio Changgyeonggung. Los animales pasaron al Gran Parque de Seúl, abierto la primavera siguiente.
+      summary: Changgyeongwon, adonde generaciones enteras iban a ver animales y cerezos en flor, cerró para volver a ser el Palacio Changgyeonggung. Los animales pasaron al Gran Parque de Seúl, en Gwacheon, que abrió la primavera siguiente.
     pt:
       title: O zoológico do palácio fecha
-      summary: Changgyeongwon, famoso pelos animais e cerejeiras, fechou para voltar a ser o Palácio Changgyeonggung. Os animais foram para o Grande Parque de Seul, aberto na primavera seguinte.
+      summary: Changgyeongwon, aonde gerações iam ver animais e cerejeiras em flor, fechou para voltar a ser o Palácio Changgyeonggung. Os animais foram para o Grande Parque de Seul, em Gwacheon, que abriu na primavera seguinte.
     vi:
       title: Vườn thú trong cung đóng cửa
-      summary: Changgyeongwon, nơi bao thế hệ đến xem thú và ngắm anh đào, đóng cửa để phục dựng thành Changgyeonggung. Muông thú chuyển về Đại công viên Seoul, mở cửa mùa xuân sau đó.
+      summary: Changgyeongwon, nơi bao thế hệ đến xem thú và ngắm anh đào, đóng cửa để phục dựng thành Cung điện Changgyeonggung. Muông thú chuyển về Đại công viên Seoul ở Gwacheon, mở cửa mùa xuân sau đó.
     th:
       title: ปิดสวนสัตว์ในวัง
-      summary: ชังกยองวอนที่ผู้คนมาชมสัตว์และซากุระปิดลงเพื่อบูรณะกลับเป็นพระราชวังชังกยองกุง สัตว์ย้ายไปโซลแกรนด์พาร์กซึ่งเปิดในฤดูใบไม้ผลิถัดมา
+      summary: ชังกยองวอนที่ผู้คนหลายรุ่นมาชมสัตว์และซากุระปิดลงเพื่อบูรณะกลับเป็นพระราชวังชังกยองกุง สัตว์ย้ายไปโซลแกรนด์พาร์กในควาชอนซึ่งเปิดในฤดูใบไม้ผลิถัดมา
     id:
       title: Kebun binatang istana ditutup
-      summary: Changgyeongwon, tempat orang menonton satwa dan sakura, ditutup untuk dipulihkan menjadi Istana Changgyeonggung. Satwanya pindah ke Seoul Grand Park, yang dibuka musim semi berikutnya.
+      summary: Changgyeongwon, tempat orang dari generasi ke generasi menonton satwa dan sakura, ditutup untuk dipulihkan menjadi Istana Changgyeonggung. Satwanya pindah ke Seoul Grand Park di Gwacheon, yang dibuka musim semi berikutnya.
