@@ -21,6 +21,7 @@ function createEngineState() {
     isInCall: false,
     hasAudioFocus: false,
     focusRequestCount: 0,
+    reloadsWithActivity: false,
   };
 }
 
@@ -75,10 +76,19 @@ const audioFocusModule = {
   addListener: (_eventName: string, listener: () => void) => ({ remove: interruptions.subscribe(listener) }),
 };
 
+const androidModules = {
+  AudioFocus: audioFocusModule,
+  SpeechRestart: {
+    markEngineStarted() {
+      engine.reloadsWithActivity = true;
+    },
+  },
+};
+
 export const expoMock = {
   requireNativeModule(name: string) {
-    if (name !== 'AudioFocus' || Platform.OS !== 'android')
+    if (!(name in androidModules) || Platform.OS !== 'android')
       throw new Error(`Cannot find native module '${name}'`);
-    return audioFocusModule;
+    return androidModules[name];
   },
 };

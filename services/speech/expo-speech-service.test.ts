@@ -147,6 +147,14 @@ it('calls no listener after stop', () => {
 });
 
 if (Platform.OS === 'android') {
+  it('requests a reload with the activity only after the engine has been started', async () => {
+    expect(engine.reloadsWithActivity).toBe(false);
+
+    await speech.findVoice('th');
+
+    expect(engine.reloadsWithActivity).toBe(true);
+  });
+
   it('keeps the audio focus from one sentence to the next', () => {
     speech.speak(UTTERANCE, { onEnd: () => speakUtterance() });
 

@@ -2,6 +2,7 @@ import * as Speech from 'expo-speech';
 import { Linking, Platform } from 'react-native';
 
 import { createAudioFocus } from './expo-audio-focus';
+import { markEngineStarted } from './expo-speech-restart';
 import { listInstalledVoices } from './expo-voice-list';
 import { selectVoiceId, VOICE_LOCALES } from './select-voice';
 import type { SpeechService, Utterance, UtteranceListener, UtteranceOutcome } from './speech-service';
@@ -91,6 +92,7 @@ export function createExpoSpeechService(): SpeechService {
 
   return {
     async findVoice(language) {
+      markEngineStarted();
       const id = selectVoiceId(await listInstalledVoices(), language);
       return id === null ? null : { id, language };
     },
