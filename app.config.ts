@@ -15,6 +15,7 @@ import { parseBuildEnvironment } from './plugins/build-environment';
 import { WIDGET_NAME_RESOURCE, withNativeLocales } from './plugins/native-locales';
 import nativeStrings from './plugins/native-strings.json';
 import { PRIVACY_MANIFEST } from './plugins/privacy-manifest';
+import { withBackgroundLaunch } from './plugins/with-background-launch';
 import { withQueriedSchemes } from './plugins/with-queried-schemes';
 import { withoutPushEntitlement } from './plugins/without-push-entitlement';
 
@@ -134,5 +135,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     },
   };
 
-  return withNativeLocales(withQueriedSchemes(withoutPushEntitlement(config), MAP_APP_SCHEMES));
+  return withNativeLocales(
+    withQueriedSchemes(withoutPushEntitlement(withBackgroundLaunch(config)), MAP_APP_SCHEMES),
+  );
 }

@@ -55,6 +55,10 @@ it('uses the scene life cycle', () => {
   expect(infoPlist.UIApplicationSceneManifest).toBeDefined();
 });
 
+it('starts JavaScript on a background launch, which has no scene', () => {
+  expect(readText('Dapsa/AppDelegate.swift')).toContain('initializeReactHost(');
+});
+
 it('passes the map key to the Google SDK', () => {
   expect(readText('Dapsa/AppDelegate.swift')).toContain(CHECK_VARIABLES.GOOGLE_MAPS_IOS_API_KEY);
 });
