@@ -44,7 +44,10 @@ function createPhoneProject(platform, testMatch) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/mock-native-modules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/mock-native-modules.ts',
+      '<rootDir>/dev/testing/configure-screen-tests.ts',
+    ],
     testMatch,
   };
 }

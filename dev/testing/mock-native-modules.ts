@@ -1,12 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
-
-// Screens install a catalog and run real SQL, which is slow on a loaded machine.
-configure({ asyncUtilTimeout: 20_000 });
-
-// Query results arrive on a timer, which can fire between two awaits of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,7 +1,7 @@
 import { DapsaApp } from '@/app/app';
 import { registerBackgroundTasks } from '@/app/register-background-tasks';
 import { createRuntime, type Runtime } from '@/services/runtime/runtime';
-import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createTestServices, type TestDeviceOptions, type TestServices } from './test-runtime';
@@ -20,6 +20,7 @@ export function launchApp(services: TestServices): RenderedApp {
 export async function renderApp(options?: TestDeviceOptions): Promise<RenderedApp> {
   const app = launchApp(createTestServices(options));
   await screen.findByTestId('tab-bar');
+  await waitFor(() => expect(app.runtime.locationStore.getState().permission).not.toBeNull());
   return app;
 }
 
