@@ -17,8 +17,9 @@ const CATALOG_SOURCES = {
 
 execFileSync(
   process.execPath,
-  [EXPO_CLI_PATH, 'export', 'dev', '--platform', 'web', '--output-dir', SITE_DIRECTORY],
+  [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', SITE_DIRECTORY],
   {
+    cwd: 'dev',
     env: OFFLINE_EXPO_ENVIRONMENT,
     stdio: 'inherit',
   },
