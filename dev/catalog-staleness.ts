@@ -9,7 +9,7 @@ import {
   DEFAULT_SOURCE_DIRECTORY,
 } from '@/pipeline/default-directories';
 
-const CATALOG_INPUT_DIRECTORIES = [
+export const CATALOG_INPUT_DIRECTORIES = [
   CONTENT_DIRECTORY,
   DEFAULT_SOURCE_DIRECTORY,
   'pipeline',

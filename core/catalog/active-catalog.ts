@@ -10,7 +10,7 @@ type CatalogState = Readonly<{
   isCorrupt: boolean;
 }>;
 
-export type OpenCatalog = Readonly<{ database: SqlDatabase; version: number }>;
+type OpenCatalog = Readonly<{ database: SqlDatabase; version: number }>;
 
 /** The single connection to the installed catalog, which an update replaces while the app runs. */
 export type ActiveCatalog = Readonly<{
