@@ -14,7 +14,7 @@ texts:
     description: '1993년 이 자리에서 우리나라 최초의 국제 공인 세계박람회가 열렸습니다. 석 달 동안 약 1,400만 명이 다녀갔고, 대전은 과학 도시로 이름을 굳혔습니다. 전시관은 대부분 사라졌지만 높이 93미터의 한빛탑은 그대로 남아 있습니다. 돌로 쌓은 아랫부분은 경주의 옛 천문대인 첨성대를 본떴고, 금속으로 된 윗부분은 미래를 가리킵니다. 노란 마스코트 꿈돌이를 찾아본 뒤, 해 질 녘에는 빨강과 파랑 아치가 엇갈린 엑스포다리를 건너 보시기 바랍니다.'
   en:
     name: Expo Science Park
-    description: Korea's first officially recognized world exposition took place here in 1993. Some fourteen million people came in three months, sealing Daejeon's reputation as a city of science. Most pavilions are gone, but the 93-metre Hanbit Tower still stands. Its stone base echoes Cheomseongdae, the ancient observatory in Gyeongju, while its metal spire points to the future. Look out for Kumdori, the fair's yellow mascot, and at dusk cross the Expo Bridge beneath its intersecting red and blue arches.
+    description: Korea's first officially recognised world exposition took place here in 1993. Some fourteen million people came in three months, sealing Daejeon's reputation as a city of science. Most pavilions are gone, but the 93-metre Hanbit Tower still stands. Its stone base echoes Cheomseongdae, the ancient observatory in Gyeongju, while its metal spire points to the future. Look out for Kumdori, the fair's yellow mascot, and at dusk cross the Expo Bridge beneath its intersecting red and blue arches.
   ja:
     name: エキスポ科学公園
     description: '1993年、この場所で韓国初の国際公認の博覧会が開かれました。三か月でおよそ1,400万人が訪れ、大田は科学の街としての名を確かなものにしました。パビリオンの多くは姿を消しましたが、高さ93メートルのハンビッ塔は今も立っています。石積みの下部は慶州の古代の天文台、瞻星台にならい、金属の先端は未来を指しています。黄色いマスコットのクムドリを探したら、夕暮れには赤と青のアーチが交差するエキスポ橋を渡ってみてください。'

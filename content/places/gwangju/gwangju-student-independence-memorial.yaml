@@ -13,7 +13,7 @@ texts:
     description: '1929년 10월 나주역에서 일본인 학생들이 한국인 여학생을 희롱한 일로 싸움이 벌어졌습니다. 비밀 독서회를 꾸리며 식민지 차별 교육에 맞서 온 광주 학생들은 11월 3일 거리로 나섰고, 시위는 전국 194개 학교 5만 4천여 명으로 번졌습니다. 한국은 지금도 이날을 학생독립운동기념일로 기립니다. 이곳에는 도서관과 함께 그 과정을 보여 주는 기념관이 있습니다. 전시를 본 뒤 학생들의 하나 된 뜻을 나타낸 높이 39미터의 기념탑까지 걸어가 보시기 바랍니다.'
   en:
     name: Gwangju Student Independence Movement Memorial
-    description: In October 1929, a fight broke out at Naju Station after Japanese students harassed Korean schoolgirls. Gwangju's students, already organizing against discriminatory colonial schooling in secret reading clubs, took to the streets on November 3. The protests spread to some 54,000 students at 194 schools, and Korea still marks the date each year. These grounds hold a library and a memorial hall that follows the story. Afterwards, walk up to the thirty-nine-metre tower, raised as a symbol of the students' united will.
+    description: In October 1929, a fight broke out at Naju Station after Japanese students harassed Korean schoolgirls. Gwangju's students, already organising against discriminatory colonial schooling in secret reading clubs, took to the streets on November 3. The protests spread to some 54,000 students at 194 schools, and Korea still marks the date each year. These grounds hold a library and a memorial hall that follows the story. Afterwards, walk up to the thirty-nine-metre tower, raised as a symbol of the students' united will.
   ja:
     name: 光州学生独立運動記念会館
     description: '1929年10月、羅州駅で日本人生徒が朝鮮人の女子生徒をからかったことから衝突が起きました。秘密の読書会をつくって植民地の差別教育に抗してきた光州の学生たちは、11月3日に街頭へ出ます。抗議は全国194校、約5万4000人に広がり、韓国では今もこの日を記念日としています。敷地には図書館と、運動の歩みをたどる記念館があります。展示を見たあとは、学生たちの団結を表す高さ39メートルの記念塔まで歩いてみてください。'

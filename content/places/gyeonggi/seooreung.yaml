@@ -16,7 +16,7 @@ texts:
     description: 도성 서쪽의 다섯 능이 모인 이곳은 세계유산 조선 왕릉 가운데 두 번째로 큰 능역으로, 1457년 일찍 세상을 떠난 의경세자의 무덤에서 시작되었습니다. 사극을 즐겨 본다면 낯익은 이름을 만나게 됩니다. 입구 가까운 명릉에는 숙종이 한때 내쫓았다가 다시 맞은 인현왕후와 나란히 누워 있습니다. 그 맞수였다가 사약을 받은 장희빈의 묘는 숲 안쪽에 작게 자리합니다. 소나무 길을 돌며 무덤의 크기와 석물을 견주어 보면 죽은 뒤에도 엄격했던 신분의 차이가 보입니다.
   en:
     name: Seooreung Royal Tombs
-    description: The Five Tombs of the West form the second largest group of Joseon's World Heritage tombs, begun in 1457 for a crown prince who died young. Viewers of historical dramas will recognize some names. Near the entrance, King Sukjong lies beside Queen Inhyeon, whom he banished and later restored. Her rival, Lady Jang, who was condemned to death, has a modest grave deeper in the woods. As you follow the pine-lined circuit, compare the mounds and their statues to see how strictly rank persisted after death.
+    description: The Five Tombs of the West form the second largest group of Joseon's World Heritage tombs, begun in 1457 for a crown prince who died young. Viewers of historical dramas will recognise some names. Near the entrance, King Sukjong lies beside Queen Inhyeon, whom he banished and later restored. Her rival, Lady Jang, who was condemned to death, has a modest grave deeper in the woods. As you follow the pine-lined circuit, compare the mounds and their statues to see how strictly rank persisted after death.
   ja:
     name: 西五陵
     description: 都の西の五つの陵が集まる、世界遺産の朝鮮王陵で二番目に大きな陵域です。1457年、若くして亡くなった世子の墓から始まりました。時代劇がお好きなら、聞き覚えのある名に出会えます。入口近くの明陵では、粛宗が、一度は追放し後に復位させた仁顕王后と並んで眠ります。その宿敵で死を命じられた張禧嬪の墓は、森の奥にひっそりとあります。松林の道を巡りながら墳丘や石像を比べると、死後も厳格だった身分の差が見えてきます。
