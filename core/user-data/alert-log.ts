@@ -8,17 +8,22 @@ export type AlertLogEntry = Readonly<{ placeId: string; sentAt: number }>;
 /** No alert rule reads an older entry. */
 const RETENTION_MS = DAY_MS;
 
-/**
- * Deletes expired entries, and moves entries dated after `now` to `now`. After the clock is set back, they then
- * suppress alerts for one more interval instead of until the clock reaches them.
- */
-export async function pruneAlertLog(database: SqlDatabase, now: number): Promise<void> {
-  await database.runStatement(sql`DELETE FROM alert_log WHERE sent_at <= ${now - RETENTION_MS}`);
-  await database.runStatement(sql`UPDATE alert_log SET sent_at = ${now} WHERE sent_at > ${now}`);
-}
-
 export function listAlertLog(database: SqlDatabase): Promise<AlertLogEntry[]> {
   return database.listRows(sql`SELECT place_id AS placeId, sent_at AS sentAt FROM alert_log`);
+}
+
+/**
+ * Deletes expired entries, moves entries dated after `now` to `now`, and returns the remaining log. After the
+ * clock is set back, such entries suppress alerts for one more interval instead of until the clock reaches them.
+ */
+export async function pruneAlertLog(database: SqlDatabase, now: number): Promise<AlertLogEntry[]> {
+  const expiryTime = now - RETENTION_MS;
+  const entries = await listAlertLog(database);
+  if (entries.every(({ sentAt }) => sentAt > expiryTime && sentAt <= now)) return entries;
+
+  await database.runStatement(sql`DELETE FROM alert_log WHERE sent_at <= ${expiryTime}`);
+  await database.runStatement(sql`UPDATE alert_log SET sent_at = ${now} WHERE sent_at > ${now}`);
+  return listAlertLog(database);
 }
 
 export function insertAlertLogEntry(

@@ -3,12 +3,10 @@ import type { SqlDatabase } from '@/core/database/sql-database';
 import { getContentMeta } from '@/core/user-data/content-meta';
 import type { Runtime } from '@/services/runtime/runtime';
 
-import { deleteInactiveFiles, getCatalogDirectory, getCatalogPath } from './catalog-files';
+import { getCatalogDirectory, getCatalogPath } from './catalog-files';
 import { verifyHeader } from './verify-database';
 
-async function openActiveVersion(runtime: Runtime): Promise<number | null> {
-  const { services, catalog, userDatabase } = runtime;
-  await deleteInactiveFiles(runtime);
+async function openActiveVersion({ services, catalog, userDatabase }: Runtime): Promise<number | null> {
   const { version } = await userDatabase.read(getContentMeta);
   if (version === null) return null;
 

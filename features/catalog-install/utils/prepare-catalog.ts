@@ -1,6 +1,6 @@
 import type { Runtime } from '@/services/runtime/runtime';
 
-import { CATALOGS_DIRECTORY, STAGING_DIRECTORY } from './catalog-files';
+import { CATALOGS_DIRECTORY, deleteInactiveFiles, STAGING_DIRECTORY } from './catalog-files';
 import { installCatalog } from './install-catalog';
 import { openInstalledCatalog } from './open-installed-catalog';
 
@@ -19,6 +19,12 @@ function discardCorruptCatalog({ catalog, services }: Runtime): Promise<void> {
   });
 }
 
+/** Does not wait for a running update, which deletes the same files when it ends. */
+async function deleteInterruptedInstall(runtime: Runtime): Promise<void> {
+  const { fileMutex } = runtime.catalog;
+  if (!fileMutex.isLocked()) await fileMutex.runExclusive(() => deleteInactiveFiles(runtime));
+}
+
 /**
  * Opens the newest usable catalog. It installs the bundled one when the installed one is missing, damaged
  * or older; only then is `onProgress` called.
@@ -32,6 +38,7 @@ export async function prepareCatalog(
   if (runtime.catalog.store.getState().isCorrupt) await discardCorruptCatalog(runtime);
 
   const installedVersion = await openInstalledCatalog(runtime);
+  await deleteInterruptedInstall(runtime);
   if (installedVersion !== null && installedVersion >= bundledCatalog.manifest.version) return;
 
   onProgress?.({ fraction: 0, wasInterrupted });

@@ -9,6 +9,7 @@ import { createTestServices, launchRuntime } from '@/dev/testing/test-runtime';
 import { createExpectedState, createUpdateFixture, readDeviceState } from '@/dev/testing/update-fixture';
 import { STAGING_DIRECTORY } from '@/features/catalog-install/utils/catalog-files';
 import { openInstalledCatalog } from '@/features/catalog-install/utils/open-installed-catalog';
+import { prepareCatalog } from '@/features/catalog-install/utils/prepare-catalog';
 import { createRuntime } from '@/services/runtime/runtime';
 
 import { getContentUpdater } from './content-updater';
@@ -59,10 +60,12 @@ async function listUpdateKillPoints() {
   return killPoints;
 }
 
-/** Unlike a full launch, this cannot hide a lost catalog by installing the bundled one. */
+/** Reads `version` before the launch, which could hide a lost catalog by installing the bundled one. */
 async function reopenInstalledCatalog(device) {
   const runtime = createRuntime(device);
-  return { runtime, version: await openInstalledCatalog(runtime) };
+  const version = await openInstalledCatalog(runtime);
+  await prepareCatalog(runtime);
+  return { runtime, version };
 }
 
 it('opens exactly one complete catalog with the user data after a kill at any step of an update', async () => {

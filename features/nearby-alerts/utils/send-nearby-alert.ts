@@ -7,12 +7,7 @@ import { createI18n } from '@/core/i18n/create-i18n';
 import { formatDistance } from '@/core/i18n/format-distance';
 import type { Language } from '@/core/i18n/languages';
 import type { Settings } from '@/core/settings/settings';
-import {
-  deleteAlertLogEntry,
-  insertAlertLogEntry,
-  listAlertLog,
-  pruneAlertLog,
-} from '@/core/user-data/alert-log';
+import { deleteAlertLogEntry, insertAlertLogEntry, pruneAlertLog } from '@/core/user-data/alert-log';
 import { getPlaceMarks } from '@/core/user-data/place-marks';
 import type { TaskContext } from '@/features/visits/utils/task-context';
 import type { PlaceNotification } from '@/services/notifications/notification-service';
@@ -42,8 +37,7 @@ export async function sendNearbyAlert(
   { radiusM, frequencyMin, language }: Settings,
 ): Promise<void> {
   const now = services.clock.getNow();
-  await pruneAlertLog(transaction, now);
-  const alertLog = await listAlertLog(transaction);
+  const alertLog = await pruneAlertLog(transaction, now);
   if (!isAlertDue(alertLog, frequencyMin, now)) return;
 
   const candidates = await listAlertCandidates(catalogDatabase, {
@@ -51,6 +45,8 @@ export async function sendNearbyAlert(
     radiusM,
     today: getKoreaDate(now),
   });
+  if (candidates.length === 0) return;
+
   const marks = await getPlaceMarks(
     transaction,
     candidates.flatMap((candidate) => candidate.storedIds),
