@@ -20,19 +20,11 @@ async function appendMergedIds(database: SqlDatabase, placeIds: readonly string[
 }
 
 /** Like `resolvePlaceIds`, but maps a nested item to its parent, because only a top-level place has visits. */
-export async function resolveVisitedPlaceIds(
+export function resolveVisitedPlaceIds(
   database: SqlDatabase,
   placeIds: readonly string[],
 ): Promise<Map<string, string>> {
-  const resolvedIds = await resolvePlaceIds(database, [...new Set(placeIds)]);
-  const nestedItems = await database.listRows<{ id: string; parentId: string }>(sql`
-    SELECT id, parent_id AS parentId FROM places
-    WHERE id IN (SELECT value FROM json_each(${JSON.stringify([...resolvedIds.values()])}))
-      AND parent_id IS NOT NULL`);
-  const parentIds = new Map(nestedItems.map((item) => [item.id, item.parentId]));
-  return new Map(
-    [...resolvedIds].map(([storedId, placeId]) => [storedId, parentIds.get(placeId) ?? placeId]),
-  );
+  return resolvePlaceIds(database, placeIds, sql`COALESCE(places.parent_id, places.id)`);
 }
 
 export async function getFavoriteIdentity(database: SqlDatabase, placeId: string): Promise<PlaceIdentity> {
