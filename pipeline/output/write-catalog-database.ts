@@ -3,6 +3,7 @@ import { Database } from 'node-sqlite3-wasm';
 import { CATALOG_SCHEMA, CATALOG_SCHEMA_VERSION } from '@/core/catalog/catalog-schema';
 import { LANGUAGES } from '@/core/i18n/languages';
 import type { CatalogContent, CatalogDistrict, WorldHeritageProperty } from '@/pipeline/catalog-content';
+import { writeAlertIndex } from '@/pipeline/indexes/write-alert-index';
 import { writeListIndex } from '@/pipeline/indexes/write-list-index';
 import { writeMapIndex } from '@/pipeline/indexes/write-map-index';
 import { writeSearchIndex } from '@/pipeline/indexes/write-search-index';
@@ -44,7 +45,9 @@ export function writeCatalogDatabase(content: CatalogContent, filePath: string):
     writeMapIndex(database);
     writeListIndex(database, places);
     writeSearchIndex(database, places);
-    database.exec('COMMIT; ANALYZE; VACUUM');
+    writeAlertIndex(database);
+    // expo-sqlite is built without STAT4, so without that table Node plans queries as a phone does.
+    database.exec('COMMIT; ANALYZE; DROP TABLE sqlite_stat4; VACUUM');
   } finally {
     database.close();
   }
