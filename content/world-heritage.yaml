@@ -139,7 +139,7 @@
     zh-Hans: 韩国书院
     es: Academias confucianas seowon
     pt: Academias confucianas seowon
-    vi: Các thư viện Nho giáo seowon
+    vi: Các học viện Nho giáo seowon
     th: ซอวอน สำนักศึกษาขงจื๊อ
     id: Akademi Konfusius Seowon
 - id: 1562

@@ -75,6 +75,19 @@ traditionalCorrections:
   鹹鏡: 咸鏡
   鹹興: 咸興
   鹹德: 咸德
+  國曆史: 國歷史
+  閒山: 閑山
+  樸鍾哲: 朴鍾哲
+  朴鍾哲: 朴鍾哲
+  樸鐘哲: 朴鍾哲
+  巖刻: 岩刻
+  青山裡: 青山里
+  加時裡: 加時里
+  孝山裡: 孝山里
+  水逾裡: 水逾里
+  細花裡: 細花里
+  “: 「
+  ”: 」
 
 # Applied after Hanja is converted to Japanese forms, which names do not always use.
 japaneseCorrections:
