@@ -7,8 +7,8 @@ export type Category = (typeof CATEGORIES)[number];
 /** 3 is the most important and has the largest marker. */
 export type Importance = 1 | 2 | 3;
 
-/** `artifact` is a movable object inside another place; `sight` is a place of no other type. */
-export const PLACE_TYPES = [
+/** `artifact` is a movable object inside another place. */
+export const HISTORY_TYPES = [
   'palace',
   'temple',
   'fortress',
@@ -16,22 +16,15 @@ export const PLACE_TYPES = [
   'shrine',
   'confucian-school',
   'historic-house',
-  'village',
   'pavilion',
   'pagoda',
-  'statue',
   'monument',
   'historic-site',
   'church',
   'artifact',
-  'museum',
-  'gallery',
-  'theater',
-  'market',
-  'street',
-  'landmark',
-  'theme-park',
-  'experience',
+] as const;
+
+export const NATURE_TYPES = [
   'park',
   'garden',
   'forest',
@@ -48,6 +41,22 @@ export const PLACE_TYPES = [
   'tree',
   'hot-spring',
   'viewpoint',
+] as const;
+
+/** `sight` is a place of no other type. */
+export const PLACE_TYPES = [
+  ...HISTORY_TYPES,
+  ...NATURE_TYPES,
+  'village',
+  'statue',
+  'museum',
+  'gallery',
+  'theater',
+  'market',
+  'street',
+  'landmark',
+  'theme-park',
+  'experience',
   'festival',
   'sight',
 ] as const;

@@ -1,6 +1,6 @@
 import type { Coordinates } from './coordinates';
 
-export const REGIONS = [
+export const METROPOLITAN_CITIES = [
   'seoul',
   'busan',
   'daegu',
@@ -8,6 +8,10 @@ export const REGIONS = [
   'gwangju',
   'daejeon',
   'ulsan',
+] as const;
+
+export const REGIONS = [
+  ...METROPOLITAN_CITIES,
   'sejong',
   'gyeonggi',
   'gangwon',

@@ -1,22 +1,12 @@
 import type { Importance } from '@/core/catalog/place-attributes';
 import { isInBounds } from '@/core/geo/coordinates';
-import { REGION_CENTERS, REGIONS, type Region } from '@/core/geo/regions';
+import { METROPOLITAN_CITIES, REGION_CENTERS, REGIONS, type Region } from '@/core/geo/regions';
 
 import type { BaseMap, MapDistrict } from './base-map';
 import type { MapViewport } from './camera';
 import type { LabelCandidate } from './label-layout';
 import { isCluster, isLandmarkCluster, type MapPoint } from './map-point';
 import { getMarkerDiameter } from './marker-sizes';
-
-const METROPOLITAN_CITIES: readonly Region[] = [
-  'seoul',
-  'busan',
-  'daegu',
-  'incheon',
-  'gwangju',
-  'daejeon',
-  'ulsan',
-];
 
 const REGION_ZOOMS = { city: { min: 6.1, max: 11 }, province: { min: 6.5, max: 7.5 } };
 const MIN_DISTRICT_ZOOMS: Record<MapDistrict['kind'], number> = { city: 7.5, county: 8.5, borough: 10.5 };
@@ -34,7 +24,7 @@ function listRegionLabels(
   getRegionName: (region: Region) => string,
 ): LabelCandidate[] {
   return REGIONS.flatMap((region) => {
-    const kind = METROPOLITAN_CITIES.includes(region) ? 'city' : 'province';
+    const kind = METROPOLITAN_CITIES.some((city) => city === region) ? 'city' : 'province';
     const center = REGION_CENTERS[region];
     const isVisible =
       zoom >= REGION_ZOOMS[kind].min && zoom < REGION_ZOOMS[kind].max && isInBounds(center, bounds);

@@ -9,6 +9,8 @@ import {
 } from '@/pipeline/default-directories';
 import { InputError } from '@/pipeline/input/input-error';
 
+import { runCommand } from './run-command';
+
 function parseContentVersion(text: string): number {
   if (!/^[1-9]\d{0,14}$/.test(text))
     throw new InputError('--content-version', `expected a positive integer, received "${text}"`);
@@ -43,11 +45,4 @@ function runBuild(): void {
   );
 }
 
-try {
-  runBuild();
-} catch (error) {
-  // Node's argument and file system errors carry a code, and explain themselves without a stack trace.
-  if (!(error instanceof InputError || (error instanceof Error && 'code' in error))) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+void runCommand(runBuild);

@@ -1,45 +1,17 @@
 import { pick, uniq } from 'es-toolkit';
 
-import type { Category, PlaceKind, PlaceType } from '@/core/catalog/place-attributes';
+import {
+  HISTORY_TYPES,
+  NATURE_TYPES,
+  type Category,
+  type PlaceKind,
+  type PlaceType,
+} from '@/core/catalog/place-attributes';
 import type { CatalogPlace } from '@/pipeline/catalog-content';
 import { parseClosedWeekdays } from '@/pipeline/fields/parse-closed-weekdays';
 import { PUBLISHER_BY_SOURCE, type RankedPlace } from '@/pipeline/place-record';
 
 import { composeTexts, listAliases, type LanguageTools } from './compose-texts';
-
-const HISTORY_TYPES: readonly PlaceType[] = [
-  'palace',
-  'temple',
-  'fortress',
-  'tomb',
-  'shrine',
-  'confucian-school',
-  'historic-house',
-  'pavilion',
-  'pagoda',
-  'monument',
-  'historic-site',
-  'church',
-  'artifact',
-];
-const NATURE_TYPES: readonly PlaceType[] = [
-  'park',
-  'garden',
-  'forest',
-  'mountain',
-  'beach',
-  'coast',
-  'island',
-  'lake',
-  'river',
-  'valley',
-  'waterfall',
-  'wetland',
-  'cave',
-  'tree',
-  'hot-spring',
-  'viewpoint',
-];
 
 /** Places of these types are history when they are designated or filed as such: a folk village, an old bridge. */
 const SOMETIMES_HISTORIC_TYPES: readonly PlaceType[] = [
@@ -58,9 +30,9 @@ const SOMETIMES_HISTORIC_TYPES: readonly PlaceType[] = [
 function selectCategory({ editorial, placeType, categoryHint }: RankedPlace): Category {
   if (editorial) return editorial.category;
   if (placeType === 'festival') return 'festival';
-  if (HISTORY_TYPES.includes(placeType)) return 'history';
+  if (HISTORY_TYPES.some((type) => type === placeType)) return 'history';
   if (categoryHint === 'history' && SOMETIMES_HISTORIC_TYPES.includes(placeType)) return 'history';
-  if (NATURE_TYPES.includes(placeType)) return 'nature';
+  if (NATURE_TYPES.some((type) => type === placeType)) return 'nature';
   return categoryHint === 'nature' && ['sight', 'street'].includes(placeType) ? 'nature' : 'culture';
 }
 
