@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import MapView, { Marker } from 'react-native-maps';
+import { create } from 'zustand';
 
 import { REGION_CENTERS } from '@/core/geo/regions';
 import { listMarkerLabels, MAP_SIZE } from '@/dev/testing/map-controls';
@@ -71,6 +72,20 @@ it('reports a press with the merged cluster', async () => {
   pressMarker();
 
   expect(onPointPress).toHaveBeenCalledWith(expect.objectContaining({ placeCount: 31 }));
+});
+
+it('keeps a marker mounted when other points leave the view', async () => {
+  const hill = createMapPoint('Hill', { lat: 37.62 });
+  const usePoints = create(() => ({ points: [createMapPoint('Palace'), createMapPoint('Gate'), hill] }));
+  await renderMapRenderer(function PannedMap(props) {
+    return <TileMap {...props} {...usePoints()} />;
+  });
+  fireMapEvent('mapReady');
+  const { instance } = screen.UNSAFE_getAllByType(Marker).at(-1);
+
+  act(() => usePoints.setState({ points: [hill] }));
+
+  expect(screen.UNSAFE_getByType(Marker).instance === instance).toBe(true);
 });
 
 it('does not cluster from zoom 15', async () => {

@@ -1,90 +1,27 @@
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
 import { PROVIDER_GOOGLE } from 'react-native-maps';
 
-import { MAX_ZOOM, MIN_ZOOM, UNCLUSTERED_ZOOM } from '@/core/map/camera';
-import { combinePoints, excludeSelectedPin, isCluster, type MapPoint } from '@/core/map/map-point';
+import { MAX_ZOOM, MIN_ZOOM } from '@/core/map/camera';
 import type { MapRendererProps } from '@/core/map/map-renderer';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { GOOGLE_MAP_STYLES } from './google-map-styles';
 import { convertFromRegion, convertToRegion } from './map-region';
-import { convertToLatLng, SelectedTileMarker, TileMarker, type TileMarkerProps } from './tile-marker';
 import { useGoogleCamera } from './use-google-camera';
+import { useMarkerChildren } from './use-marker-children';
 
 const CLUSTER_RADIUS_PX = 48;
 
-/** The part of supercluster that the library exposes. `index` is a marker's position among the children. */
-type ClusterIndex = Readonly<{
-  getLeaves: (clusterId: number, limit: number) => { properties: TileMarkerProps & { index: number } }[];
-}>;
-
-/** The library counts markers. Each of those is a cell of many places, so their own counts are summed. */
-function sumCluster(clusterIndex: ClusterIndex | null, clusterId: number): MapPoint | undefined {
-  try {
-    return clusterIndex
-      ?.getLeaves(clusterId, Infinity)
-      .sort((a, b) => a.properties.index - b.properties.index)
-      .map(({ properties }) => properties.point)
-      .reduce(combinePoints);
-  } catch {
-    // When a region event races a rebuild of the index, the library asks once more for a cluster of the old one.
-    return undefined;
-  }
-}
-
-export function TileMap({
-  ref,
-  camera,
-  size,
-  bottomInset,
-  points,
-  pointsZoom,
-  selectedPlace,
-  showsUserLocation,
-  onCameraRest,
-  onPointPress,
-  onBackgroundPress,
-}: MapRendererProps): ReactNode {
-  const { t } = useTranslation();
+export function TileMap(props: MapRendererProps): ReactNode {
+  const { camera, size, bottomInset, pointsZoom, showsUserLocation, onCameraRest, onBackgroundPress } = props;
   const { scheme } = useTheme();
-  const { setMap, handleMapReady } = useGoogleCamera({ ref, camera, onCameraRest });
-  const clusterIndexRef = useRef<ClusterIndex>(null);
-  // `clusteringEnabled` stays on, since the library stops tracking the region while it is off.
-  const isClustered = pointsZoom < UNCLUSTERED_ZOOM;
+  const { setMap, handleMapReady } = useGoogleCamera(props);
+  const { children, clusterIndexRef } = useMarkerChildren(props);
   // Each zoom level has its own cells, so one level of the index is enough. The library's zoom is one lower.
   const clusterZoom = Math.floor(pointsZoom) - 1;
-
-  const renderMarker = useCallback(
-    (point: MapPoint): ReactElement => (
-      <TileMarker
-        key={`${isCluster(point) ? 'cluster' : 'pin'}-${point.topPlace.id}`}
-        point={point}
-        t={t}
-        coordinate={convertToLatLng(point)}
-        cluster={isClustered ? undefined : false}
-        onPress={onPointPress}
-      />
-    ),
-    [t, isClustered, onPointPress],
-  );
-
-  // The library rebuilds its index whenever its children change identity.
-  const markers = useMemo(
-    () => [
-      ...excludeSelectedPin(points, selectedPlace).map(renderMarker),
-      selectedPlace && <SelectedTileMarker key={`selected-${selectedPlace.id}`} place={selectedPlace} />,
-    ],
-    [points, selectedPlace, renderMarker],
-  );
-
-  function renderCluster({ id }: Readonly<{ id: number }>): ReactNode {
-    const cluster = sumCluster(clusterIndexRef.current, id);
-    return cluster && renderMarker(cluster);
-  }
 
   return (
     <ClusteredMapView
@@ -118,9 +55,9 @@ export function TileMap({
       maxZoom={clusterZoom}
       spiralEnabled={false}
       animationEnabled={false}
-      renderCluster={renderCluster}
+      renderCluster={() => null}
     >
-      {markers}
+      {children}
     </ClusteredMapView>
   );
 }

@@ -22,28 +22,15 @@ export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-export type TileMarkerProps = Readonly<{
-  point: MapPoint;
-  t: TFunction;
-  onPress: (point: MapPoint) => void;
-  /** react-native-map-clustering merges the children that have this prop. */
-  coordinate: LatLng;
-  /** Opts out of merging. Never true: supercluster would then take the marker itself for a cluster. */
-  cluster?: false;
-}>;
+type TileMarkerProps = Readonly<{ point: MapPoint; t: TFunction; onPress: (point: MapPoint) => void }>;
 
-export const TileMarker = memo(function TileMarker({
-  point,
-  t,
-  coordinate,
-  onPress,
-}: TileMarkerProps): ReactNode {
+export const TileMarker = memo(function TileMarker({ point, t, onPress }: TileMarkerProps): ReactNode {
   const markerRef = useRef<MapMarker>(null);
   const { category, importance } = point.topPlace;
   const sharedProps = {
     testID: 'map-marker',
     accessibilityLabel: describePoint(t, point),
-    coordinate,
+    coordinate: convertToLatLng(point),
     anchor: CENTER_ANCHOR,
     tracksViewChanges: false,
     stopPropagation: true,
