@@ -12,22 +12,21 @@ import { assertReplaceable, replaceDirectory } from './output/replace-directory'
 import { writeCatalogFiles } from './output/write-catalog-files';
 import { readSources } from './sources/read-sources';
 
-type BuildOptions = Readonly<{
+type ContentOptions = Readonly<{
   contentDirectory: string;
   /** A directory that does not exist gives the editorial catalog. */
   sourceDirectory: string;
-  outputDirectory: string;
   contentVersion: number;
 }>;
 
-/** Builds the catalog files and `report.json`. Throws an `InputError` for a faulty input. */
-export function buildCatalog({
+type BuildOptions = ContentOptions & Readonly<{ outputDirectory: string }>;
+
+/** Reads and combines the inputs, and writes nothing. Throws an `InputError` for a faulty input. */
+export function buildCatalogContent({
   contentDirectory,
   sourceDirectory,
-  outputDirectory,
   contentVersion,
-}: BuildOptions): BuildReport {
-  assertReplaceable(outputDirectory);
+}: ContentOptions): Readonly<{ content: CatalogContent; report: BuildReport }> {
   const glossary = readGlossary(contentDirectory);
   const { tables, rejections, findings } = assembleCatalog({
     glossary,
@@ -36,8 +35,13 @@ export function buildCatalog({
   });
   const baseMap = buildBaseMap(sourceDirectory, createHanConverter(glossary));
   const content: CatalogContent = { ...tables, baseMap, contentVersion };
-  const report = createBuildReport(content, rejections, findings);
+  return { content, report: createBuildReport(content, rejections, findings) };
+}
 
+/** Builds the catalog files and `report.json`. */
+export function buildCatalog({ outputDirectory, ...contentOptions }: BuildOptions): BuildReport {
+  assertReplaceable(outputDirectory);
+  const { content, report } = buildCatalogContent(contentOptions);
   replaceDirectory(outputDirectory, (directory) => {
     writeCatalogFiles(content, directory);
     writeFileSync(path.join(directory, REPORT_FILE), `${JSON.stringify(report, null, 2)}\n`);
