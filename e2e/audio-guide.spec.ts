@@ -2,26 +2,19 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { SIZE } from '@/core/theme/tokens';
 
+import { getVisibleElements, openTab, pressButtons } from './support/controls';
 import { openApp } from './support/open-app';
 
 const PALACE_URL = 'dapsa://place/tour-126508';
 const VIEWPORT_HEIGHT = 700;
 const TAB_NAMES = ['Explore', 'Festivals', 'History', 'Saved', 'Map'];
 
-function getVisibleElement(page: Page, testId: string) {
-  return page.getByTestId(testId).filter({ visible: true });
-}
-
 function measureElement(page: Page, testId: string): Promise<DOMRect> {
-  return getVisibleElement(page, testId).evaluate((element) => element.getBoundingClientRect().toJSON());
+  return getVisibleElements(page, testId).evaluate((element) => element.getBoundingClientRect().toJSON());
 }
 
 function getUtterance(page: Page) {
   return page.evaluate(() => window.simulatedDevice.speech.store.getState().utterance);
-}
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 for (const width of [320, 430]) {
@@ -32,18 +25,18 @@ for (const width of [320, 430]) {
       await openApp(page, { launchUrl: PALACE_URL });
       // The guide must not reach its end on a slow machine.
       await page.evaluate(() => (window.simulatedDevice.speech.endUtterance = () => undefined));
-      await clickButton(page, 'Play audio guide');
+      await pressButtons(page, 'Play audio guide');
     });
 
     test('speech continues at 1.5× and the mini player stays above the tab bar on every tab', async ({
       page,
     }) => {
-      await clickButton(page, 'Playback speed, 1×');
+      await pressButtons(page, 'Playback speed, 1×');
       await page.getByRole('radio', { name: '1.5×' }).click();
-      await clickButton(page, 'Back');
+      await pressButtons(page, 'Back');
 
       for (const name of TAB_NAMES) {
-        await page.getByTestId('tab-bar').getByRole('tab', { name }).click();
+        await openTab(page, name);
 
         const playerBox = await measureElement(page, 'mini-player');
         const tabBarBox = await measureElement(page, 'tab-bar');
@@ -54,7 +47,7 @@ for (const width of [320, 430]) {
     });
 
     test('the mini player fits four full-size touch targets side by side', async ({ page }) => {
-      const buttons = getVisibleElement(page, 'mini-player').getByRole('button');
+      const buttons = getVisibleElements(page, 'mini-player').getByRole('button');
       await expect(buttons).toHaveCount(4);
 
       let previousRight = 0;
@@ -72,9 +65,9 @@ for (const width of [320, 430]) {
 test('the highlight advances by itself in the preview', async ({ page }) => {
   await openApp(page, { launchUrl: PALACE_URL, settings: { playbackRate: 2 } });
 
-  await clickButton(page, 'Play audio guide');
+  await pressButtons(page, 'Play audio guide');
 
-  const highlight = getVisibleElement(page, 'highlighted-sentence');
+  const highlight = getVisibleElements(page, 'highlighted-sentence');
   await expect(highlight).not.toHaveText(await highlight.innerText());
 });
 
@@ -88,10 +81,10 @@ test('a voice removed in the simulator gives the message, and plays once it is i
     .getByRole('button', { name: 'en' });
   await voiceToggle.click();
 
-  await clickButton(page, 'Play audio guide');
+  await pressButtons(page, 'Play audio guide');
   await expect(page.getByRole('dialog', { name: 'Audio not available in this language' })).toBeVisible();
   await voiceToggle.click();
-  await clickButton(page, 'Try again');
+  await pressButtons(page, 'Try again');
 
   await expect(page.getByRole('button', { name: 'Pause audio guide' })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -9,6 +9,7 @@ import { createCatalogContent, createFestival, createPlace } from '@/dev/testing
 import { writeCatalogFiles } from '@/pipeline/output/write-catalog-files';
 import { publishRelease } from '@/server/releases/publish-release';
 
+import { getVisibleElements, openTab, pressButtons, receiveUrl } from './support/controls';
 import { openApp } from './support/open-app';
 
 const { gyeongbokgung: KEPT_PLACE_ID, deoksugung: REMOVED_PLACE_ID } = SEOUL_PALACE_IDS;
@@ -17,8 +18,6 @@ const NEW_FESTIVAL_NAME = 'Test Kite Festival';
 let server: Awaited<ReturnType<typeof startContentServer>>;
 let bundledVersion: number;
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 const getReleaseDirectory = () => test.info().outputPath('releases');
 
 async function publishNextVersion() {
@@ -54,9 +53,9 @@ test('"Update now" on cellular asks for Wi-Fi, sends nothing and keeps the versi
   const requestUrls: string[] = [];
   page.on('request', (request) => requestUrls.push(request.url()));
   await openApp(page, { connectionType: 'metered', config: { apiBaseUrl: server.url } });
-  await pressButton(page, 'Settings');
+  await pressButtons(page, 'Settings');
 
-  await pressButton(page, 'Update now');
+  await pressButtons(page, 'Update now');
 
   await expect(page.getByRole('alert')).toContainText('Wi-Fi is needed');
   await expectContentVersion(page, bundledVersion);
@@ -68,24 +67,24 @@ test('an update shows a new festival, keeps a favourite and counts a removed one
   await openApp(page, { connectionType: 'wifi', config: { apiBaseUrl: server.url } });
   expect((await launchCheck).status()).toBe(204);
   for (const placeId of [KEPT_PLACE_ID, REMOVED_PLACE_ID]) {
-    await page.evaluate((url) => window.simulatedDevice.links.receiveUrl(url), buildPlaceAppUrl(placeId));
-    await pressButton(page, 'Save');
-    await pressButton(page, 'Back');
+    await receiveUrl(page, buildPlaceAppUrl(placeId));
+    await pressButtons(page, 'Save');
+    await pressButtons(page, 'Back');
   }
   await openTab(page, 'Festivals');
   await publishNextVersion();
 
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Update now');
+  await pressButtons(page, 'Settings');
+  await pressButtons(page, 'Update now');
 
   await expectContentVersion(page, bundledVersion + 1);
-  await pressButton(page, 'Back');
-  await expect(page.getByTestId('place-name').filter({ visible: true })).toHaveText([NEW_FESTIVAL_NAME]);
+  await pressButtons(page, 'Back');
+  await expect(getVisibleElements(page, 'place-name')).toHaveText([NEW_FESTIVAL_NAME]);
   await openTab(page, 'Saved');
   await expect(page.getByRole('button', { name: /Gyeongbokgung Palace/ })).toBeVisible();
   await expect(page.getByText('1 entry is hidden')).toBeVisible();
 
   await page.reload();
-  await pressButton(page, 'Settings');
+  await pressButtons(page, 'Settings');
   await expectContentVersion(page, bundledVersion + 1);
 });

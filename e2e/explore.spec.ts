@@ -1,27 +1,15 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { openTab, pressButtons } from './support/controls';
+import { expectFirstRow, listRows } from './support/explore-rows';
 import { openApp } from './support/open-app';
 
 const EMPTY_MESSAGE = 'No places match these filters';
 
 async function openExplore(page: Page, options: Parameters<typeof openApp>[1]) {
-  await openApp(page, { connectionType: 'none', ...options });
-  await page.getByRole('tab', { name: 'Explore' }).click();
+  await openApp(page, options);
+  await openTab(page, 'Explore');
   await expect(page.getByTestId('place-row').first()).toBeVisible();
-}
-
-/** FlashList recycles rows, so their order on screen differs from their order in the document. */
-function listRows(page: Page) {
-  return page
-    .getByTestId('place-row')
-    .evaluateAll((rows: HTMLElement[]) =>
-      rows
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => ({
-          text: row.innerText,
-          hasPaw: row.querySelector('[aria-label="Pet-friendly"]') !== null,
-        })),
-    );
 }
 
 function parseDistanceM(rowText: string) {
@@ -31,10 +19,6 @@ function parseDistanceM(rowText: string) {
 
 async function getPlaceCount(page: Page) {
   return Number((await page.getByTestId('explore-count').innerText()).replace(/\D/g, ''));
-}
-
-async function expectFirstRow(page: Page, expectedText: string) {
-  await expect.poll(async () => (await listRows(page))[0]?.text).toContain(expectedText);
 }
 
 test('lists only pet-friendly nature places by ascending distance', async ({ page }) => {
@@ -47,7 +31,9 @@ test('lists only pet-friendly nature places by ascending distance', async ({ pag
     const rows = await listRows(page);
     const distancesM = rows.map((row) => parseDistanceM(row.text));
     expect(rows.length).toBeGreaterThan(4);
-    expect(rows.filter((row) => !row.hasPaw || !/^Nature$/m.test(row.text))).toEqual([]);
+    expect(
+      rows.filter((row) => !row.iconLabels.includes('Pet-friendly') || !/^Nature$/m.test(row.text)),
+    ).toEqual([]);
     expect(distancesM).toEqual([...distancesM].sort((a, b) => a - b));
   }).toPass();
 });
@@ -60,7 +46,7 @@ test('restores the full list on Reset', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'World Heritage' }).click();
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
 
-  await page.getByRole('button', { name: 'Reset' }).click();
+  await pressButtons(page, 'Reset');
 
   await expect(page.getByText(EMPTY_MESSAGE)).toBeHidden();
   await expect(page.getByTestId('place-row').first()).toBeVisible();
@@ -97,15 +83,15 @@ test('keeps the rows in view when a distant fix arrives, and starts again on ref
 
   await expect(page.getByRole('button', { name: 'Refresh from here' })).toBeVisible();
   expect(await list.evaluate((element) => element.scrollTop)).toBeGreaterThan(5000);
-  await page.getByRole('button', { name: 'Refresh from here' }).click();
-  await expectFirstRow(page, 'Cheomseongdae');
+  await pressButtons(page, 'Refresh from here');
+  await expectFirstRow(page, 'Cheomseongdae Observatory');
   await expect(page.getByTestId('explore-count')).toBeInViewport();
 });
 
 test('lets a user abroad explore from a city', async ({ page }) => {
   await openExplore(page, { position: { lat: 13.75, lng: 100.5 } });
 
-  await page.getByRole('button', { name: 'Another city' }).click();
+  await pressButtons(page, 'Another city');
   await page.getByRole('searchbox', { name: 'City or district' }).pressSequentially('kyongju');
   await page.getByRole('dialog').getByRole('radio', { name: 'Gyeongju' }).click();
 

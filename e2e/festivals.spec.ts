@@ -1,23 +1,20 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { openTab, pressButtons } from './support/controls';
 import { openApp } from './support/open-app';
 
 async function openFestivals(page: Page, options: Parameters<typeof openApp>[1] = {}) {
   await openApp(page, options);
-  await page.getByRole('tab', { name: 'Festivals' }).click();
+  await openTab(page, 'Festivals');
 }
 
 function getRows(page: Page) {
   return page.getByTestId('festival-list').getByTestId('place-row');
 }
 
-async function clickButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function selectUpcomingInGangwon(page: Page) {
-  await page.getByRole('tab', { name: /^Upcoming/ }).click();
-  await clickButtons(page, 'All regions');
+  await openTab(page, /^Upcoming/);
+  await pressButtons(page, 'All regions');
   await page.getByRole('radio', { name: 'Gangwon' }).click();
 }
 
@@ -49,10 +46,10 @@ test('applies the filter of the list to the map', async ({ page }) => {
   await selectUpcomingInGangwon(page);
   const marker = page.getByTestId('map-marker').and(page.getByRole('button', { name: /Sancheoneo/ }));
 
-  await clickButtons(page, 'Map view');
+  await pressButtons(page, 'Map view');
   await expect(marker).toBeVisible();
 
-  await page.getByRole('tab', { name: /^Ongoing/ }).click();
+  await openTab(page, /^Ongoing/);
   await expect(marker).toHaveCount(0);
 });
 
@@ -62,7 +59,7 @@ test.describe('on a device in São Paulo', () => {
   test('starts a festival at Korean midnight while the list is open', async ({ page }) => {
     await openFestivals(page, { now: '2027-01-08T14:59:59Z' });
     await selectUpcomingInGangwon(page);
-    await page.getByRole('tab', { name: /^Ongoing/ }).click();
+    await openTab(page, /^Ongoing/);
     await expect(getRows(page).first()).toContainText('Ongoing');
     const row = getRows(page).filter({ hasText: 'Sancheoneo' });
     await expect(row).toHaveCount(0);
@@ -74,11 +71,11 @@ test.describe('on a device in São Paulo', () => {
 
   test('remembers trip dates and lists the festivals usually held then', async ({ page }) => {
     await openFestivals(page, { now: '2027-12-01T03:00:00Z' });
-    await clickButtons(page, 'Trip dates', 'Next month', '15', '21', 'Show festivals');
+    await pressButtons(page, 'Trip dates', 'Next month', '15', '21', 'Show festivals');
     await expect(page.getByRole('button', { name: 'Jan 15 – Jan 21' })).toBeVisible();
 
     await page.reload();
-    await page.getByRole('tab', { name: 'Festivals' }).click();
+    await openTab(page, 'Festivals');
     await page.getByRole('checkbox', { name: 'Jan 15 – Jan 21' }).click();
 
     await expect(page.getByRole('heading', { name: 'Usually at this time' })).toBeVisible();

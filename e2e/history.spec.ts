@@ -1,21 +1,22 @@
 import { expect, test } from '@playwright/test';
 
+import { openTab, pressButtons } from './support/controls';
 import { openApp } from './support/open-app';
 
 test('steps to 29 February in a common year and back to today', async ({ page }) => {
   await openApp(page, { now: '2027-02-28T03:00:00Z' });
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
 
-  await page.getByRole('button', { name: 'Next day' }).click();
+  await pressButtons(page, 'Next day');
   await expect(page.getByTestId('history-card').first()).toContainText('Feb 29');
 
-  await page.getByRole('button', { name: 'Back to today' }).click();
+  await pressButtons(page, 'Back to today');
   await expect(page.getByTestId('history-date')).toHaveText('Today · Feb 28');
 });
 
 test('opens the place of an event, which links back to the event', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   const card = page.getByTestId('history-card').first();
   const title = await card.getByRole('heading').innerText();
 

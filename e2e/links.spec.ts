@@ -1,17 +1,14 @@
 import { expect, test } from '@playwright/test';
 
+import { openTab, pressButtons, receiveUrl } from './support/controls';
 import { openApp } from './support/open-app';
 
 const PALACE_APP_URL = 'dapsa://place/tour-126508';
 const PALACE_HEADING = { name: 'Gyeongbokgung Palace', exact: true };
 
-function receiveUrl(page, url) {
-  return page.evaluate((receivedUrl) => window.simulatedDevice.links.receiveUrl(receivedUrl), url);
-}
-
 test('acceptance check 10: a shared link opens that place on another device', async ({ page, browser }) => {
   await openApp(page, { launchUrl: PALACE_APP_URL });
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await pressButtons(page, 'Share');
   const linkHandle = await page.waitForFunction(
     () => window.simulatedDevice.sharing.store.getState().lastSharedLink,
   );
@@ -30,11 +27,11 @@ test('acceptance check 10: a shared link opens that place on another device', as
 
 test('a link opens over another tab, and Back leads to Map', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'Saved' }).click();
+  await openTab(page, 'Saved');
 
   await receiveUrl(page, PALACE_APP_URL);
   await expect(page.getByRole('heading', PALACE_HEADING)).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButtons(page, 'Back');
 
   await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });
@@ -46,8 +43,8 @@ test('a link opened before onboarding opens the place after it', async ({ page }
     settings: { isOnboardingComplete: false },
   });
 
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await pressButtons(page, 'Continue');
+  await pressButtons(page, 'Not now');
 
   await expect(page.getByRole('heading', PALACE_HEADING)).toBeVisible();
 });

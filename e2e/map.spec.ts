@@ -1,5 +1,6 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
+import { openTab, pressButtons } from './support/controls';
 import { openApp } from './support/open-app';
 
 async function getCenter(locator: Locator) {
@@ -20,13 +21,13 @@ test('an offline first launch shows markers and more than 15,000 places', async 
     settings: { isOnboardingComplete: false },
   });
 
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Enable location' }).click();
+  await pressButtons(page, 'Continue');
+  await pressButtons(page, 'Enable location');
 
   await expect(page.getByRole('button', { name: /including Gyeongbokgung/ })).toBeInViewport({
     timeout: 90_000,
   });
-  await page.getByRole('tab', { name: 'Explore' }).click();
+  await openTab(page, 'Explore');
   const countText = await page.getByText(/^[\d,]+ places$/).innerText();
   expect(Number(countText.replace(/\D/g, ''))).toBeGreaterThan(15_000);
 });
@@ -38,7 +39,7 @@ test('a search result moves the camera, and its card opens Place detail', async 
 
   await expect(page.getByTestId('selected-pin')).toBeInViewport();
   await expect(page.getByTestId('selection-card')).toContainText(/Bulguksa.*History.*km/);
-  await page.getByRole('button', { name: 'View details' }).click();
+  await pressButtons(page, 'View details');
   await expect(page.getByTestId('place-detail')).toContainText('Bulguksa');
 });
 

@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import type { Coordinates } from '@/core/geo/coordinates';
 
+import { getVisibleElements, openTab, pressButtons } from './support/controls';
 import { openApp } from './support/open-app';
 
 /** Each position is 300 m north of a place in the editorial catalog. */
@@ -17,20 +18,16 @@ const WALK_TIMEOUT_MS = 60_000;
 
 test.use({ viewport: { width: 900, height: 900 } });
 
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function getNotifications(page: Page) {
   return page.getByRole('group', { name: 'Delivered notifications' }).getByRole('button');
 }
 
 async function enableAlerts(page: Page) {
-  await clickButton(page, 'Settings');
+  await pressButtons(page, 'Settings');
   await page.getByRole('switch', { name: 'Nearby alerts' }).click();
-  await clickButton(page, 'Continue');
+  await pressButtons(page, 'Continue');
   await expect(page.getByText('Background tracking: on')).toBeVisible();
-  await clickButton(page, 'Back');
+  await pressButtons(page, 'Back');
 }
 
 /** Resolves once the task has processed the fix: runs are queued, and the empty batch is the last. */
@@ -45,25 +42,25 @@ test('a festival 300 m away alerts on its last day and not after it', async ({ p
   await openApp(page, { now: `${TROUT_FESTIVAL_END_DATE}T03:00:00Z`, position: BEYOND_BULGUKSA });
   await enableAlerts(page);
 
-  await clickButton(page, '+1 day');
+  await pressButtons(page, '+1 day');
   await moveDevice(page, NEAR_TROUT_FESTIVAL);
   await expect(getNotifications(page)).toHaveCount(0);
 
-  await clickButton(page, '-1 day');
+  await pressButtons(page, '-1 day');
   await expect(getNotifications(page)).toHaveText(['Pyeongchang Trout Festival: Festival · 300 m away']);
 });
 
 test('a second site alerts only after the 1 h interval', async ({ page }) => {
   await openApp(page, { position: BEYOND_BULGUKSA });
   await enableAlerts(page);
-  await clickButton(page, 'Background');
+  await pressButtons(page, 'Background');
 
   await moveDevice(page, NEAR_BULGUKSA);
-  await clickButton(page, '+10 min');
+  await pressButtons(page, '+10 min');
   await moveDevice(page, NEAR_POSEOKJEONG);
   await expect(getNotifications(page)).toHaveText([/^Bulguksa/]);
 
-  await clickButton(page, '+1 hour');
+  await pressButtons(page, '+1 hour');
   await expect(getNotifications(page)).toHaveText([/^Bulguksa/, /^Poseokjeong/]);
 });
 
@@ -98,14 +95,14 @@ test('tapping a notification opens its place', async ({ page }) => {
 test('a walk through Gyeongju records the two stops and none of the places passed', async ({ page }) => {
   await openApp(page, { position: BEYOND_BULGUKSA });
   await enableAlerts(page);
-  await page.getByRole('tab', { name: 'Saved' }).click();
-  await page.getByRole('tab', { name: /^Visits/ }).click();
+  await openTab(page, 'Saved');
+  await openTab(page, /^Visits/);
 
-  await clickButton(page, 'Walk through Gyeongju');
+  await pressButtons(page, 'Walk through Gyeongju');
   await expect(page.getByText('Stop walking')).toBeHidden({ timeout: WALK_TIMEOUT_MS });
 
   // The list recycles its rows, so their DOM order is not the order on screen.
-  const visitNames = page.getByTestId('place-name').filter({ visible: true });
+  const visitNames = getVisibleElements(page, 'place-name');
   await expect
     .poll(async () => (await visitNames.allTextContents()).sort())
     .toEqual(['Cheomseongdae Observatory', 'Donggung Palace and Wolji Pond']);

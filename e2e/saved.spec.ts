@@ -1,29 +1,18 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { SEOUL_PALACE_IDS } from '@/core/catalog/collections';
+import { createI18n } from '@/core/i18n/create-i18n';
 import { buildPlaceAppUrl } from '@/core/links/place-links';
 
+import { getVisibleElements, openTab, pressButtons, receiveUrl } from './support/controls';
 import { openApp } from './support/open-app';
+import { importFile } from './support/personal-data';
 
 const EMPTY_MESSAGE = 'Save places to see them here';
 
 test.use({ hasTouch: true });
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
-const getCards = (page: Page) => page.getByTestId('place-card').filter({ visible: true });
-
-async function pressPalaceButtons(page: Page, ...buttonNames: string[]) {
-  await page.evaluate(
-    (url) => window.simulatedDevice.links.receiveUrl(url),
-    buildPlaceAppUrl(SEOUL_PALACE_IDS.gyeongbokgung),
-  );
-  for (const name of [...buttonNames, 'Back']) await pressButton(page, name);
-  await openTab(page, 'Saved');
-}
+const getCards = (page: Page) => getVisibleElements(page, 'place-card');
 
 /** Playwright has no touch drag, so this sends the touch events through the DevTools protocol. */
 async function swipeLeft(row: Locator) {
@@ -42,14 +31,6 @@ async function swipeLeft(row: Locator) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-async function importFile(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /Import from a file/);
-  await (await fileChooser).setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
-  await expect(page.getByRole('alert')).toContainText('Imported');
-  await pressButton(page, 'Back');
-}
-
 test.beforeEach(async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Saved');
@@ -57,13 +38,15 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a swipe removes a saved place, and Undo restores it', async ({ page }) => {
-  await pressPalaceButtons(page, 'Save');
+  await receiveUrl(page, buildPlaceAppUrl(SEOUL_PALACE_IDS.gyeongbokgung));
+  await pressButtons(page, 'Save', 'Back');
+  await openTab(page, 'Saved');
   await expect(getCards(page)).toContainText('Gyeongbokgung');
 
   await swipeLeft(getCards(page));
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
 
-  await pressButton(page, 'Undo');
+  await pressButtons(page, 'Undo');
   await expect(getCards(page)).toBeInViewport({ ratio: 1 });
 });
 
@@ -75,11 +58,14 @@ test('no recycled row keeps a swipe offset among 5,000 visits', async ({ page })
     visitedAt: Date.UTC(2026, 11, 31 - index),
     source: 'manual',
   }));
-  await pressButton(page, 'Settings');
+  await pressButtons(page, 'Settings');
   await importFile(
     page,
+    createI18n('en').t,
     Buffer.from(JSON.stringify({ format: 'dapsa-user-data', version: 1, favorites: [], visits })),
   );
+  await expect(page.getByRole('alert')).toContainText('Imported');
+  await pressButtons(page, 'Back');
   await openTab(page, 'Visits');
   const rows = page.getByTestId('saved-list').getByTestId('place-row');
   const newestRow = rows.filter({ hasText: 'Dec 31, 2026' });
@@ -93,23 +79,4 @@ test('no recycled row keeps a swipe offset among 5,000 visits', async ({ page })
     rows.evaluateAll((elements) => [...new Set(elements.map((row) => row.getBoundingClientRect().left))]);
   await expect.poll(listLeftEdges).toHaveLength(1);
   expect(await rows.count()).toBeLessThan(50);
-});
-
-test('an exported file restores favourites, visits and collections after clearing', async ({ page }) => {
-  await pressPalaceButtons(page, 'Save', 'Mark as visited');
-  await pressButton(page, 'Settings');
-  const download = page.waitForEvent('download');
-  await pressButton(page, /Export to a file/);
-  const exportedFile = await readFile(await (await download).path());
-
-  await pressButton(page, 'Clear personal data');
-  await pressButton(page, 'Clear everything');
-  await pressButton(page, 'Back');
-  await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
-  await pressButton(page, 'Settings');
-  await importFile(page, exportedFile);
-
-  await expect(getCards(page)).toContainText('Gyeongbokgung');
-  await openTab(page, 'Collections');
-  await expect(page.getByRole('button', { name: /five palaces/ })).toContainText('1 of 5 visited');
 });
