@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { FloatingSurface } from '@/components/primitives/floating-surface';
 import { Icon } from '@/components/primitives/icon';
+import { TAB_LIST_ROLE } from '@/components/primitives/tab-list-role';
 import { Touchable } from '@/components/primitives/touchable';
 import { Typography } from '@/components/primitives/typography';
 import type { TabParamList } from '@/core/navigation/routes';
@@ -23,7 +24,7 @@ export function TabBar({ state, navigation }: Readonly<BottomTabBarProps>): Reac
   const { t } = useTranslation();
 
   return (
-    <FloatingSurface role="tablist" testID="tab-bar" style={styles.bar}>
+    <FloatingSurface {...TAB_LIST_ROLE} testID="tab-bar" style={styles.bar}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
         const label = t(`common.tabs.${name}`);
@@ -65,5 +66,12 @@ export function TabBar({ state, navigation }: Readonly<BottomTabBarProps>): Reac
 
 const styles = StyleSheet.create({
   bar: { height: SIZE.tabBar, flexDirection: 'row', paddingHorizontal: SPACING.xs },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs },
+  // A label longer than the minimum widens its tab instead of being truncated.
+  tab: {
+    flexGrow: 1,
+    minWidth: SIZE.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+  },
 });

@@ -15,7 +15,7 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps): Re
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <View style={styles.header}>
-        <Typography role="heading" variant="title" style={styles.title}>
+        <Typography role="heading" variant="title" maxFontSizeMultiplier={1} style={styles.title}>
           {title}
         </Typography>
         {headerAction}

@@ -6,11 +6,17 @@ import { Touchable, type TouchableProps } from '@/components/primitives/touchabl
 import { Typography } from '@/components/primitives/typography';
 import type { PlaceSummary } from '@/core/catalog/place-summary';
 import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
 import { PlacePhoto } from './place-photo';
 import { PlaceFacts } from './place-row';
 
 const PHOTO_HEIGHT = 124;
+const CAROUSEL_CARD_WIDTHS = { regularText: 220, largeText: 288 };
+
+export function useCarouselCardWidth(): number {
+  return CAROUSEL_CARD_WIDTHS[useIsLargeText() ? 'largeText' : 'regularText'];
+}
 
 type PlaceCardProps = Omit<TouchableProps, 'onPress' | 'children'> &
   Readonly<{
@@ -39,7 +45,7 @@ export function PlaceCard({
     >
       <PlacePhoto place={place} style={styles.photo} />
       <View style={styles.text}>
-        <Typography testID="place-name" variant="strong" numberOfLines={2}>
+        <Typography testID="place-name" variant="strong">
           {place.name}
         </Typography>
         <PlaceFacts place={place} distanceM={distanceM} />

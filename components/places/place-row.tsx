@@ -8,9 +8,12 @@ import { Touchable } from '@/components/primitives/touchable';
 import { Typography } from '@/components/primitives/typography';
 import type { PlaceSummary } from '@/core/catalog/place-summary';
 import { formatDistance } from '@/core/i18n/format-distance';
-import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
+import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
-import { PlacePhoto } from './place-photo';
+import { PlaceThumbnail } from './place-thumbnail';
+
+const MIN_TEXT_WIDTH = 176;
 
 type PlaceFactsProps = Readonly<{ place: PlaceSummary; distanceM?: number }>;
 
@@ -39,9 +42,8 @@ type PlaceRowProps = PlaceFactsProps &
   Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> &
   Readonly<{
     onPress: (placeId: string) => void;
-    /** Placed before the thumbnail, such as a date column. */
+    /** A date column: before the thumbnail, above it in a narrow row, and omitted at a large text size. */
     leading?: ReactNode;
-    trailing?: ReactNode;
     /** Replaces `PlaceFacts` under the name. */
     children?: ReactNode;
   }>;
@@ -51,10 +53,11 @@ export const PlaceRow = memo(function PlaceRow({
   distanceM,
   onPress,
   leading,
-  trailing,
   children,
   ...accessibilityProps
 }: PlaceRowProps): ReactNode {
+  const hasLeading = !useIsLargeText() && leading !== undefined;
+
   return (
     <Touchable
       testID="place-row"
@@ -62,22 +65,36 @@ export const PlaceRow = memo(function PlaceRow({
       style={[useCardStyle(), styles.row]}
       {...accessibilityProps}
     >
-      {leading}
-      <PlacePhoto place={place} style={styles.thumbnail} />
-      <View style={styles.text}>
-        <Typography testID="place-name" variant="strong" numberOfLines={3}>
+      {hasLeading ? (
+        <View style={styles.leading}>
+          {leading}
+          <PlaceThumbnail place={place} />
+        </View>
+      ) : (
+        <PlaceThumbnail place={place} />
+      )}
+      <View style={[styles.text, hasLeading ? styles.textBesideLeading : styles.fill]}>
+        <Typography testID="place-name" variant="strong">
           {place.name}
         </Typography>
         {children ?? <PlaceFacts place={place} distanceM={distanceM} />}
       </View>
-      {trailing}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
-  thumbnail: { width: SIZE.thumbnail, height: SIZE.thumbnail, borderRadius: RADIUS.md },
-  text: { flex: 1, gap: SPACING.xxs },
+  leading: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+  text: { gap: SPACING.xxs },
+  fill: { flex: 1 },
+  textBesideLeading: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
 });

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SIZE, SPACING, type ColorName } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
+import { useCardStyle } from './card';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
@@ -43,7 +44,7 @@ export function Chip({
     >
       <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size="sm" color={isSelected ? 'onAccent' : color} />}
-        <Typography variant="label" color={textColor}>
+        <Typography variant="label" color={textColor} style={styles.label}>
           {label}
         </Typography>
         {role === 'button' && <Icon name="chevron-down" size="sm" color={textColor} />}
@@ -52,23 +53,42 @@ export function Chip({
   );
 }
 
-/** A full-width row of chips that scrolls sideways. */
+/** A full-width row of chips that scrolls sideways. A chevron at the edge shows that more chips follow. */
 export function ChipRow({ children }: Readonly<PropsWithChildren>): ReactNode {
+  const cardStyle = useCardStyle();
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasHiddenChips = contentWidth - SPACING.md > rowWidth + SIZE.touchTarget;
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+    <View onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.x > 0)}
+        contentContainerStyle={styles.rowContent}
+      >
+        {children}
+      </ScrollView>
+      {hasHiddenChips && !isScrolled && (
+        <View style={[cardStyle, styles.overflowHint]}>
+          <Icon name="chevron-forward" size="sm" />
+        </View>
+      )}
+    </View>
   );
 }
 
+/** Chips that wrap, so that all of them are in view. */
+export function ChipGroup(viewProps: Readonly<ViewProps>): ReactNode {
+  return <View style={styles.group} {...viewProps} />;
+}
+
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { flexShrink: 1, justifyContent: 'center' },
   pill: {
     minHeight: SIZE.chip,
     flexDirection: 'row',
@@ -78,6 +98,17 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
-  row: { flexGrow: 0, flexShrink: 0 },
+  label: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  overflowHint: {
+    position: 'absolute',
+    top: SPACING.xxs,
+    bottom: SPACING.xxs,
+    right: 0,
+    justifyContent: 'center',
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+    pointerEvents: 'none',
+  },
   rowContent: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
 });

@@ -60,5 +60,5 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.xxs },
 });

@@ -33,14 +33,16 @@ export function OptionList<Value extends string | number | null>({
             onPress={() => onSelect(value)}
             style={styles.option}
           >
-            <Typography variant={isSelected ? 'strong' : 'body'} language={language} style={styles.label}>
-              {label}
-            </Typography>
-            {detail !== undefined && (
-              <Typography variant="caption" color="secondaryText">
-                {detail}
+            <View style={styles.text}>
+              <Typography color={isSelected ? 'accent' : 'text'} language={language}>
+                {label}
               </Typography>
-            )}
+              {detail !== undefined && (
+                <Typography variant="caption" color="secondaryText">
+                  {detail}
+                </Typography>
+              )}
+            </View>
             <Icon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               size="lg"
@@ -55,5 +57,13 @@ export function OptionList<Value extends string | number | null>({
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xxs,
+  },
 });

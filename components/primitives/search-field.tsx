@@ -13,6 +13,8 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 
 const MAX_INPUT_LENGTH = 100;
+/** A placeholder can neither wrap nor scroll. Typed text scrolls, so it grows further. */
+const MAX_FONT_SCALES = { placeholder: 1.2, value: 2 };
 
 type SearchFieldProps = Pick<TextInputProps, 'onFocus' | 'onSubmitEditing'> &
   Readonly<{
@@ -41,6 +43,7 @@ export function SearchField({ isFloating = false, ...inputProps }: SearchFieldPr
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[inputProps.value === '' ? 'placeholder' : 'value']}
         maxLength={MAX_INPUT_LENGTH}
         placeholderTextColor={colors.secondaryText}
         style={[styles.input, { fontSize, fontFamily, color: colors.text }]}

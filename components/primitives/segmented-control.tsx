@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/core/theme/tokens';
+import { useFontScale } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 
+import { TAB_LIST_ROLE } from './tab-list-role';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
 
-/** Three segments share one row, so their labels cannot follow the system text size to 200%. */
+/** Keeps three segments within two rows. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 type SegmentedControlProps<Value extends string> = Readonly<{
@@ -21,11 +24,13 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const flexWrap = useFontScale() > 1 ? 'wrap' : 'nowrap';
   return (
     <View
-      role="tablist"
-      style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      {...TAB_LIST_ROLE}
+      style={[styles.track, { flexWrap, backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       {segments.map(({ value, label, count }) => {
         const isSelected = value === selectedValue;
@@ -48,7 +53,7 @@ export function SegmentedControl<Value extends string>({
               isCentered
               maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
-              {count === undefined ? label : `${label} ${count}`}
+              {count === undefined ? label : `${label} ${t('common.number', { value: count })}`}
             </Typography>
           </Touchable>
         );
@@ -58,12 +63,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderWidth: StyleSheet.hairlineWidth, borderRadius: RADIUS.pill },
+  track: { flexDirection: 'row', borderWidth: StyleSheet.hairlineWidth, borderRadius: RADIUS.xl },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     borderWidth: 2,
     borderRadius: RADIUS.pill,
   },

@@ -7,17 +7,19 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
-import { RADIUS, SPACING } from '@/core/theme/tokens';
+import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
 import { useHardwareBack } from './use-hardware-back';
 
+/** Fits a calendar week of touch targets. On the narrowest phones the inset gives way. */
+export const MIN_SHEET_WIDTH = 7 * SIZE.touchTarget;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 /** The library's own labels are English only, and the Close button serves screen readers. */
@@ -61,6 +63,7 @@ export function Sheet({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
+  const marginHorizontal = Math.min(SPACING.sm, (useWindowDimensions().width - MIN_SHEET_WIDTH) / 2);
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -76,6 +79,9 @@ export function Sheet({
       <View
         role="dialog"
         aria-modal
+        // View does not map `aria-modal` to its native view.
+        accessibilityViewIsModal
+
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
@@ -92,7 +98,7 @@ export function Sheet({
           backgroundComponent={null}
           handleComponent={null}
           onClose={onClose}
-          style={[styles.sheet, { backgroundColor: colors.surface }]}
+          style={[styles.sheet, { marginHorizontal, backgroundColor: colors.surface }]}
         >
           <BottomSheetScrollView
             automaticallyAdjustKeyboardInsets
@@ -115,7 +121,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { marginHorizontal: SPACING.sm, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+  sheet: { borderRadius: RADIUS.sheet, overflow: 'hidden' },
   content: { padding: SPACING.md, gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs },
   title: { flex: 1 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorName } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { Button, type LabeledAction } from './button';
@@ -20,7 +21,7 @@ type EmptyStateProps = Readonly<{
 
 export function EmptyState({ icon, title, message, color, action }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, useIsLargeText() && styles.wide]}>
       <IconDisc icon={icon} color={color} isLarge />
       <Typography role="heading" variant="heading" isCentered>
         {title}
@@ -55,7 +56,12 @@ export function LoadingState(): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loading')}
+        size="large"
+        color={colors.accent}
+      />
     </View>
   );
 }
@@ -68,5 +74,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  wide: { paddingHorizontal: SPACING.xxs },
   action: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xxl },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { applyOpacity, LIGHT_COLORS, SPACING } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
@@ -11,12 +11,19 @@ export function SwitchControl({ label, isOn, onChange }: SwitchControlProps): Re
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Switch does not map `aria-label` to its native view.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       hitSlop={SPACING.sm}
       thumbColor={LIGHT_COLORS.surface}
       trackColor={{ true: colors.accent, false: applyOpacity(colors.secondaryText, 0.6) }}
+      style={styles.control}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default on iOS is `flex-start`.
+  control: { alignSelf: 'center' },
+});

@@ -7,8 +7,8 @@ import { getTextStyle } from '@/core/theme/fonts';
 import type { ColorName, TextVariant } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
-/** Headings start large, so they follow the system text size less far than body text. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.6 };
+/** Bold text follows the system text size less far than body text, so that a long name fits on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.5, strong: 1.7 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 type TypographyProps = TextProps &

@@ -24,6 +24,8 @@ export type HistoryEventWithPlaces = HistoryEvent & Readonly<{ places: readonly 
 
 type EventRow = Omit<HistoryEvent, 'lunarDate'> & { lunarDateJson: string | null };
 
+const IS_FIRST_OF_DAY = sql`sort_index IN (SELECT min(sort_index) FROM history_events GROUP BY month, day)`;
+
 /** The pipeline writes every event in all ten languages, so no fallback applies. */
 async function queryEvents(database: SqlDatabase, language: Language, clauses: Sql): Promise<HistoryEvent[]> {
   const rows = await database.listRows<EventRow>(sql`
@@ -85,9 +87,19 @@ export function listPlaceEvents(
 
 /** Returns the most notable event of each day of the year. */
 export function listFirstEvents(database: SqlDatabase, language: Language): Promise<HistoryEvent[]> {
+  return queryEvents(database, language, sql`WHERE ${IS_FIRST_OF_DAY}`);
+}
+
+/** Returns the most notable event of the next `limit` days that have one, wrapping at the end of the year. */
+export function listFollowingEvents(
+  database: SqlDatabase,
+  { monthDay, language, limit }: Readonly<{ monthDay: MonthDay; language: Language; limit: number }>,
+): Promise<HistoryEvent[]> {
+  const { month, day } = parseMonthDay(monthDay);
   return queryEvents(
     database,
     language,
-    sql`WHERE sort_index IN (SELECT min(sort_index) FROM history_events GROUP BY month, day)`,
+    sql`WHERE ${IS_FIRST_OF_DAY} AND (month, day) != (${month}, ${day})
+        ORDER BY (month, day) < (${month}, ${day}), month, day LIMIT ${limit}`,
   );
 }

@@ -38,7 +38,12 @@ export const LIGHT_COLORS: Palette = {
 };
 
 /** Pins and artwork use the bright category colours in both modes. */
-export const PIN_COLORS: Readonly<Record<Category, string>> = DARK_COLORS;
+export const PIN_COLORS: Readonly<Record<Category, string>> = {
+  nature: DARK_COLORS.nature,
+  history: DARK_COLORS.history,
+  culture: DARK_COLORS.culture,
+  festival: DARK_COLORS.festival,
+};
 
 export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 

@@ -8,14 +8,19 @@ import { Typography } from '@/components/primitives/typography';
 import { listPlacesByIds } from '@/core/catalog/place-summary';
 import { useOpenPlace } from '@/core/navigation/use-stack-navigation';
 import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
 import type { AudioTrack } from '../utils/audio-track';
+
+/** The name shares its row with three buttons. */
+const MAX_NAME_FONT_SCALE = 1.3;
 
 /** The thumbnail and name of the place of `track`. A press opens Place detail. */
 export function TrackLink({ track: { placeId, name } }: Readonly<{ track: AudioTrack }>): ReactNode {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
+  const isLargeText = useIsLargeText();
   const placeQuery = useCatalogQuery(['audio-track-place', placeId], (database, language) =>
     listPlacesByIds(database, [placeId], language),
   );
@@ -27,8 +32,15 @@ export function TrackLink({ track: { placeId, name } }: Readonly<{ track: AudioT
       onPress={() => openPlace(placeId)}
       style={styles.link}
     >
-      {place ? <PlacePhoto place={place} style={styles.thumbnail} /> : <View style={styles.thumbnail} />}
-      <Typography variant="label" numberOfLines={2} style={styles.name}>
+      {!isLargeText && (
+        <View style={styles.thumbnail}>{place && <PlacePhoto place={place} style={styles.thumbnail} />}</View>
+      )}
+      <Typography
+        variant="label"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </Typography>
     </Touchable>

@@ -20,7 +20,7 @@ function PhaseProgress({ phase, fraction }: UpdateProgress): ReactNode {
   return (
     <>
       <View style={styles.labels}>
-        <Typography variant="caption" aria-live="polite" style={styles.phase}>
+        <Typography variant="caption" accessibilityLiveRegion="polite" style={styles.phase}>
           {label}
         </Typography>
         {phase !== 'checking' && (

@@ -6,16 +6,21 @@ import { CategoryChips } from '@/components/places/category-chips';
 import { Chip, ChipRow } from '@/components/primitives/chip';
 import { Icon } from '@/components/primitives/icon';
 import { SwitchControl } from '@/components/primitives/switch-control';
+import { Touchable } from '@/components/primitives/touchable';
 import { Typography } from '@/components/primitives/typography';
 import { SIZE, SPACING } from '@/core/theme/tokens';
+import { useFontScale } from '@/core/theme/use-font-scale';
 
 import { LocationNotice } from './location-notice';
 import type { ExploreState } from '../hooks/use-explore';
 
-/** The origin, the filters and the result count. It scrolls away with the list. */
+const MIN_ORIGIN_WIDTH = 100;
+
+/** The filters, the origin and the result count. It scrolls away with the list. */
 export function ExploreHeader({ explore }: Readonly<{ explore: ExploreState }>): ReactNode {
   const { t } = useTranslation();
   const { criteria, isSearching, origin, results, updateCriteria, openOriginSheet } = explore;
+  const fontScale = useFontScale();
   const countText = results.isTruncated
     ? t('explore.minimumCount', { placeCount: results.totalCount })
     : t('common.placeCount', { count: results.totalCount });
@@ -23,13 +28,12 @@ export function ExploreHeader({ explore }: Readonly<{ explore: ExploreState }>):
   return (
     <View>
       <ChipRow>
-        <Chip
-          role="button"
-          icon="navigate"
-          label={origin.name}
-          isSelected={false}
-          onPress={openOriginSheet}
+        <CategoryChips
+          selectedCategories={criteria.categories}
+          onChange={(categories) => updateCriteria({ categories })}
         />
+      </ChipRow>
+      <ChipRow>
         <Chip
           icon="star"
           label={t('explore.mustSee')}
@@ -43,19 +47,27 @@ export function ExploreHeader({ explore }: Readonly<{ explore: ExploreState }>):
           onPress={() => updateCriteria({ isWorldHeritage: !criteria.isWorldHeritage })}
         />
       </ChipRow>
-      <ChipRow>
-        <CategoryChips
-          selectedCategories={criteria.categories}
-          onChange={(categories) => updateCriteria({ categories })}
-        />
-      </ChipRow>
+
       <View style={styles.summary}>
-        <Typography testID="explore-count" aria-live="polite" variant="label" color="secondaryText">
-          {results.status === 'success' && countText}
-        </Typography>
+        <View style={[styles.origin, { flexBasis: MIN_ORIGIN_WIDTH * fontScale }]}>
+          <Touchable aria-label={origin.name} onPress={openOriginSheet} style={styles.originButton}>
+            <Typography variant="label" color="accent" style={styles.label}>
+              {origin.name}
+            </Typography>
+            <Icon name="chevron-down" size="sm" color="accent" />
+          </Touchable>
+          <Typography
+            testID="explore-count"
+            accessibilityLiveRegion="polite"
+            variant="caption"
+            color="secondaryText"
+            style={styles.count}
+          >
+            {results.status === 'success' && countText}
+          </Typography>
+        </View>
         <View style={styles.petFilter}>
-          <Icon name="paw" size="sm" color="accent" />
-          <Typography aria-hidden variant="label" style={styles.petLabel}>
+          <Typography aria-hidden variant="label" style={styles.label}>
             {t('common.petFriendly')}
           </Typography>
           <SwitchControl
@@ -82,7 +94,19 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
   },
+  origin: { flexGrow: 1, alignItems: 'flex-start' },
+  // The touch target extends over the count below the label.
+  originButton: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    paddingBottom: SPACING.lg,
+    marginBottom: -SPACING.lg,
+  },
+  count: { pointerEvents: 'none' },
   petFilter: {
     flexShrink: 1,
     minHeight: SIZE.touchTarget,
@@ -90,6 +114,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  petLabel: { flexShrink: 1 },
+  label: { flexShrink: 1 },
   notice: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
 });

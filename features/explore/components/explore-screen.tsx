@@ -54,5 +54,5 @@ export function ExploreScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  refreshButton: { position: 'absolute', alignSelf: 'center', boxShadow: FLOATING_SHADOW },
+  refreshButton: { position: 'absolute', alignSelf: 'center', maxWidth: '90%', boxShadow: FLOATING_SHADOW },
 });

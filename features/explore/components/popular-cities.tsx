@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/primitives/chip';
-import { SPACING } from '@/core/theme/tokens';
+import { Chip, ChipGroup } from '@/components/primitives/chip';
 
 import { useAreas } from '../hooks/use-areas';
 
@@ -28,7 +26,7 @@ export function PopularCities({ selectedId, onSelect }: OriginChoiceProps): Reac
   const areas = useAreas();
 
   return (
-    <View role="radiogroup" aria-label={t('explore.origin.popularCities')} style={styles.chips}>
+    <ChipGroup role="radiogroup" aria-label={t('explore.origin.popularCities')}>
       {POPULAR_AREA_IDS.flatMap((id) => areas.get(id) ?? []).map(({ id, name }) => (
         <Chip
           key={id}
@@ -38,10 +36,6 @@ export function PopularCities({ selectedId, onSelect }: OriginChoiceProps): Reac
           onPress={() => onSelect(id)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-});

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/primitives/chip';
+import { Chip, ChipGroup } from '@/components/primitives/chip';
 import { SegmentedControl } from '@/components/primitives/segmented-control';
 import type { DateRange } from '@/core/calendar/date-range';
 import { FESTIVAL_STATUSES } from '@/core/calendar/festival-status';
@@ -43,10 +43,8 @@ export function FestivalFilters({ state }: Readonly<{ state: FestivalFilterState
 
   return (
     <View style={styles.filters}>
-      <View style={styles.segments}>
-        <SegmentedControl segments={segments} selectedValue={periodOption} onSelect={selectPeriod} />
-      </View>
-      <ChipRow>
+      <SegmentedControl segments={segments} selectedValue={periodOption} onSelect={selectPeriod} />
+      <ChipGroup>
         <Chip
           role="button"
           label={region ? t(`common.region.${region}`) : t('festivals.allRegions')}
@@ -64,7 +62,7 @@ export function FestivalFilters({ state }: Readonly<{ state: FestivalFilterState
           isSelected={periodOption === 'weekend'}
           onPress={() => selectPeriod(periodOption === 'weekend' ? DEFAULT_PERIOD : 'weekend')}
         />
-      </ChipRow>
+      </ChipGroup>
       {openSheet === 'region' && (
         <RegionSheet filter={filter} onSelect={state.selectRegion} onClose={() => setOpenSheet(null)} />
       )}
@@ -81,6 +79,5 @@ export function FestivalFilters({ state }: Readonly<{ state: FestivalFilterState
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-  segments: { paddingHorizontal: SPACING.md },
+  filters: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import dayjs, { extend } from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import DateTimePicker, { type CalendarWeek, type DateType } from 'react-native-u
 import useLatestCallback from 'use-latest-callback';
 
 import { IconButton } from '@/components/primitives/icon-button';
+import { MIN_SHEET_WIDTH } from '@/components/primitives/sheet';
 import { Typography } from '@/components/primitives/typography';
 import { addMonths } from '@/core/calendar/date-range';
 import { parseIsoDate, WEEKDAYS, type IsoDate } from '@/core/calendar/korea-date';
@@ -15,7 +16,10 @@ import { useLanguage } from '@/core/i18n/use-language';
 import { SIZE, SPACING } from '@/core/theme/tokens';
 
 import { CalendarDay, MAX_CALENDAR_FONT_SCALE } from './calendar-day';
+import { keepDeviceTimeZone } from '../utils/keep-device-time-zone';
 import type { RangeSelection } from '../utils/range-selection';
+
+extend(keepDeviceTimeZone);
 
 const MAX_WEEK_COUNT = 6;
 const WEEKDAY_ROW_HEIGHT = SPACING.xxl;
@@ -63,7 +67,7 @@ export function RangeCalendar({ today, selection, onPressDate }: RangeCalendarPr
           disabled={monthStart <= today}
           onPress={() => setMonthStart(addMonths(monthStart, -1))}
         />
-        <Typography aria-live="polite" variant="strong" isCentered style={styles.month}>
+        <Typography accessibilityLiveRegion="polite" variant="strong" isCentered style={styles.month}>
           {formatDate(monthStart, language, 'yearMonth')}
         </Typography>
         <IconButton
@@ -95,7 +99,7 @@ export function RangeCalendar({ today, selection, onPressDate }: RangeCalendarPr
 
 const styles = StyleSheet.create({
   // Extends into the padding of the sheet, to widen the days on a narrow phone.
-  calendar: { marginHorizontal: -SPACING.sm },
+  calendar: { alignSelf: 'center', width: '100%', minWidth: MIN_SHEET_WIDTH },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xxs },
   month: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export function RegionSheet({ filter, onSelect, onClose }: RegionSheetProps): Re
   const regionOptions = REGIONS.map((region) => ({
     value: region,
     label: t(`common.region.${region}`),
-    detail: counts && String(counts.get(region) ?? 0),
+    detail: counts && t('common.number', { value: counts.get(region) ?? 0 }),
   }));
 
   function selectRegion(region: Region | null): void {

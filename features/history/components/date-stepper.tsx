@@ -10,6 +10,7 @@ import { Typography } from '@/components/primitives/typography';
 import { stepMonthDay } from '@/core/calendar/month-day';
 import { useLanguage } from '@/core/i18n/use-language';
 import { RADIUS, SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
 import { DaySheet } from './day-sheet';
 import type { HistoryDay } from '../hooks/use-history-day';
@@ -17,6 +18,7 @@ import { formatMonthDay } from '../utils/format-history-date';
 
 export function DateStepper({ day }: Readonly<{ day: HistoryDay }>): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { monthDay, isToday, selectDay } = day;
   const date = formatMonthDay(monthDay, useLanguage());
@@ -36,10 +38,10 @@ export function DateStepper({ day }: Readonly<{ day: HistoryDay }>): ReactNode {
           onPress={() => setIsSheetOpen(true)}
           style={styles.date}
         >
-          <Icon name="calendar-outline" size="sm" color="accent" />
+          {!isLargeText && <Icon name="calendar-outline" size="sm" color="accent" />}
           <Typography
             testID="history-date"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="strong"
             isCentered
             style={styles.label}

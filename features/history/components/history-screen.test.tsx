@@ -162,3 +162,20 @@ it('keeps a stepped day after a widget tap and a visit to another tab', async ()
   expect(screen.getByTestId('history-date')).toHaveTextContent('Jan 9');
   await expectEvent('Coronation');
 });
+
+it('previews the three following days, across the end of the year', async () => {
+  const historyEvents = [...EVENTS, createHistoryEvent({ title: 'Armistice', month: 12, day: 31 })];
+
+  await openHistory({ historyEvents, now: '2027-12-30T03:00:00Z' });
+
+  const titles = await screen.findAllByTestId('event-row-title');
+  expect(titles.map((title) => title.props.children)).toEqual(['Armistice', 'Treaty', 'Coronation']);
+});
+
+it('opens the day of a previewed event', async () => {
+  await openHistory();
+
+  await pressControl('button', /Eclipse/);
+
+  await expectEvent('Eclipse');
+});

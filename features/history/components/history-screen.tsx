@@ -5,17 +5,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomInset } from '@/components/navigation/bottom-dock';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { Button } from '@/components/primitives/button';
+import { IconButton } from '@/components/primitives/icon-button';
 import { EmptyState, ErrorState, LoadingState } from '@/components/primitives/status-views';
-import type { MonthDay } from '@/core/calendar/month-day';
 import { listDayEvents } from '@/core/catalog/history-events';
 import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
 import { DateStepper } from './date-stepper';
+import { FollowingDays } from './following-days';
 import { HistoryCard } from './history-card';
-import { useHistoryDay } from '../hooks/use-history-day';
+import { useHistoryDay, type HistoryDay } from '../hooks/use-history-day';
 
-function DayEvents({ monthDay }: Readonly<{ monthDay: MonthDay }>): ReactNode {
+function DayEvents({ day: { monthDay, selectDay } }: Readonly<{ day: HistoryDay }>): ReactNode {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const {
@@ -47,27 +49,31 @@ function DayEvents({ monthDay }: Readonly<{ monthDay: MonthDay }>): ReactNode {
       {events.map((event) => (
         <HistoryCard key={event.id} event={event} />
       ))}
+      <FollowingDays monthDay={monthDay} onSelect={selectDay} />
     </ScrollView>
+  );
+}
+
+function TodayButton({ onPress }: Readonly<{ onPress: () => void }>): ReactNode {
+  const { t } = useTranslation();
+  const label = t('history.backToToday');
+
+  if (useIsLargeText())
+    return <IconButton icon="today-outline" label={label} fill="surface" onPress={onPress} />;
+  return (
+    <Button variant="secondary" isCompact label={t('history.today')} aria-label={label} onPress={onPress} />
   );
 }
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const day = useHistoryDay();
-  const todayButton = !day.isToday && (
-    <Button
-      variant="secondary"
-      isCompact
-      label={t('history.today')}
-      aria-label={t('history.backToToday')}
-      onPress={day.selectToday}
-    />
-  );
+  const todayButton = !day.isToday && <TodayButton onPress={day.selectToday} />;
 
   return (
     <TabScreen title={t('common.tabs.History')} headerAction={todayButton}>
       <DateStepper day={day} />
-      <DayEvents monthDay={day.monthDay} />
+      <DayEvents day={day} />
     </TabScreen>
   );
 }

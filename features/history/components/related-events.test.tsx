@@ -11,11 +11,11 @@ const historyEvents = [1, 2, 3, 4, 5, 6].map((month) =>
 beforeEach(() => renderApp({ catalog: { historyEvents }, launchUrl: buildPlaceAppUrl('tour-1') }));
 
 it('shows four events until the list is expanded', async () => {
-  expect(await screen.findAllByTestId('event-title')).toHaveLength(4);
+  expect(await screen.findAllByTestId('event-row-title')).toHaveLength(4);
 
   await pressControl('button', 'Show all 6 events');
 
-  expect(screen.getAllByTestId('event-title')).toHaveLength(6);
+  expect(screen.getAllByTestId('event-row-title')).toHaveLength(6);
 });
 
 it('opens History on the day of an event', async () => {

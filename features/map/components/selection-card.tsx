@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { FestivalStatusBadge } from '@/components/places/festival-status-badge';
-import { PlacePhoto } from '@/components/places/place-photo';
 import { PlaceFacts } from '@/components/places/place-row';
+import { PlaceThumbnail } from '@/components/places/place-thumbnail';
 import { Button } from '@/components/primitives/button';
 import { FloatingSurface } from '@/components/primitives/floating-surface';
 import { IconButton } from '@/components/primitives/icon-button';
@@ -15,7 +15,7 @@ import { getDistanceM } from '@/core/geo/coordinates';
 import { formatDateRange } from '@/core/i18n/format-date';
 import { useLanguage } from '@/core/i18n/use-language';
 import { useOpenPlace } from '@/core/navigation/use-stack-navigation';
-import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
+import { SPACING } from '@/core/theme/tokens';
 import { useKoreaToday } from '@/services/clock/use-korea-today';
 import { useLocationState } from '@/services/location/use-location-state';
 
@@ -43,9 +43,9 @@ export function SelectionCard({ selection: { place, pinnedPlace }, onClose }: Se
     <FloatingSurface testID="selection-card" radius="sheet" style={styles.card}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.summary}>
-          <PlacePhoto place={place} style={styles.thumbnail} />
+          <PlaceThumbnail place={place} />
           <View style={styles.text}>
-            <Typography role="heading" variant="strong" numberOfLines={3}>
+            <Typography role="heading" variant="strong">
               {place.name}
             </Typography>
             {pinnedPlace.id !== place.id && (
@@ -68,7 +68,6 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, gap: SPACING.sm, padding: SPACING.sm },
   content: { gap: SPACING.xs },
   summary: { flexDirection: 'row', alignItems: 'flex-start' },
-  thumbnail: { width: SIZE.thumbnail, height: SIZE.thumbnail, borderRadius: RADIUS.md },
   text: { flex: 1, alignSelf: 'center', gap: SPACING.xxs, marginLeft: SPACING.sm },
   schedule: {
     flexDirection: 'row',

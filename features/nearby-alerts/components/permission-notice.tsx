@@ -26,7 +26,7 @@ export function PermissionNotice({
 
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Typography variant="caption" aria-live="polite">
+      <Typography variant="caption" accessibilityLiveRegion="polite">
         {message}
       </Typography>
       <View style={styles.actions}>

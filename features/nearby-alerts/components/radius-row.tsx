@@ -8,6 +8,7 @@ import { Typography } from '@/components/primitives/typography';
 import { formatDistance } from '@/core/i18n/format-distance';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/core/settings/settings';
 import { applyOpacity, SIZE, SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 import { useSetting, useUpdateSettings } from '@/services/runtime/use-settings';
 
@@ -33,6 +34,7 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function RadiusRow(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const radiusM = useSetting('radiusM');
   const updateSettings = useUpdateSettings();
   const [draggedRadiusM, setDraggedRadiusM] = useState<number>();
@@ -65,7 +67,7 @@ export function RadiusRow(): ReactNode {
         onAccessibilityAction={({ nativeEvent }) =>
           storeStep(stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
-        style={styles.control}
+        style={!isLargeText && styles.indented}
       >
         <View aria-hidden>
           <Slider
@@ -88,6 +90,6 @@ export function RadiusRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  control: { marginLeft: SIZE.iconDisc + SPACING.sm },
+  indented: { marginLeft: SIZE.iconDisc + SPACING.sm },
   slider: { height: SIZE.touchTarget },
 });

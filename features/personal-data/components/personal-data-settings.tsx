@@ -20,7 +20,7 @@ function OperationRow({ isPending, onPress, ...rowProps }: OperationRowProps): R
   if (!isPending) return <ActionRow onPress={onPress} {...rowProps} />;
   return (
     <IconRow {...rowProps}>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={colors.accent} />
     </IconRow>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/primitives/card';
 import { Section } from '@/components/primitives/section';
+import { SectionError } from '@/components/primitives/section-error';
 import { Typography } from '@/components/primitives/typography';
 import type { PlaceDetail } from '@/core/catalog/place-detail';
 import { findNearestStation, type NearestStation } from '@/core/catalog/subway-stations';
@@ -36,24 +37,34 @@ function StationRow({ station }: Readonly<{ station: NearestStation }>): ReactNo
 export function DirectionsSection({ place }: Readonly<{ place: PlaceDetail }>): ReactNode {
   const { t } = useTranslation();
   const { address } = place;
-  const { data: station } = useCatalogQuery(['nearest-station', place.lat, place.lng], (database, language) =>
+  const {
+    data: station,
+    isError,
+    refetch,
+  } = useCatalogQuery(['nearest-station', place.lat, place.lng], (database, language) =>
     findNearestStation(database, place, language),
   );
 
-  if (!address && !station) return null;
+  const stationError = isError && (
+    <SectionError title={t('place.directions.station')} onRetry={() => void refetch()} />
+  );
+  if (!address && !station) return stationError;
   return (
-    <Section title={t('place.directions.title')}>
-      <Card>
-        {address && (
-          <FactRow icon="location" label={t('place.directions.address')}>
-            <Typography language={address.language} selectable>
-              {address.text}
-            </Typography>
-          </FactRow>
-        )}
-        {station && <StationRow station={station} />}
-      </Card>
-    </Section>
+    <>
+      <Section title={t('place.directions.title')}>
+        <Card>
+          {address && (
+            <FactRow icon="location" label={t('place.directions.address')}>
+              <Typography language={address.language} selectable>
+                {address.text}
+              </Typography>
+            </FactRow>
+          )}
+          {station && <StationRow station={station} />}
+        </Card>
+      </Section>
+      {stationError}
+    </>
   );
 }
 

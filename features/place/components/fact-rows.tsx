@@ -53,13 +53,20 @@ function UntranslatedText({ text }: Readonly<{ text: string }>): ReactNode {
 /** Renders nothing for an empty `fact`. */
 export function TranslatedFactRow({
   fact,
+  bulletLines = [],
   ...rowProps
-}: FactRowProps & Readonly<{ fact: TranslatedFact }>): ReactNode {
+}: FactRowProps & Readonly<{ fact: TranslatedFact; bulletLines?: readonly string[] }>): ReactNode {
   if (fact.lines.length === 0 && fact.untranslatedText === '') return null;
   return (
     <FactRow {...rowProps}>
       {fact.lines.map((line, index) => (
         <Typography key={index}>{line}</Typography>
+      ))}
+      {bulletLines.map((line, index) => (
+        <View key={index} style={styles.bullet}>
+          <Typography aria-hidden>{'• '}</Typography>
+          <Typography style={styles.text}>{line}</Typography>
+        </View>
       ))}
       {fact.untranslatedText !== '' && <UntranslatedText text={fact.untranslatedText} />}
     </FactRow>
@@ -86,5 +93,6 @@ export function LinkFactRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.xxs },
   text: { flex: 1, gap: SPACING.xxs },
+  bullet: { flexDirection: 'row' },
   quotation: { borderLeftWidth: 2, paddingLeft: SPACING.xs },
 });

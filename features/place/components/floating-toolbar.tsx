@@ -40,7 +40,7 @@ export function FloatingToolbar({
       <ToolbarButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.title}>
         {hasTitle && (
-          <Typography variant="strong" numberOfLines={1}>
+          <Typography testID="toolbar-title" variant="label" numberOfLines={2} maxFontSizeMultiplier={1}>
             {title}
           </Typography>
         )}

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FestivalStatusBadge } from '@/components/places/festival-status-badge';
-import { PlaceCard } from '@/components/places/place-card';
+import { PlaceCard, useCarouselCardWidth } from '@/components/places/place-card';
 import { Section } from '@/components/primitives/section';
+import { SectionError } from '@/components/primitives/section-error';
 import { Typography } from '@/components/primitives/typography';
 import { getFestivalStatus } from '@/core/calendar/festival-status';
 import { excludeEndedFestivals, type PlaceFilter } from '@/core/catalog/place-filter';
@@ -20,7 +21,7 @@ import { usePlacesAround } from '../hooks/use-places-around';
 
 const SIGHT_RADIUS_M = 10_000;
 const FESTIVAL_RADIUS_M = 20_000;
-const CARD_WIDTH = 220;
+
 const SIGHT_FILTER: PlaceFilter = { categories: ['nature', 'history', 'culture'] };
 
 type NearbyCarouselProps = Readonly<{
@@ -34,15 +35,17 @@ function NearbyCarousel({ title, origin, filter, radiusM }: NearbyCarouselProps)
   const language = useLanguage();
   const today = useKoreaToday();
   const openPlace = useOpenPlace();
-  const places = usePlacesAround(origin, filter, radiusM);
+  const cardWidth = useCarouselCardWidth();
+  const { places, isError, reload } = usePlacesAround(origin, filter, radiusM);
 
+  if (isError) return <SectionError title={title} onRetry={reload} />;
   if (places.length === 0) return null;
   return (
     <Section title={title}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        snapToInterval={CARD_WIDTH + SPACING.sm}
+        snapToInterval={cardWidth + SPACING.sm}
         decelerationRate="fast"
         style={styles.carousel}
         contentContainerStyle={styles.cards}
@@ -53,7 +56,7 @@ function NearbyCarousel({ title, origin, filter, radiusM }: NearbyCarouselProps)
             place={place}
             distanceM={getDistanceM(origin, place)}
             onPress={openPlace}
-            style={styles.card}
+            style={{ width: cardWidth }}
           >
             {place.festivalDates && (
               <>
@@ -96,5 +99,4 @@ export function NearbySections({ origin }: Readonly<{ origin: PlaceSummary }>): 
 const styles = StyleSheet.create({
   carousel: { marginHorizontal: -SPACING.md },
   cards: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  card: { width: CARD_WIDTH },
 });

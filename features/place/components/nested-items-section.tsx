@@ -2,15 +2,17 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlacePhoto } from '@/components/places/place-photo';
+import { PlaceThumbnail } from '@/components/places/place-thumbnail';
 import { Button } from '@/components/primitives/button';
 import { useCardStyle } from '@/components/primitives/card';
 import { Section } from '@/components/primitives/section';
+import { SectionError } from '@/components/primitives/section-error';
 import { Touchable } from '@/components/primitives/touchable';
 import { Typography } from '@/components/primitives/typography';
 import type { PlaceWithTexts } from '@/core/catalog/place-texts';
 import { useOpenPlace } from '@/core/navigation/use-stack-navigation';
-import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
+import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { AudioGuideIconButton } from '@/features/audio-guide/components/audio-guide-buttons';
 
 import { useNestedItems } from '../hooks/use-nested-items';
@@ -21,13 +23,18 @@ const NestedItemRow = memo(function NestedItemRow({ item }: Readonly<{ item: Pla
   const translator = useTranslator();
   const { t } = translator;
   const openPlace = useOpenPlace();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[useCardStyle(), styles.row]}>
-      <Touchable testID="nested-item" onPress={() => openPlace(item.id)} style={styles.link}>
-        <PlacePhoto place={item} style={styles.thumbnail} />
+      <Touchable
+        testID="nested-item"
+        onPress={() => openPlace(item.id)}
+        style={[styles.link, isLargeText && styles.fullWidth]}
+      >
+        <PlaceThumbnail place={item} />
         <View style={styles.text}>
-          <Typography variant="strong" language={item.nameLanguage} numberOfLines={3}>
+          <Typography variant="strong" language={item.nameLanguage}>
             {item.name}
           </Typography>
           <Typography variant="label" color={item.designation ? item.category : 'secondaryText'}>
@@ -44,8 +51,9 @@ const NestedItemRow = memo(function NestedItemRow({ item }: Readonly<{ item: Pla
 
 export function NestedItemsSection({ parentId }: Readonly<{ parentId: string }>): ReactNode {
   const { t } = useTranslation();
-  const { items, remainingCount, loadNextPage } = useNestedItems(parentId);
+  const { items, remainingCount, loadNextPage, isError, reload } = useNestedItems(parentId);
 
+  if (isError) return <SectionError title={t('place.nested.title')} onRetry={reload} />;
   if (items.length === 0) return null;
   return (
     <Section title={t('place.nested.title')}>
@@ -65,15 +73,22 @@ export function NestedItemsSection({ parentId }: Readonly<{ parentId: string }>)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xxs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingRight: SPACING.xxs,
+  },
   link: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
     paddingRight: 0,
   },
-  thumbnail: { width: SIZE.thumbnail, height: SIZE.thumbnail, borderRadius: RADIUS.md },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1, gap: SPACING.xxs },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { REGION_CENTERS } from '@/core/geo/regions';
 import { createBaseMap, createStation } from '@/dev/testing/base-map-fixture';
@@ -166,4 +166,31 @@ it('offers a retry when the catalog read fails', async () => {
   await pressControl('button', 'Try again');
 
   expect(await screen.findByRole('heading', { name: 'South Gate' })).toBeVisible();
+});
+
+it('offers a retry for each section whose read fails', async () => {
+  const { runtime } = await renderPlaceDetail(
+    {},
+    {
+      catalog: {
+        places: [
+          createPlace({ id: 'tour-2', name: 'South Gate', ...offsetNorth(REGION_CENTERS.seoul, 100) }),
+        ],
+      },
+    },
+  );
+  await screen.findByText('South Gate');
+  const { read } = runtime.catalog;
+  const readSpy = jest
+    .spyOn(runtime.catalog, 'read')
+    .mockImplementationOnce(read)
+    .mockRejectedValue(new Error('disk I/O error'));
+  await pressControl('button', /South Gate/);
+  const getRetryButtons = () => screen.getAllByRole('button', { name: /Try again/ });
+  await waitFor(() => expect(getRetryButtons()).toHaveLength(5));
+  readSpy.mockRestore();
+
+  for (const button of getRetryButtons()) await fireEventAsync.press(button);
+
+  expect(await screen.findByRole('button', { name: /North Palace/ })).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { Badge } from '@/components/primitives/badge';
 import { Typography } from '@/components/primitives/typography';
 import type { PlaceDetail } from '@/core/catalog/place-detail';
 import { SPACING, type TextVariant } from '@/core/theme/tokens';
+import { useFontScale } from '@/core/theme/use-font-scale';
 import { useDistanceLabel } from '@/services/location/use-distance-label';
 
 import { formatArea } from '../utils/opening-line';
@@ -39,10 +40,11 @@ function AreaLine({ place }: PlaceHeadingProps): ReactNode {
 export function PlaceHeading({ place }: PlaceHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { name, koreanName, category, designation, era } = place;
+  const nameVariant = useFontScale() > 1 ? 'heading' : selectNameVariant(name);
 
   return (
     <View style={styles.heading}>
-      <Typography role="heading" variant={selectNameVariant(name)} language={place.nameLanguage} selectable>
+      <Typography role="heading" variant={nameVariant} language={place.nameLanguage} selectable>
         {name}
       </Typography>
       {koreanName !== null && koreanName !== name && (

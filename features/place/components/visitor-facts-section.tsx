@@ -27,13 +27,14 @@ function PetRow({ facts: { petPolicy, petConditions } }: Readonly<{ facts: Visit
   const translator = useTranslator();
   const { t } = translator;
   const conditions = translatePetConditions(translator, petConditions ?? '');
-  const lines = [t(`place.pets.policy.${petPolicy}`), ...conditions.lines.map((line) => `• ${line}`)];
+  const lines = [t(`place.pets.policy.${petPolicy}`)];
   return (
     <TranslatedFactRow
       icon="paw"
       color={PET_POLICY_COLORS[petPolicy]}
       label={t('place.facts.pets')}
       fact={{ ...conditions, lines }}
+      bulletLines={conditions.lines}
     />
   );
 }

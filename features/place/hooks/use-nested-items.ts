@@ -14,12 +14,14 @@ type NestedItemList = Readonly<{
   items: readonly PlaceWithTexts[];
   remainingCount: number;
   loadNextPage: () => void;
+  isError: boolean;
+  reload: () => void;
 }>;
 
 export function useNestedItems(parentId: string): NestedItemList {
   const { catalog } = useRuntime();
   const language = useLanguage();
-  const { data, fetchNextPage } = useInfiniteQuery({
+  const { data, fetchNextPage, isError, refetch } = useInfiniteQuery({
     queryKey: useCatalogQueryKey(['nested-items', parentId]),
     queryFn({ pageParam: offset }) {
       const limit = offset === 0 ? FIRST_PAGE_SIZE : PAGE_SIZE;
@@ -32,5 +34,11 @@ export function useNestedItems(parentId: string): NestedItemList {
 
   const items = data?.pages.flatMap((page) => page.places) ?? [];
   const totalCount = data?.pages[0]?.totalCount ?? 0;
-  return { items, remainingCount: totalCount - items.length, loadNextPage: () => void fetchNextPage() };
+  return {
+    items,
+    remainingCount: totalCount - items.length,
+    loadNextPage: () => void fetchNextPage(),
+    isError,
+    reload: () => void refetch(),
+  };
 }

@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { PlaceCard } from '@/components/places/place-card';
-import { PlaceRow } from '@/components/places/place-row';
+import { PlaceCard, useCarouselCardWidth } from '@/components/places/place-card';
+import { PlaceFacts, PlaceRow } from '@/components/places/place-row';
 import { Badge } from '@/components/primitives/badge';
-import { Icon } from '@/components/primitives/icon';
 import { Typography } from '@/components/primitives/typography';
 import type { CollectionItem } from '@/core/catalog/collections';
 import { useOpenPlace } from '@/core/navigation/use-stack-navigation';
 import { SPACING } from '@/core/theme/tokens';
 
-const CARD_WIDTH = 200;
 const INITIAL_CARD_COUNT = 3;
 
 type CollectionItemViewProps = Readonly<{ item: CollectionItem; visitedPlaceIds: ReadonlySet<string> }>;
@@ -20,15 +18,17 @@ type CollectionItemViewProps = Readonly<{ item: CollectionItem; visitedPlaceIds:
 export function CollectionItemView({ item, visitedPlaceIds }: CollectionItemViewProps): ReactNode {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
+  const cardWidth = useCarouselCardWidth();
   const [firstPlace] = item.places;
+  const visitedBadge = <Badge icon="checkmark" color="accent" label={t('saved.collection.visited')} />;
 
   if (firstPlace && item.places.length === 1) {
-    const checkmark = visitedPlaceIds.has(firstPlace.id) && (
-      <Icon name="checkmark-circle" size="lg" color="accent" />
-    );
     return (
       <View style={[styles.item, styles.inset]}>
-        <PlaceRow place={firstPlace} onPress={openPlace} trailing={checkmark} />
+        <PlaceRow place={firstPlace} onPress={openPlace}>
+          <PlaceFacts place={firstPlace} />
+          {visitedPlaceIds.has(firstPlace.id) && visitedBadge}
+        </PlaceRow>
       </View>
     );
   }
@@ -51,10 +51,8 @@ export function CollectionItemView({ item, visitedPlaceIds }: CollectionItemView
         initialNumToRender={INITIAL_CARD_COUNT}
         data={item.places}
         renderItem={({ item: place }) => (
-          <PlaceCard place={place} onPress={openPlace} style={styles.card}>
-            {visitedPlaceIds.has(place.id) && (
-              <Badge icon="checkmark" color="accent" label={t('saved.collection.visited')} />
-            )}
+          <PlaceCard place={place} onPress={openPlace} style={[styles.card, { width: cardWidth }]}>
+            {visitedPlaceIds.has(place.id) && visitedBadge}
           </PlaceCard>
         )}
         contentContainerStyle={[styles.inset, styles.carousel]}
@@ -68,5 +66,5 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.md },
   carouselHeader: { paddingVertical: SPACING.xs },
   carousel: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  card: { width: CARD_WIDTH, flexGrow: 1 },
+  card: { flexGrow: 1 },
 });

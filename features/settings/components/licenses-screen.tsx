@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { Card } from '@/components/primitives/card';
@@ -20,12 +20,14 @@ function LicenseRow({ name, license, text }: LicenseNotice): ReactNode {
   return (
     <>
       <Touchable onPress={() => setIsTextOpen(true)} style={styles.row}>
-        <Typography variant="label" language="en" style={styles.name}>
-          {name}
-        </Typography>
-        <Typography variant="caption" color="secondaryText" language="en">
-          {license}
-        </Typography>
+        <View style={styles.text}>
+          <Typography variant="label" language="en">
+            {name}
+          </Typography>
+          <Typography variant="caption" color="secondaryText" language="en">
+            {license}
+          </Typography>
+        </View>
         <Icon name="chevron-forward" size="sm" color="secondaryText" />
       </Touchable>
       {isTextOpen && (
@@ -63,5 +65,5 @@ export function LicensesScreen(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  name: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.xs },
 });
