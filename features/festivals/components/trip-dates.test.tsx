@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, DAY_MS, getKoreaDate, getKoreaDayStart } from '@/core/calendar/korea-date';
 import { formatDate } from '@/core/i18n/format-date';
-import { setBuddhistCalendar, setDeviceTimeZone } from '@/dev/testing/device-calendar';
+import { disableDateFormatting, setBuddhistCalendar, setDeviceTimeZone } from '@/dev/testing/device-calendar';
 import { createDatedFestival } from '@/dev/testing/festival-fixture';
 import { listPlaceNames, pressControl, renderApp } from '@/dev/testing/render-app';
 
@@ -81,6 +81,15 @@ it('keeps Gregorian years in Thai on a device with a Buddhist calendar', async (
   await pressButtons('วันเดินทาง', '31', 'เดือนถัดไป', '1');
   expect(screen.getByText('กุมภาพันธ์ 2027')).toBeOnTheScreen();
   await pressButtons('ดูเทศกาล');
+
+  await expectTripDates(runtime, { startDate: '2027-01-31', endDate: '2027-02-01' });
+});
+
+it('stores the pressed days when Intl date formatting throws', async () => {
+  disableDateFormatting();
+  const { runtime } = await openFestivals();
+
+  await pressButtons('Trip dates', '31', 'Next month', '1', 'Show festivals');
 
   await expectTripDates(runtime, { startDate: '2027-01-31', endDate: '2027-02-01' });
 });
