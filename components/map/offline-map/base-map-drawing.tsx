@@ -6,7 +6,7 @@ import { getTileZoom, type BaseMap } from '@/core/map/base-map';
 import { projectCoordinates, type Point, type Size } from '@/core/map/projection';
 
 import { useMapColors } from '../use-map-colors';
-import { getResolution, projectToPlane } from './map-plane';
+import { buildScaleTransform, getResolution, projectToPlane } from './map-plane';
 import { getPixelsPerUnit, getShapeOrigin, getSubwayWidthPx, ShapePath } from './shape-path';
 
 const MIN_GRID_ZOOM = 12;
@@ -50,7 +50,11 @@ export const BaseMapDrawing = memo(function BaseMapDrawing({
   const { width, height, zoom } = frame;
   const { north, west } = baseMap.viewport.bounds;
   const corner = projectToPlane({ lat: north, lng: west });
-  const transform = [{ translateX: corner.x }, { translateY: corner.y }, { scale: getResolution(zoom) }];
+  const transform = [
+    { translateX: corner.x },
+    { translateY: corner.y },
+    ...buildScaleTransform(getResolution(zoom)),
+  ];
   const subwayWidth = getSubwayWidthPx(zoom);
   const origin = getShapeOrigin(getTileZoom(zoom));
   const scale = getPixelsPerUnit(getTileZoom(zoom), zoom);

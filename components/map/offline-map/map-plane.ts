@@ -23,6 +23,15 @@ export function getResolution(zoom: number): number {
   return 2 ** (PLANE_ZOOM - zoom);
 }
 
+/**
+ * Android discards a transform whose determinant is below 1e-5. `scale` also scales the z axis, so it would
+ * reach that limit below zoom 6.5 and above zoom 17.5.
+ */
+export function buildScaleTransform(scale: number): [{ scaleX: number }, { scaleY: number }] {
+  'worklet';
+  return [{ scaleX: scale }, { scaleY: scale }];
+}
+
 export function convertToPlaneCamera(camera: Camera): PlaneCamera {
   return { ...projectToPlane(camera), resolution: getResolution(camera.zoom) };
 }

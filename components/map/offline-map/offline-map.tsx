@@ -9,7 +9,7 @@ import type { BaseMap } from '@/core/map/base-map';
 import { findMarkerAt } from '@/core/map/find-marker';
 import { listLabelCandidates } from '@/core/map/label-candidates';
 import { layOutLabels } from '@/core/map/label-layout';
-import { excludeSelectedPin, isLandmarkCluster, isRingCluster, type MapPoint } from '@/core/map/map-point';
+import { excludeSelectedPin, isCluster, isLandmarkCluster, type MapPoint } from '@/core/map/map-point';
 import type { MapRendererProps } from '@/core/map/map-renderer';
 import { mergeOverlappingPoints } from '@/core/map/merge-points';
 
@@ -27,7 +27,7 @@ import { useCameraReports } from './use-camera-reports';
 /** From this zoom, an area that a fast move reveals before it is drawn is more often land than sea. */
 const MIN_LAND_BACKGROUND_ZOOM = 8;
 
-/** `children` are `PlaneAnchor` elements, drawn above the pins and under the cluster rings. */
+/** `children` are `PlaneAnchor` elements, drawn above the pins and under the clusters. */
 type OfflineMapProps = MapRendererProps & Readonly<{ baseMap: BaseMap | undefined; children?: ReactNode }>;
 
 export function OfflineMap(props: OfflineMapProps): ReactNode {
@@ -92,9 +92,9 @@ export function OfflineMap(props: OfflineMapProps): ReactNode {
           {labels.map((label) => (
             <LabelText key={label.key} label={label} language={language} />
           ))}
-          {drawnMarkers.filter((marker) => !isRingCluster(marker, pointsZoom)).map(renderMarker)}
+          {drawnMarkers.filter((marker) => !isCluster(marker)).map(renderMarker)}
           {children}
-          {drawnMarkers.filter((marker) => isRingCluster(marker, pointsZoom)).map(renderMarker)}
+          {drawnMarkers.filter(isCluster).map(renderMarker)}
           {selectedPlace && <SelectedPin place={selectedPlace} />}
         </PlaneView>
         {baseMap && <MapLegend viewport={baseMap.viewport} bottomInset={bottomInset} />}

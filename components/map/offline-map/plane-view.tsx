@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import type { Coordinates } from '@/core/geo/coordinates';
 import { SIZE } from '@/core/theme/tokens';
 
-import { projectToPlane } from './map-plane';
+import { buildScaleTransform, projectToPlane } from './map-plane';
 import type { AnimatedCamera } from './use-animated-camera';
 
 const ResolutionContext = createContext<SharedValue<number> | null>(null);
@@ -15,7 +15,11 @@ type PlaneViewProps = Readonly<{ camera: AnimatedCamera; children: ReactNode }>;
 /** Shows the plane through `camera`. The plane's origin is the middle of this view. */
 export function PlaneView({ camera: { x, y, resolution }, children }: PlaneViewProps): ReactNode {
   const cameraStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: 1 / resolution.get() }, { translateX: -x.get() }, { translateY: -y.get() }],
+    transform: [
+      ...buildScaleTransform(1 / resolution.get()),
+      { translateX: -x.get() },
+      { translateY: -y.get() },
+    ],
   }));
 
   return (
@@ -33,7 +37,7 @@ export function PlaneAnchor({ coordinates, style, ...viewProps }: PlaneAnchorPro
   const resolution = use(ResolutionContext);
   // One animated style for all anchors would mount in quadratic time: each new view updates all the others.
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: x }, { translateY: y }, { scale: resolution?.get() ?? 1 }],
+    transform: [{ translateX: x }, { translateY: y }, ...buildScaleTransform(resolution?.get() ?? 1)],
   }));
   return <Animated.View style={[styles.anchor, style, positionStyle]} {...viewProps} />;
 }
