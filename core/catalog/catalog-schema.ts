@@ -30,7 +30,8 @@ export const CATALOG_SCHEMA = `
   );
   CREATE INDEX places_by_position ON places (lat, lng);
   CREATE INDEX places_by_parent ON places (parent_id) WHERE parent_id IS NOT NULL;
-  CREATE INDEX festivals_by_date ON places (start_date) WHERE kind = 'festival';
+  -- Covers the conditions and the order of the festival list, which then reads only the rows that can be on a page.
+  CREATE INDEX festivals_by_date ON places (start_date, end_date, region, importance, id) WHERE kind = 'festival';
 
   CREATE TABLE place_texts (
     place_id TEXT NOT NULL,
