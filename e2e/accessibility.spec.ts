@@ -92,7 +92,7 @@ test('with reduced motion, the map zooms and a sheet opens in one step', async (
   await openApp(page);
   await page.getByTestId('scale-bar').waitFor();
 
-  expect(await countPositionsAfterPress(page, 'Zoom in', '[data-testid="offline-map"] > div')).toBe(1);
+  expect(await countPositionsAfterPress(page, 'Zoom in', '[aria-label^="Sungnyemun"]')).toBe(1);
   await page.getByRole('button', { name: 'Settings' }).click();
   expect(await countPositionsAfterPress(page, 'Theme', '[role="dialog"] [role="heading"]')).toBe(1);
 });

@@ -10,6 +10,9 @@ import { SPACING } from '@/core/theme/tokens';
 
 import { useBottomInset } from './bottom-dock';
 
+/** The header does not scroll away, so it leaves the room to the content. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 export function StackHeader({ title }: Readonly<{ title: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -17,7 +20,12 @@ export function StackHeader({ title }: Readonly<{ title: string }>): ReactNode {
   return (
     <View style={[styles.header, { marginTop: top }]}>
       <IconButton icon="chevron-back" label={t('common.back')} fill="surface" onPress={navigation.goBack} />
-      <Typography role="heading" variant="heading" style={styles.title}>
+      <Typography
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Typography>
     </View>

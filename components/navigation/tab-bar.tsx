@@ -54,7 +54,14 @@ export function TabBar({ state, navigation }: Readonly<BottomTabBarProps>): Reac
               size="lg"
               color={color}
             />
-            <Typography variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+            <Typography
+              variant="micro"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              isCentered
+              style={styles.label}
+            >
               {label}
             </Typography>
           </Touchable>
@@ -66,12 +73,7 @@ export function TabBar({ state, navigation }: Readonly<BottomTabBarProps>): Reac
 
 const styles = StyleSheet.create({
   bar: { height: SIZE.tabBar, flexDirection: 'row', paddingHorizontal: SPACING.xs },
-  // A label longer than the minimum widens its tab instead of being truncated.
-  tab: {
-    flexGrow: 1,
-    minWidth: SIZE.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xxs,
-  },
+  // Tabs are equal in width, except that a longer label widens its tab instead of being truncated.
+  label: { minWidth: SIZE.button },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs },
 });

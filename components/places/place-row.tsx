@@ -26,14 +26,16 @@ export function PlaceFacts({ place, distanceM }: PlaceFactsProps): ReactNode {
         {t(`common.category.${place.category}`)}
       </Typography>
       {distanceM !== undefined && <Typography variant="label">{formatDistance(t, distanceM)}</Typography>}
-      <Typography variant="caption" color="secondaryText">
-        {place.districtName ?? t(`common.region.${place.region}`)}
-      </Typography>
-      {place.isPetFriendly && (
-        <View role="img" aria-label={t('common.petFriendly')}>
-          <Icon name="paw" size="sm" color="accent" />
-        </View>
-      )}
+      <View style={styles.area}>
+        <Typography variant="caption" color="secondaryText" style={styles.areaName}>
+          {place.districtName ?? t(`common.region.${place.region}`)}
+        </Typography>
+        {place.isPetFriendly && (
+          <View role="img" aria-label={t('common.petFriendly')}>
+            <Icon name="paw" size="sm" color="accent" />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -96,5 +98,7 @@ const styles = StyleSheet.create({
   text: { gap: SPACING.xxs },
   fill: { flex: 1 },
   textBesideLeading: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  area: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  areaName: { flexShrink: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
 });

@@ -11,9 +11,8 @@ import { expectTextToFit } from './text-defects';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 
-/** Each list ends with the viewport in which flows run. */
 const TEXT_SIZES = [
-  { fontScale: 1, viewports: [LARGE_VIEWPORT, SMALL_VIEWPORT], colorSchemes: COLOR_SCHEMES },
+  { fontScale: 1, viewports: [SMALL_VIEWPORT, LARGE_VIEWPORT], colorSchemes: COLOR_SCHEMES },
   { fontScale: 2, viewports: [SMALL_VIEWPORT], colorSchemes: ['light'] },
 ] as const;
 
@@ -30,6 +29,8 @@ async function captureState(page: Page, stateName: string, textSize: (typeof TEX
     }
     await expectTextToFit(page, `${stateName} at ${viewport.width} wide`);
   }
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await waitForIdleDocument(page);
 }
 
 for (const textSize of TEXT_SIZES) {

@@ -57,7 +57,9 @@ export const FAILURE_FLOW: Flow = {
     await reportState('place-removed', t('place.notAvailable.title'));
 
     await setReadOutcome('error', /\bplaces\b/);
-    await pressButtons(t('place.notAvailable.action'), t('map.zoomOut'));
+    await pressButtons(t('place.notAvailable.action'));
+    // Forced, because a resize may already have failed a read, and the error covers the button.
+    await page.getByRole('button', { name: t('map.zoomOut') }).click({ force: true });
     await reportState('map-error', errorHeading);
     await openTab('Festivals');
     await reportState('festivals-error', errorHeading);

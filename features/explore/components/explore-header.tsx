@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xxs,
     paddingBottom: SPACING.xs,
   },
   origin: { flexGrow: 1, alignItems: 'flex-start' },

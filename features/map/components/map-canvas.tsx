@@ -81,7 +81,8 @@ export function MapCanvas({ Renderer, map, size, onCameraRest }: MapCanvasProps)
         onBackgroundPress={map.clearSelection}
       />
       {isError && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+        // Covers the floating controls, which would overlap its button.
+        <View style={[StyleSheet.absoluteFill, { zIndex: 1, backgroundColor: colors.background }]}>
           <ErrorState onRetry={() => void refetch()} />
         </View>
       )}
