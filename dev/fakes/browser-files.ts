@@ -1,7 +1,8 @@
-import type { ArchiveEntry, FileService } from '@/services/files/file-service';
-import { formatDigest } from '@/services/files/format-digest';
 import { unzipSync } from 'fflate';
 import { del, delMany, get, keys, set } from 'idb-keyval';
+
+import type { ArchiveEntry, FileService } from '@/services/files/file-service';
+import { formatDigest } from '@/services/files/format-digest';
 
 import { downloadChunks } from './download-chunks';
 

@@ -1,3 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { set } from 'idb-keyval';
+
 import {
   CATALOG_ARCHIVE_FILE,
   CATALOG_MANIFEST_FILE,
@@ -6,9 +10,6 @@ import {
 import type { SqlDatabase } from '@/core/database/sql-database';
 import { USER_DATABASE_PATH } from '@/services/runtime/runtime';
 import { wrapExpoDatabase } from '@/services/sqlite/expo-sql-database';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { set } from 'idb-keyval';
 
 import { createBrowserFileService, readBrowserFile } from './browser-files';
 import type { StorageServices } from './fake-services';

@@ -1,5 +1,6 @@
-import type { AppStateService } from '@/services/app-state/app-state-service';
 import { createStore } from 'zustand/vanilla';
+
+import type { AppStateService } from '@/services/app-state/app-state-service';
 
 export type FakeAppState = AppStateService & { setActive(isActive: boolean): void };
 

@@ -1,5 +1,6 @@
-import type { ClockService } from '@/services/clock/clock-service';
 import { createStore } from 'zustand/vanilla';
+
+import type { ClockService } from '@/services/clock/clock-service';
 
 /** A clock that moves only when it is set or advanced. */
 export type FakeClock = ClockService & {

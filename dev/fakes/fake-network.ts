@@ -1,5 +1,6 @@
-import type { ConnectionType, NetworkService } from '@/services/network/network-service';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ConnectionType, NetworkService } from '@/services/network/network-service';
 
 export type FakeNetwork = NetworkService & {
   store: StoreApi<{ connectionType: ConnectionType }>;

@@ -1,7 +1,7 @@
-import { DARK_COLORS, RADIUS, SPACING, TEXT_STYLES } from '@/core/theme/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
+import { DARK_COLORS, RADIUS, SPACING, TEXT_STYLES } from '@/core/theme/tokens';
 import type { FakeServices } from '@/dev/fakes/fake-services';
 
 export type ControlsProps = Readonly<{ services: FakeServices }>;

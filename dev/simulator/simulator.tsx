@@ -1,7 +1,8 @@
-import { DARK_COLORS, SPACING } from '@/core/theme/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { DARK_COLORS, SPACING } from '@/core/theme/tokens';
 
 import { AlertControls } from './alert-controls';
 import { AppStateControls, ClockControls, LocationControls, NetworkControls } from './device-controls';

@@ -1,8 +1,9 @@
 import { createServer } from 'node:http';
 
+import express, { type RequestHandler } from 'express';
+
 import type { PublisherRecord } from '@/pipeline/fetch/dataset';
 import { closeServer, startListening } from '@/server/http/http-server';
-import express, { type RequestHandler } from 'express';
 
 export const FAKE_SERVICE_KEY = 'fake+service/key==';
 

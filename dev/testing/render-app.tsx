@@ -1,8 +1,9 @@
+import { fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
 import { DapsaApp } from '@/app/app';
 import { registerBackgroundTasks } from '@/app/register-background-tasks';
 import { createRuntime, type Runtime } from '@/services/runtime/runtime';
-import { fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createTestServices, type TestDeviceOptions, type TestServices } from './test-runtime';
 

@@ -1,10 +1,10 @@
+import supertest from 'supertest';
+
+import { createInMemoryEventStore } from '@/dev/fakes/in-memory-event-store';
 import type { CatalogContent } from '@/pipeline/catalog-content';
 import { createApp, type AppConfig } from '@/server/create-app';
 import { createLogger } from '@/server/logger';
 import { publishRelease } from '@/server/releases/publish-release';
-import supertest from 'supertest';
-
-import { createInMemoryEventStore } from '@/dev/fakes/in-memory-event-store';
 
 import { buildTestCatalog } from './catalog-fixture';
 import { createTemporaryDirectory } from './temporary-directory';

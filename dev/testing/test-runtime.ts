@@ -1,13 +1,12 @@
 import type { Settings } from '@/core/settings/settings';
 import { SETTINGS_STORAGE_KEY } from '@/core/settings/settings-store';
+import { createFakeServices, type DeviceOptions, type FakeServices } from '@/dev/fakes/fake-services';
+import { createMemoryStorage } from '@/dev/fakes/memory-storage';
+import { createNodeStorage } from '@/dev/fakes/node-storage';
 import { installCatalog } from '@/features/catalog-install/utils/install-catalog';
 import { prepareCatalog } from '@/features/catalog-install/utils/prepare-catalog';
 import type { CatalogContent } from '@/pipeline/catalog-content';
 import { createRuntime, type Runtime } from '@/services/runtime/runtime';
-
-import { createFakeServices, type DeviceOptions, type FakeServices } from '@/dev/fakes/fake-services';
-import { createMemoryStorage } from '@/dev/fakes/memory-storage';
-import { createNodeStorage } from '@/dev/fakes/node-storage';
 
 import { buildTestCatalog } from './catalog-fixture';
 import { createTemporaryDirectory } from './temporary-directory';
