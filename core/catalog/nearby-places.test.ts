@@ -16,15 +16,13 @@ function generateCoordinates(south: number, north: number, west: number, east: n
 const inKorea = generateCoordinates(33, 38, 125, 130);
 const onEarth = generateCoordinates(-90, 90, -180, 180);
 
-const PLACES = fc
-  .sample(inKorea, { seed: 1, numRuns: 1200 })
-  .map((coordinates, index) =>
-    createPlace({
-      id: `tour-${index}`,
-      ...coordinates,
-      petPolicy: index % 100 === 0 ? 'allowed' : 'unknown',
-    }),
-  );
+const PLACES = fc.sample(inKorea, { seed: 1, numRuns: 1200 }).map((coordinates, index) =>
+  createPlace({
+    id: `tour-${index}`,
+    ...coordinates,
+    petPolicy: index % 100 === 0 ? 'allowed' : 'unknown',
+  }),
+);
 const database = openTestCatalog({ places: PLACES });
 const FIRST_PAGE = { origin: REGION_CENTERS.seoul, language: 'en', limit: 30 } as const;
 
