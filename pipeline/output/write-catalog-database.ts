@@ -13,6 +13,9 @@ import { writeBaseMap } from './write-base-map';
 import { writeHistoryEvents } from './write-history-events';
 import { numberPlaces, writePlaces } from './write-places';
 
+/** Descriptions rarely overflow a page of this size, so the file is smaller and faster to verify. */
+export const PAGE_SIZE_BYTES = 16_384;
+
 function writeDistricts(database: Database, districts: readonly CatalogDistrict[]): void {
   const districtRows = districts.map(({ id, region, lat, lng }) => ({ id, region, lat, lng }));
   const nameRows = districts.flatMap(({ id, names }) =>
@@ -34,6 +37,7 @@ export function writeCatalogDatabase(content: CatalogContent, filePath: string):
   const places = numberPlaces(content.places);
   const database = new Database(filePath);
   try {
+    database.exec(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
     database.exec(`PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; PRAGMA cache_size = -200000; BEGIN`);
     database.exec(`${CATALOG_SCHEMA} PRAGMA user_version = ${CATALOG_SCHEMA_VERSION}`);
     insertRows(database, 'catalog_meta', [{ content_version: content.contentVersion }]);

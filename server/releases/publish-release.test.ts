@@ -8,6 +8,7 @@ import { zipSync } from 'fflate';
 import { CATALOG_MANIFEST_FILE, type CatalogManifest } from '@/core/catalog/catalog-release';
 import { buildTestCatalog, createPlace, type TestCatalog } from '@/dev/testing/catalog-fixture';
 import { createTemporaryDirectory } from '@/dev/testing/temporary-directory';
+import { PAGE_SIZE_BYTES } from '@/pipeline/output/write-catalog-database';
 
 import { publishRelease } from './publish-release';
 import { readLatestManifest } from './release-directory';
@@ -140,7 +141,7 @@ describe('a catalog that the app would reject', () => {
   it('is refused for a corrupt database', async () => {
     const catalog = buildTestCatalog();
     replaceArchive(catalog, {
-      'catalog.db': new Uint8Array(readFileSync(catalog.databasePath)).fill(255, -4096),
+      'catalog.db': new Uint8Array(readFileSync(catalog.databasePath)).fill(255, -PAGE_SIZE_BYTES),
     });
 
     await expect(publishCatalog(catalog)).rejects.toThrow(/corrupt|malformed/);

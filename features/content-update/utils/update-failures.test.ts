@@ -16,10 +16,10 @@ import {
 } from '@/dev/testing/update-fixture';
 import { startUpdateServer } from '@/dev/testing/update-server';
 import { RESERVED_BYTES } from '@/features/catalog-install/utils/install-catalog';
+import { PAGE_SIZE_BYTES } from '@/pipeline/output/write-catalog-database';
 
 import { isAppUpdateRequired } from './update-rules';
 
-const SQLITE_PAGE_BYTES = 4096;
 const ZIP_DIRECTORY_SIGNATURE = 'PK\x01\x02';
 const ZIP_DIRECTORY_SIZE_OFFSET = 24;
 
@@ -185,16 +185,16 @@ describe('an invalid archive', () => {
     ],
     ['corrupt compressed data', async () => (await buildArchive()).fill(0xff, 100, 200), 'invalid_archive'],
     ['an entry over 1 GB', () => buildArchiveWithDeclaredSize(MAX_DATABASE_BYTES + 1), 'too_large'],
-    ['an entry with a false size', () => buildArchiveWithDeclaredSize(SQLITE_PAGE_BYTES), 'invalid_archive'],
+    ['an entry with a false size', () => buildArchiveWithDeclaredSize(PAGE_SIZE_BYTES), 'invalid_archive'],
     [
       'an entry that is not a database',
-      () => zipDatabase(new Uint8Array(SQLITE_PAGE_BYTES).fill(1)),
+      () => zipDatabase(new Uint8Array(PAGE_SIZE_BYTES).fill(1)),
       'invalid_database',
     ],
     [
       'a corrupt database page',
       async () =>
-        zipDatabase((await buildDatabase('CREATE TABLE last_page (value)')).fill(0xff, -SQLITE_PAGE_BYTES)),
+        zipDatabase((await buildDatabase('CREATE TABLE last_page (value)')).fill(0xff, -PAGE_SIZE_BYTES)),
       'invalid_database',
     ],
     ['a database without places', () => buildArchive('DELETE FROM places'), 'invalid_database'],
