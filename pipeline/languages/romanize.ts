@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { memoize, upperFirst } from 'es-toolkit';
 import { romanize } from 'koroman';
 
 import type { ParsedAddress } from '@/pipeline/fields/parse-address';
@@ -20,13 +20,14 @@ const INITIAL_BY_FINAL: Record<string, string> = {
 
 const LOCALITY_PATTERN = /^(.*?)([\d.·]*)(번길|대로|[시군구읍면동리가로길])$/;
 
-export function romanizeWord(word: string): string {
+/** Memoized, because the same towns and roads recur in thousands of addresses. */
+export const romanizeWord = memoize((word: string): string => {
   const parts = word
     .normalize('NFD')
     .replace(FINAL_BEFORE_Y_PATTERN, (match, final: string) => INITIAL_BY_FINAL[final] ?? match)
     .split(ASPIRATION_BOUNDARY_PATTERN);
   return upperFirst(parts.map((part) => romanize(part.normalize('NFC'))).join(''));
-}
+});
 
 /** Hyphenates the unit of a town or a road: 하송리 is "Hasong-ri" and 북촌로12길 "Bukchon-ro 12-gil". */
 export function romanizeLocality(locality: string): string {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { zipSync } from 'fflate';
+import AdmZip from 'adm-zip';
 
 import {
   CATALOG_ARCHIVE_FILE,
@@ -23,8 +23,10 @@ export function writeCatalogFiles(content: CatalogContent, outputDirectory: stri
   const databasePath = path.join(outputDirectory, CATALOG_DATABASE_FILE);
   writeCatalogDatabase(content, databasePath);
 
-  const databaseBytes = new Uint8Array(readFileSync(databasePath));
-  const archiveBytes = zipSync({ [CATALOG_DATABASE_FILE]: databaseBytes }, { mtime: ARCHIVE_ENTRY_TIME });
+  const databaseBytes = readFileSync(databasePath);
+  const archive = new AdmZip();
+  archive.addFile(CATALOG_DATABASE_FILE, databaseBytes).header.time = ARCHIVE_ENTRY_TIME;
+  const archiveBytes = archive.toBuffer();
   writeFileSync(path.join(outputDirectory, CATALOG_ARCHIVE_FILE), archiveBytes);
 
   const manifest: CatalogManifest = {
