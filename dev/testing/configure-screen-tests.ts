@@ -1,4 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
@@ -10,6 +10,14 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // Query results arrive on a timer, which can fire between two awaits of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The timers that drop unused query results must not keep a Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 /** Library components that set state from their own timers, which a test cannot wrap in `act`. */
 const SELF_UPDATING_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
