@@ -11,6 +11,7 @@ import type { Services } from '@/services/services';
 
 import { deleteInactiveFiles, getCatalogDirectory, getCatalogPath, STAGING_DIRECTORY } from './catalog-files';
 import { CatalogInstallError } from './catalog-install-error';
+import { enlargePageCache } from './page-cache';
 import { verifyArchive } from './verify-archive';
 import { verifyDatabase } from './verify-database';
 
@@ -83,6 +84,7 @@ async function activateStagedCatalog(
 
   const database = await sqlite.openDatabase(getCatalogPath(version));
   try {
+    await enlargePageCache(database);
     // The commit point: a launch before it opens the previous catalog, and a launch after it this one.
     await userDatabase.write((userData) => setActiveVersion(userData, version, clock.getNow()));
   } catch (error) {

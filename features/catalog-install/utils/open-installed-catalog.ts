@@ -4,6 +4,7 @@ import { getContentMeta } from '@/core/user-data/content-meta';
 import type { Runtime } from '@/services/runtime/runtime';
 
 import { getCatalogDirectory, getCatalogPath } from './catalog-files';
+import { enlargePageCache } from './page-cache';
 import { verifyHeader } from './verify-database';
 
 async function openActiveVersion({ services, catalog, userDatabase }: Runtime): Promise<number | null> {
@@ -17,6 +18,7 @@ async function openActiveVersion({ services, catalog, userDatabase }: Runtime): 
   try {
     database = await services.sqlite.openDatabase(getCatalogPath(version));
     await verifyHeader(database, version);
+    await enlargePageCache(database);
   } catch {
     await database?.close();
     return null;
