@@ -1,7 +1,7 @@
 import { utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { isCatalogStale } from './catalog-staleness';
+import { isOutputStale } from './output-staleness';
 import { createTemporaryDirectory } from './testing/temporary-directory';
 
 function writeManifest(ageMs) {
@@ -13,17 +13,17 @@ function writeManifest(ageMs) {
 }
 
 it('is stale without a manifest', () => {
-  expect(isCatalogStale(path.join(createTemporaryDirectory(), 'manifest.json'), [])).toBe(true);
+  expect(isOutputStale(path.join(createTemporaryDirectory(), 'manifest.json'), [])).toBe(true);
 });
 
 it('is stale when an input changed after the build', () => {
-  expect(isCatalogStale(writeManifest(60_000), [createTemporaryDirectory()])).toBe(true);
+  expect(isOutputStale(writeManifest(60_000), [createTemporaryDirectory()])).toBe(true);
 });
 
 it('is current when every input is older or absent', () => {
   const inputDirectory = createTemporaryDirectory();
 
-  expect(isCatalogStale(writeManifest(-60_000), [inputDirectory, path.join(inputDirectory, 'absent')])).toBe(
+  expect(isOutputStale(writeManifest(-60_000), [inputDirectory, path.join(inputDirectory, 'absent')])).toBe(
     false,
   );
 });
