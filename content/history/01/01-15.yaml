@@ -4,7 +4,7 @@
   placeIds: [tour-128714]
   source:
     dataset: web
-    reference: http://www.dapsa.kr/blog/?p=66469
+    reference: https://imnews.imbc.com/replay/1988/nwdesk/article/1808699_29513.html
   texts:
     ko:
       title: 돌에 새긴 신라의 판결

@@ -4,7 +4,7 @@
   placeIds: [tour-128704, tour-129778]
   source:
     dataset: web
-    reference: https://gijuzzang.tistory.com/8514233
+    reference: http://www.koscaj.com/news/articleView.html?idxno=212966
   texts:
     ko:
       title: 남산신성을 쌓은 이들의 맹세

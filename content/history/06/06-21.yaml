@@ -4,7 +4,7 @@
   placeIds: [tour-751881]
   source:
     dataset: web
-    reference: https://www.spaceintel101.com/post/south-korea-successfully-launched-its-indigenous-nuri-rocket-to-space
+    reference: https://donga.com/news/amp/all/20220621/114040053/1
   texts:
     ko:
       title: 누리호 발사 성공
