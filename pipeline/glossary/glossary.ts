@@ -53,6 +53,7 @@ export type Glossary = Readonly<{
   hanCharacters: Readonly<
     Record<'hanjaVariants' | 'traditionalCorrections' | 'japaneseCorrections', Replacements>
   >;
+  taiwanVocabulary: Replacements;
   /** Place ids, by the id of a duplicate row, the id of a nested item, and the name of a Top 100 entry. */
   placeLinks: Readonly<Record<'duplicates' | 'parents' | 'top100', Replacements>>;
 }>;

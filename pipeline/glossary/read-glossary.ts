@@ -102,6 +102,7 @@ export function readGlossary(contentDirectory: string): Glossary {
     surnames,
     suffixSenses: readFile('suffixes.yaml', suffixSensesSchema),
     hanCharacters: readFile('han-characters.yaml', hanCharactersSchema),
+    taiwanVocabulary: readFile('taiwan-vocabulary.yaml', replacementsSchema),
     placeLinks: readFile('place-links.yaml', placeLinksSchema),
   };
 }

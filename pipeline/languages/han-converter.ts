@@ -14,9 +14,23 @@ export type HanConverter = Readonly<{
   convertProseToTraditional: (prose: string, properNames?: string) => string;
 }>;
 
-export function createHanConverter({ hanCharacters }: Pick<Glossary, 'hanCharacters'>): HanConverter {
+const KILOMETER_PATTERN = /(?<=\d ?)千米/g;
+const METER_PATTERN = /(?<=[\d一二兩三四五六七八九十百千幾][多餘 ]?)米/g;
+
+/** The heritage register often closes a quotation with an apostrophe. */
+const QUOTATION_PATTERN = /‘([^‘’'\n]+)[’'](?![a-z])/g;
+
+/** A village follows its town in an address, and precedes its remains in the name of a site. */
+const VILLAGE_PATTERN =
+  /(?<=[市郡]\p{Script=Han}{1,3}[面邑] ?)\p{Script=Han}{1,2}裡|\p{Script=Han}{2}裡(?=古墳|遺[址蹟跡]|窯址|支石墓|[三五七]層|村(?![民莊子落]))/gu;
+
+export function createHanConverter({
+  hanCharacters,
+  taiwanVocabulary,
+}: Pick<Glossary, 'hanCharacters' | 'taiwanVocabulary'>): HanConverter {
   const standardizeHanja = CustomConverter(Object.entries(hanCharacters.hanjaVariants));
   const correctTraditional = CustomConverter(Object.entries(hanCharacters.traditionalCorrections));
+  const replaceMainlandWords = CustomConverter(Object.entries(taiwanVocabulary));
   const correctJapanese = CustomConverter(Object.entries(hanCharacters.japaneseCorrections));
   const convertMainlandToTaiwan = Converter({ from: 'cn', to: 'tw' });
   const convertTaiwanToMainland = Converter({ from: 'tw', to: 'cn' });
@@ -24,7 +38,8 @@ export function createHanConverter({ hanCharacters }: Pick<Glossary, 'hanCharact
   const convertStandardToMainland = Converter({ from: 't', to: 'cn' });
   const convertStandardToJapanese = Converter({ from: 't', to: 'jp' });
 
-  const convertToTraditional = (text: string): string => correctTraditional(convertMainlandToTaiwan(text));
+  const convertToTraditional = (text: string): string =>
+    replaceMainlandWords(correctTraditional(convertMainlandToTaiwan(text)));
   const convertNameToTraditional = (name: string): string =>
     convertToTraditional(name).replaceAll('裡', '里');
 
@@ -44,10 +59,17 @@ export function createHanConverter({ hanCharacters }: Pick<Glossary, 'hanCharact
     convertToSimplified: convertTaiwanToMainland,
     convertNameToTraditional,
     convertProseToTraditional: (prose, properNames = '') => {
-      const traditionalNames = convertNameToTraditional(properNames);
-      return convertToTraditional(prose).replace(/(..)裡/g, (match, stem: string) =>
-        traditionalNames.includes(`${stem}里`) ? `${stem}里` : match,
+      const traditionalProse = convertToTraditional(prose);
+      const villageNames = convertNameToTraditional(
+        [properNames.match(/..里/g), traditionalProse.match(VILLAGE_PATTERN)].join(),
       );
+      return traditionalProse
+        .replace(/(..)裡/g, (match, stem: string) =>
+          villageNames.includes(`${stem}里`) ? `${stem}里` : match,
+        )
+        .replace(KILOMETER_PATTERN, '公里')
+        .replace(METER_PATTERN, '公尺')
+        .replace(QUOTATION_PATTERN, '「$1」');
     },
   };
 }

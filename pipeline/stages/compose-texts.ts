@@ -26,6 +26,8 @@ function completeChinese(texts: PlaceTexts, converter: HanConverter): PlaceTexts
     simplified[field] ?? (traditional[field] && converter.convertToSimplified(traditional[field]));
   const convertNameField = (field: 'name' | 'address'): string | undefined =>
     traditional[field] ?? (simplified[field] && converter.convertNameToTraditional(simplified[field]));
+  // Japanese writes 里 only in names, so its description tells which villages the Chinese one mentions.
+  const properNames = [simplified.name, simplified.address, texts.ja?.description].join(' ');
   return {
     ...texts,
     'zh-Hans': {
@@ -38,11 +40,7 @@ function completeChinese(texts: PlaceTexts, converter: HanConverter): PlaceTexts
       address: convertNameField('address'),
       description:
         traditional.description ??
-        (simplified.description &&
-          converter.convertProseToTraditional(
-            simplified.description,
-            `${simplified.name} ${simplified.address}`,
-          )),
+        (simplified.description && converter.convertProseToTraditional(simplified.description, properNames)),
     },
   };
 }

@@ -17,7 +17,7 @@
       summary: 日曜日の未明、北朝鮮軍が38度線を越えて侵攻し、数百万人が死傷して無数の家族が引き裂かれる3年間の戦争が始まりました。ソウルの戦争記念館の回廊には、韓国軍と国連軍の戦死者の名が刻まれています。
     zh-Hans:
       title: 朝鲜战争爆发
-      summary: 星期日凌晨，朝鲜军队越过三八线南侵，一场造成数百万人伤亡、无数家庭离散的三年战争由此开始。首尔战争纪念馆的回廊里，刻着韩国军队和联合国军阵亡者的姓名。
+      summary: 星期日凌晨，朝鲜人民军越过三八线南侵，一场造成数百万人伤亡、无数家庭离散的三年战争由此开始。首尔战争纪念馆的回廊里，刻着韩国军队和联合国军阵亡者的姓名。
     es:
       title: Estalla la guerra de Corea
       summary: Un domingo al alba, las fuerzas norcoreanas invadieron el Sur por el paralelo 38 e iniciaron tres años de guerra, con millones de muertos y heridos e incontables familias separadas. Los nombres de los caídos surcoreanos y de la ONU cubren las galerías del Memorial de la Guerra de Seúl.

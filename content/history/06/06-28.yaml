@@ -17,7 +17,7 @@
       summary: 開戦から3日で北朝鮮軍がソウルに入り、韓国軍は予告なく漢江の人道橋を爆破して、渡っていた多くの人が亡くなりました。その後3か月続いた占領の時期は、龍山の戦争記念館で紹介されています。
     zh-Hans:
       title: 首尔失守与汉江大桥被炸
-      summary: 开战仅三天，朝鲜军队便进入首尔，韩国军队未经预警炸毁汉江人道桥，桥上许多人丧生。龙山的战争纪念馆介绍了此后三个月的占领时期。
+      summary: 开战仅三天，朝鲜人民军便进入首尔，韩国军队未经预警炸毁汉江人道桥，桥上许多人丧生。龙山的战争纪念馆介绍了此后三个月的占领时期。
     es:
       title: Cae Seúl y vuelan el puente del Han
       summary: A los tres días de guerra, las tropas norcoreanas entraron en Seúl, y el ejército del Sur voló sin aviso el puente del río Han, matando a muchos que lo cruzaban. El Memorial de la Guerra de Yongsan trata los tres meses de ocupación siguientes.

@@ -17,7 +17,7 @@
       summary: 北朝鮮軍が大邱に迫って政府は釜山へ移り、この港町は通算約千日、首都の役割を担いました。大統領が暮らしたれんがの家は、今は臨時首都記念館です。
     zh-Hans:
       title: 釜山成为临时首都
-      summary: 朝鲜军队逼近大邱，政府迁往釜山，这座港城前后充当首都约一千天。总统住过的砖楼如今是临时首都纪念馆。
+      summary: 朝鲜人民军逼近大邱，政府迁往釜山，这座港城前后充当首都约一千天。总统住过的砖楼如今是临时首都纪念馆。
     es:
       title: Busan, capital en guerra
       summary: Al acercarse los norcoreanos a Daegu, el Gobierno se trasladó a Busan, capital durante unos mil días en total. La casa de ladrillo del presidente es hoy el Memorial de la Capital Provisional.

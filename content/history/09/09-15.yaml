@@ -17,7 +17,7 @@
       summary: マッカーサー率いる国連軍と韓国軍が満潮に乗って仁川に上陸し、北朝鮮軍の背後を突きました。戦局を覆したこの作戦の計画と経過は、仁川上陸作戦記念館で見られます。
     zh-Hans:
       title: 仁川登陆
-      summary: 麦克阿瑟指挥的联合国军和韩军趁涨潮在仁川登陆，直插朝鲜军队后方。仁川登陆作战纪念馆介绍了这场冒险行动如何筹划，又如何扭转了战局。
+      summary: 麦克阿瑟指挥的联合国军和韩军趁涨潮在仁川登陆，直插朝鲜人民军后方。仁川登陆作战纪念馆介绍了这场冒险行动如何筹划，又如何扭转了战局。
     es:
       title: El desembarco de Incheon
       summary: Fuerzas de la ONU y coreanas al mando del general MacArthur entraron con la marea alta en Incheon, muy por detrás de las líneas norcoreanas. El memorial de la ciudad explica cómo se planeó la arriesgada operación y cómo cambió el rumbo de la guerra.

@@ -19,7 +19,7 @@ texts:
     description: '1950年の夏、韓国軍と国連軍は洛東江の防衛線まで後退していました。大邱の北20キロ余りのこの峠を破られれば、大邱も守れません。白善燁の率いる第1師団は米軍とともに8月を通じて北朝鮮軍の攻勢を食い止め、住民は背負子で弾薬や食事を高地へ運びました。双方に多くの犠牲が出ました。1981年に建てられた記念館は戦車の形をしています。遊鶴山の尾根を見上げてください。半世紀が過ぎた後も戦死者の遺骨が見つかった場所です。'
   zh-Hans:
     name: 多富洞战迹纪念馆
-    description: '1950年夏，韩国军队和联合国军已退守洛东江防线。这处山口位于大邱以北二十多公里，一旦失守，大邱便难以保全。整个8月，白善烨指挥的第一师与美军一起挡住了朝鲜军队的攻势，村民则用背架把弹药和饭食送上高地。双方都伤亡惨重。纪念馆建于1981年，外形是一辆坦克。请抬头看看游鹤山的山脊，半个世纪之后，那里仍不断发掘出阵亡者的遗骸。'
+    description: '1950年夏，韩国军队和联合国军已退守洛东江防线。这处山口位于大邱以北二十多公里，一旦失守，大邱便难以保全。整个8月，白善烨指挥的第一师与美军一起挡住了朝鲜人民军的攻势，村民则用背架把弹药和饭食送上高地。双方都伤亡惨重。纪念馆建于1981年，外形是一辆坦克。请抬头看看游鹤山的山脊，半个世纪之后，那里仍不断发掘出阵亡者的遗骸。'
   es:
     name: Memorial de la Batalla de Dabudong
     description: En el verano de 1950, las fuerzas surcoreanas y de las Naciones Unidas habían retrocedido hasta el río Nakdong. Este paso, unos veinte kilómetros al norte de Daegu, era la llave de la ciudad. Durante agosto, la Primera División de Paik Sun-yup y tropas estadounidenses contuvieron los ataques norcoreanos, mientras los aldeanos subían munición y arroz a la espalda. Ambos bandos sufrieron muchas bajas. El memorial, de 1981, tiene forma de tanque. Mire hacia el monte Yuhak, donde medio siglo después aún se recuperaban restos de soldados.

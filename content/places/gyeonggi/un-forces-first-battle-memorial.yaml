@@ -20,7 +20,7 @@ texts:
     description: 開戦から十日後の1950年7月5日、国連軍の地上部隊はこの竹美嶺の峠で初めて北朝鮮軍と戦いました。日本から急派された米軍スミス支隊の五百人余りは雨の中で陣地を掘りましたが、手持ちの武器では戦車を止められませんでした。部隊は六時間ほど持ちこたえた末、大きな損害を受けて撤退します。2013年に戦場跡に開館した記念館は、その一日と兵士たちの物語を伝えています。外には平和公園と記念碑があり、峠道を見下ろしています。
   zh-Hans:
     name: 联合国军初战纪念馆
-    description: '1950年7月5日，战争爆发十天后，联合国军地面部队在这处竹美岭山口首次与朝鲜军队交战。从日本紧急调来的美军史密斯特遣队五百余人冒雨构筑阵地，手中的武器却挡不住坦克。坚守约六个小时后，部队伤亡惨重，被迫撤退。纪念馆2013年在战场旧址开馆，讲述当天的经过和士兵们的故事。馆外的和平公园与纪念碑俯瞰着他们曾据守的公路。'
+    description: '1950年7月5日，战争爆发十天后，联合国军地面部队在这处竹美岭山口首次与朝鲜人民军交战。从日本紧急调来的美军史密斯特遣队五百余人冒雨构筑阵地，手中的武器却挡不住坦克。坚守约六个小时后，部队伤亡惨重，被迫撤退。纪念馆2013年在战场旧址开馆，讲述当天的经过和士兵们的故事。馆外的和平公园与纪念碑俯瞰着他们曾据守的公路。'
   es:
     name: Memorial de la Primera Batalla de las Fuerzas de la ONU
     description: El 5 de julio de 1950, diez días después de estallar la guerra de Corea, las tropas terrestres de la ONU chocaron por primera vez con el ejército norcoreano en este paso de Jungmiryeong. Unos quinientos estadounidenses de la Fuerza Smith, llegados de Japón, se atrincheraron bajo la lluvia, pero sus armas no detuvieron los tanques. Tras unas seis horas se retiraron con graves bajas. El memorial, abierto en el campo de batalla en 2013, narra aquel día y sus protagonistas. Fuera, un parque de la paz y varios monumentos dominan la carretera.
