@@ -3,13 +3,12 @@ import { Text, type TextProps } from 'react-native';
 
 import type { Language } from '@/core/i18n/languages';
 import { useLanguage } from '@/core/i18n/use-language';
-import { getTextStyle } from '@/core/theme/fonts';
+import { getLargeTextStyle, getTextStyle } from '@/core/theme/fonts';
 import type { ColorName, TextVariant } from '@/core/theme/tokens';
+import { MAX_FONT_SCALE, useIsLargeText } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 
-/** Bold text follows the system text size less far than body text, so that a long name fits on one line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.5, strong: 1.7 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+import { getHyphenationProps } from './hyphenation-props';
 
 type TypographyProps = TextProps &
   Readonly<{
@@ -30,20 +29,22 @@ export function Typography({
 }: TypographyProps): ReactNode {
   const { colors } = useTheme();
   const interfaceLanguage = useLanguage();
+  const isLargeText = useIsLargeText() && textProps.allowFontScaling !== false;
   const textLanguage = language ?? interfaceLanguage;
 
   return (
     <Text
       accessibilityLanguage={textLanguage}
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        getTextStyle(variant, textLanguage),
+        isLargeText ? getLargeTextStyle(variant, textLanguage) : getTextStyle(variant, textLanguage),
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,
       ]}
       {...textProps}
+      {...(isLargeText && getHyphenationProps(variant, textProps))}
     />
   );
 }

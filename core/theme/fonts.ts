@@ -30,3 +30,11 @@ export function getTextStyle(variant: TextVariant, language: Language): TextStyl
   if (SYSTEM_FONT_LANGUAGES.includes(language)) return { fontSize, lineHeight, fontWeight };
   return { fontSize, lineHeight, fontFamily: `Lexend${fontWeight}` };
 }
+
+/**
+ * The style at a large system text size. It leaves the line height to the font, because Android 14 scales a
+ * given line height less than its font size, until the lines touch.
+ */
+export function getLargeTextStyle(variant: TextVariant, language: Language): TextStyle {
+  return { ...getTextStyle(variant, language), lineHeight: undefined };
+}

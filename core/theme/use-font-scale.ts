@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+export const MAX_FONT_SCALE = 2;
 const MAX_REGULAR_FONT_SCALE = 1.3;
 
-/** The system text size as a multiple of the default. Smaller sizes count as 1. */
+/** The system text size as a multiple of the default. It is clamped to the range from 1 to `MAX_FONT_SCALE`. */
 export function useFontScale(): number {
-  return Math.max(1, useWindowDimensions().fontScale);
+  return Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_FONT_SCALE);
 }
 
 /** At a large text size, rows omit their decoration so that whole words fit. */

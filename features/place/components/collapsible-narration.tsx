@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/primitives/button';
 import type { Language, TextWithLanguage } from '@/core/i18n/languages';
 import { TEXT_STYLES } from '@/core/theme/tokens';
+import { useFontScale } from '@/core/theme/use-font-scale';
 import { NarratedText } from '@/features/audio-guide/components/narrated-text';
 import { usePlayerState } from '@/features/audio-guide/hooks/use-audio-player';
 import { isSameTrack, type AudioTrack } from '@/features/audio-guide/utils/audio-track';
@@ -25,13 +26,14 @@ function isLongText({ text, language }: TextWithLanguage): boolean {
 /** Collapses a long text. It opens while it is read aloud, so that the highlight is never hidden. */
 export function CollapsibleNarration({ track }: Readonly<{ track: AudioTrack }>): ReactNode {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const [isExpanded, setIsExpanded] = useState(false);
   const isInPlayer = usePlayerState((state) => isSameTrack(track, state.track));
 
   if (isInPlayer || !isLongText(track.description)) return <NarratedText track={track} />;
   return (
     <View>
-      <View style={!isExpanded && styles.collapsed}>
+      <View style={!isExpanded && [styles.collapsed, { maxHeight: COLLAPSED_HEIGHT * fontScale }]}>
         <NarratedText track={track} />
         {!isExpanded && <BackgroundFade edge="bottom" height={FADE_HEIGHT} />}
       </View>
@@ -48,5 +50,5 @@ export function CollapsibleNarration({ track }: Readonly<{ track: AudioTrack }>)
 }
 
 const styles = StyleSheet.create({
-  collapsed: { maxHeight: COLLAPSED_HEIGHT, overflow: 'hidden' },
+  collapsed: { overflow: 'hidden' },
 });

@@ -13,6 +13,7 @@ import { Typography } from '@/components/primitives/typography';
 import type { PlaceDetail } from '@/core/catalog/place-detail';
 import type { StackParamList } from '@/core/navigation/routes';
 import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { useSpeakKorean } from '@/features/audio-guide/hooks/use-speak-korean';
 import { useServices } from '@/services/runtime/runtime-context';
 
@@ -21,13 +22,14 @@ import { PlaceLoader } from './place-loader';
 /** "Driver, please take me to this place." It is Korean in every interface language. */
 const KOREAN_REQUEST = '기사님, 이곳으로 가 주세요.';
 
-/** Legible from the driver's seat. */
+/** Legible from the driver's seat. Large text reaches that size in the title style. */
 const NAME_TEXT_STYLE = { fontSize: 44, lineHeight: 56 };
 
 function DriverCard({ place }: Readonly<{ place: PlaceDetail }>): ReactNode {
   const { t } = useTranslation();
   const { copyToClipboard } = useServices();
   const bottomInset = useBottomInset();
+  const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const speakKorean = useSpeakKorean();
   const name = place.koreanName ?? place.name;
@@ -42,14 +44,20 @@ function DriverCard({ place }: Readonly<{ place: PlaceDetail }>): ReactNode {
       <StackHeader title={t('place.driver.title')} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.xs }]}>
         <Card testID="driver-card" style={styles.card}>
-          <Typography variant="heading" color="accent" language="ko" isCentered>
+          <Typography variant={isLargeText ? 'strong' : 'heading'} color="accent" language="ko" isCentered>
             {KOREAN_REQUEST}
           </Typography>
-          <Typography variant="title" language="ko" isCentered selectable style={NAME_TEXT_STYLE}>
+          <Typography
+            variant="title"
+            language="ko"
+            isCentered
+            selectable
+            style={!isLargeText && NAME_TEXT_STYLE}
+          >
             {name}
           </Typography>
           {place.koreanAddress !== null && (
-            <Typography variant="title" language="ko" isCentered selectable>
+            <Typography variant={isLargeText ? 'heading' : 'title'} language="ko" isCentered selectable>
               {place.koreanAddress}
             </Typography>
           )}

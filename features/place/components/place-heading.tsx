@@ -16,9 +16,9 @@ const MAX_TITLE_LENGTH = 44;
 const MAX_TITLE_WORD_LENGTH = 14;
 
 /** In the title size, a long name fills a small screen and a long word breaks in the middle. */
-function selectNameVariant(name: string): TextVariant {
-  const hasLongWord = name.split(' ').some((word) => word.length > MAX_TITLE_WORD_LENGTH);
-  return hasLongWord || name.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+function selectNameVariant(name: string, fontScale: number): TextVariant {
+  const hasLongWord = name.split(' ').some((word) => word.length * fontScale > MAX_TITLE_WORD_LENGTH);
+  return hasLongWord || name.length * fontScale > MAX_TITLE_LENGTH ? 'heading' : 'title';
 }
 
 type PlaceHeadingProps = Readonly<{ place: PlaceDetail }>;
@@ -40,7 +40,7 @@ function AreaLine({ place }: PlaceHeadingProps): ReactNode {
 export function PlaceHeading({ place }: PlaceHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { name, koreanName, category, designation, era } = place;
-  const nameVariant = useFontScale() > 1 ? 'heading' : selectNameVariant(name);
+  const nameVariant = selectNameVariant(name, useFontScale());
 
   return (
     <View style={styles.heading}>
