@@ -4,13 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/primitives/icon-button';
+import { getLargeContentViewerProps } from '@/components/primitives/large-content-viewer';
 import { Typography } from '@/components/primitives/typography';
 import { useStackNavigation } from '@/core/navigation/use-stack-navigation';
 import { SPACING } from '@/core/theme/tokens';
 
 import { useBottomInset } from './bottom-dock';
 
-/** The header does not scroll away, so it leaves the room to the content. */
+/** A navigation bar does not scroll away, so its title leaves the room to the content. */
 const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function StackHeader({ title }: Readonly<{ title: string }>): ReactNode {
@@ -24,6 +25,7 @@ export function StackHeader({ title }: Readonly<{ title: string }>): ReactNode {
         role="heading"
         variant="heading"
         maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        {...getLargeContentViewerProps(title)}
         style={styles.title}
       >
         {title}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { FloatingSurface } from '@/components/primitives/floating-surface';
 import { Icon } from '@/components/primitives/icon';
+import { getLargeContentViewerProps } from '@/components/primitives/large-content-viewer';
 import { TAB_LIST_ROLE } from '@/components/primitives/tab-list-role';
 import { Touchable } from '@/components/primitives/touchable';
 import { Typography } from '@/components/primitives/typography';
@@ -43,8 +44,7 @@ export function TabBar({ state, navigation }: Readonly<BottomTabBarProps>): Reac
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
+            {...getLargeContentViewerProps(label)}
             hasHaptics
             onPress={handlePress}
             style={styles.tab}
@@ -58,7 +58,7 @@ export function TabBar({ state, navigation }: Readonly<BottomTabBarProps>): Reac
               variant="micro"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1}
+              allowFontScaling={false}
               isCentered
               style={styles.label}
             >

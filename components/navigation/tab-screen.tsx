@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getLargeContentViewerProps } from '@/components/primitives/large-content-viewer';
 import { Typography } from '@/components/primitives/typography';
 import { SPACING } from '@/core/theme/tokens';
 
@@ -15,7 +16,13 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps): Re
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <View style={styles.header}>
-        <Typography role="heading" variant="title" maxFontSizeMultiplier={1} style={styles.title}>
+        <Typography
+          role="heading"
+          variant="title"
+          allowFontScaling={false}
+          {...getLargeContentViewerProps(title)}
+          style={styles.title}
+        >
           {title}
         </Typography>
         {headerAction}

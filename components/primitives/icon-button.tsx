@@ -5,6 +5,7 @@ import { RADIUS, type ColorName } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { Icon, type IconName } from './icon';
+import { getLargeContentViewerProps } from './large-content-viewer';
 import { Touchable, type TouchableProps } from './touchable';
 
 type IconButtonProps = TouchableProps &
@@ -22,6 +23,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      {...getLargeContentViewerProps(label)}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
       {...touchableProps}
     >

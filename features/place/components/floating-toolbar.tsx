@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FloatingSurface } from '@/components/primitives/floating-surface';
 import { IconButton } from '@/components/primitives/icon-button';
+import { getLargeContentViewerProps } from '@/components/primitives/large-content-viewer';
 import { Typography } from '@/components/primitives/typography';
 import { useStackNavigation } from '@/core/navigation/use-stack-navigation';
 import { SPACING } from '@/core/theme/tokens';
@@ -40,7 +41,13 @@ export function FloatingToolbar({
       <ToolbarButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.title}>
         {hasTitle && (
-          <Typography testID="toolbar-title" variant="label" numberOfLines={2} maxFontSizeMultiplier={1}>
+          <Typography
+            testID="toolbar-title"
+            variant="label"
+            numberOfLines={2}
+            allowFontScaling={false}
+            {...getLargeContentViewerProps(title)}
+          >
             {title}
           </Typography>
         )}
