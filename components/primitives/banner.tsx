@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorName } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
 import type { LabeledAction } from './button';
 import { useCardStyle } from './card';
@@ -13,10 +14,11 @@ type BannerProps = Readonly<{ icon: IconName; message: string; color?: ColorName
 
 /** An inline notice. With `action`, the whole banner is the button. */
 export function Banner({ icon, message, color = 'accent', action }: BannerProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const style = [useCardStyle(), styles.banner];
   const content = (
     <>
-      <Icon name={icon} color={color} />
+      {!isLargeText && <Icon name={icon} color={color} />}
       <View style={styles.text}>
         <Typography variant="caption">{message}</Typography>
         {action && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SIZE, SPACING, type ColorName } from '@/core/theme/tokens';
+import { SIZE, SPACING, type ColorName } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    // A pill for one line. A larger radius would cut into a label of several lines.
+    borderRadius: SIZE.button / 2,
   },
   regular: { minHeight: SIZE.button, paddingHorizontal: SPACING.lg },
   compact: { paddingHorizontal: SPACING.md },

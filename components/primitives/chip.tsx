@@ -88,15 +88,16 @@ export function ChipGroup(viewProps: Readonly<ViewProps>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, justifyContent: 'center' },
+  target: { flexShrink: 1, justifyContent: 'center', paddingVertical: SPACING.xxs },
   pill: {
     minHeight: SIZE.chip,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xxs,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs / 2,
     borderWidth: 1,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.xl,
   },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },

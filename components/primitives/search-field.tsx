@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useLanguage } from '@/core/i18n/use-language';
 import { getTextStyle } from '@/core/theme/fonts';
 import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
+import { MAX_FONT_SCALE, useFontScale } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { useCardStyle } from './card';
@@ -13,8 +14,8 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 
 const MAX_INPUT_LENGTH = 100;
-/** A placeholder can neither wrap nor scroll. Typed text scrolls, so it grows further. */
-const MAX_FONT_SCALES = { placeholder: 1.2, value: 2 };
+/** A placeholder can neither wrap nor scroll, so above this scale one word replaces it. */
+const MAX_FULL_PLACEHOLDER_FONT_SCALE = 1.2;
 
 type SearchFieldProps = Pick<TextInputProps, 'onFocus' | 'onSubmitEditing'> &
   Readonly<{
@@ -25,10 +26,11 @@ type SearchFieldProps = Pick<TextInputProps, 'onFocus' | 'onSubmitEditing'> &
     isFloating?: boolean;
   }>;
 
-export function SearchField({ isFloating = false, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, isFloating = false, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const cardStyle = useCardStyle();
+  const fontScale = useFontScale();
   // A line height misaligns single-line input on iOS.
   const { fontSize, fontFamily } = getTextStyle('body', useLanguage());
   const Container = isFloating ? FloatingSurface : View;
@@ -38,13 +40,14 @@ export function SearchField({ isFloating = false, ...inputProps }: SearchFieldPr
       <Icon name="search" color="secondaryText" />
       <TextInput
         role="searchbox"
-        aria-label={inputProps.placeholder}
+        aria-label={placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALES[inputProps.value === '' ? 'placeholder' : 'value']}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_INPUT_LENGTH}
+        placeholder={fontScale > MAX_FULL_PLACEHOLDER_FONT_SCALE ? t('common.search') : placeholder}
         placeholderTextColor={colors.secondaryText}
         style={[styles.input, { fontSize, fontFamily, color: colors.text }]}
         {...inputProps}

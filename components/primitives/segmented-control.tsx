@@ -10,9 +10,6 @@ import { TAB_LIST_ROLE } from './tab-list-role';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
 
-/** Keeps three segments within two rows. */
-const MAX_LABEL_FONT_SCALE = 1.3;
-
 type SegmentedControlProps<Value extends string> = Readonly<{
   segments: readonly { value: Value; label: string; count?: number }[];
   selectedValue: Value;
@@ -47,12 +44,7 @@ export function SegmentedControl<Value extends string>({
               isSelected && { backgroundColor: colors.accent },
             ]}
           >
-            <Typography
-              variant="label"
-              color={isSelected ? 'onAccent' : 'secondaryText'}
-              isCentered
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            >
+            <Typography variant="label" color={isSelected ? 'onAccent' : 'secondaryText'} isCentered>
               {count === undefined ? label : `${label} ${t('common.number', { value: count })}`}
             </Typography>
           </Touchable>

@@ -81,7 +81,6 @@ export function Sheet({
         aria-modal
         // View does not map `aria-modal` to its native view.
         accessibilityViewIsModal
-
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
@@ -110,7 +109,13 @@ export function Sheet({
               <Typography role="heading" variant="heading" style={styles.title}>
                 {title}
               </Typography>
-              <IconButton icon="close" label={t('common.close')} color="secondaryText" onPress={onClose} />
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                color="secondaryText"
+                onPress={onClose}
+                style={styles.closeButton}
+              />
             </View>
             {children}
           </BottomSheetScrollView>
@@ -125,4 +130,5 @@ const styles = StyleSheet.create({
   content: { padding: SPACING.md, gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs },
   title: { flex: 1 },
+  closeButton: { alignSelf: 'flex-start' },
 });

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
-  wide: { paddingHorizontal: SPACING.xxs },
+  wide: { paddingHorizontal: SPACING.sm },
   action: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xxl },
 });

@@ -7,6 +7,7 @@ import { FloatingSurface } from '@/components/primitives/floating-surface';
 import { IconButton } from '@/components/primitives/icon-button';
 import { ProgressBar } from '@/components/primitives/progress-bar';
 import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
 import { SpeechErrorSheet } from './speech-error-sheet';
 import { SpeedButton } from './speed-button';
@@ -33,16 +34,26 @@ function PlayerBar({ track }: Readonly<{ track: AudioTrack }>): ReactNode {
   const { t } = useTranslation();
   const { stopTrack } = useAudioPlayer();
   const { action, buttonProps } = usePlaybackToggle(track);
+  const isLargeText = useIsLargeText();
+  const buttons = (
+    <>
+      <SpeedButton />
+      <IconButton label={t(`audio.control.${action}`)} fill="accent" color="onAccent" {...buttonProps} />
+      <IconButton label={t('audio.control.stop')} icon="stop" color="secondaryText" onPress={stopTrack} />
+    </>
+  );
 
+  // At a large text size the name needs the whole first row.
   return (
-    <FloatingSurface testID="mini-player" radius="row" style={styles.player}>
-      <View style={styles.controls}>
+    <FloatingSurface testID="mini-player" radius="row" style={[styles.player, isLargeText && styles.stacked]}>
+      <View style={styles.row}>
         <TrackLink track={track} />
-        <SpeedButton />
-        <IconButton label={t(`audio.control.${action}`)} fill="accent" color="onAccent" {...buttonProps} />
-        <IconButton label={t('audio.control.stop')} icon="stop" color="secondaryText" onPress={stopTrack} />
+        {!isLargeText && buttons}
       </View>
-      <PlaybackProgress />
+      <View style={styles.row}>
+        <PlaybackProgress />
+        {isLargeText && buttons}
+      </View>
     </FloatingSurface>
   );
 }
@@ -61,6 +72,7 @@ export function MiniPlayer(): ReactNode {
 
 const styles = StyleSheet.create({
   player: { paddingVertical: SPACING.xs, gap: SPACING.xxs },
-  controls: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
-  progress: { paddingHorizontal: SPACING.sm },
+  stacked: { paddingTop: SPACING.xxs, paddingRight: SPACING.xxs, gap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
+  progress: { flex: 1, paddingLeft: SPACING.xxs, paddingRight: SPACING.sm },
 });

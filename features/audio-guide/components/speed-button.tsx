@@ -7,10 +7,8 @@ import { Sheet } from '@/components/primitives/sheet';
 import { Touchable } from '@/components/primitives/touchable';
 import { Typography } from '@/components/primitives/typography';
 import { PLAYBACK_RATES, type Settings } from '@/core/settings/settings';
+import { SPACING } from '@/core/theme/tokens';
 import { useSetting, useUpdateSettings } from '@/services/runtime/use-settings';
-
-/** Leaves room for the place name on a narrow screen. The sheet shows the speed at full text size. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function SpeedButton(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +29,7 @@ export function SpeedButton(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
-        <Typography variant="label" color="accent" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        <Typography variant="label" color="accent">
           {rateLabel}
         </Typography>
       </Touchable>
@@ -49,5 +47,5 @@ export function SpeedButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center' },
+  button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xxs },
 });

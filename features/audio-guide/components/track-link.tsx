@@ -13,9 +13,6 @@ import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
 import type { AudioTrack } from '../utils/audio-track';
 
-/** The name shares its row with three buttons. */
-const MAX_NAME_FONT_SCALE = 1.3;
-
 /** The thumbnail and name of the place of `track`. A press opens Place detail. */
 export function TrackLink({ track: { placeId, name } }: Readonly<{ track: AudioTrack }>): ReactNode {
   const { t } = useTranslation();
@@ -37,9 +34,8 @@ export function TrackLink({ track: { placeId, name } }: Readonly<{ track: AudioT
       )}
       <Typography
         variant="label"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
-        style={styles.name}
+        numberOfLines={isLargeText ? 1 : 2}
+        style={[styles.name, isLargeText && styles.inset]}
       >
         {name}
       </Typography>
@@ -51,4 +47,5 @@ const styles = StyleSheet.create({
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   thumbnail: { width: SIZE.iconDisc, height: SIZE.iconDisc, borderRadius: RADIUS.sm },
   name: { flex: 1 },
+  inset: { marginLeft: SPACING.xxs, marginRight: SPACING.sm },
 });

@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/primitives/typography';
 import { parseIsoDate, type IsoDate } from '@/core/calendar/korea-date';
 import { applyOpacity, RADIUS, SIZE } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 
 import type { RangeSelection } from '../utils/range-selection';
-
-/** Seven columns share one row, so their text cannot follow the system text size to 200%. */
-export const MAX_CALENDAR_FONT_SCALE = 1.3;
 
 type CalendarDayProps = Readonly<{ date: IsoDate; today: IsoDate; selection: RangeSelection | null }>;
 
 export function CalendarDay({ date, today, selection }: CalendarDayProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isStart = date === selection?.startDate;
   const isEnd = date === selection?.endDate;
   const isInRange = selection?.endDate ? date >= selection.startDate && date <= selection.endDate : false;
@@ -34,6 +33,7 @@ export function CalendarDay({ date, today, selection }: CalendarDayProps): React
       <View
         style={[
           styles.disc,
+          isLargeText && styles.largeDisc,
           date === today && { borderWidth: 1, borderColor: colors.accent },
           (isStart || isEnd) && { backgroundColor: colors.accent },
         ]}
@@ -41,7 +41,7 @@ export function CalendarDay({ date, today, selection }: CalendarDayProps): React
         <Typography
           language="en"
           color={isStart || isEnd ? 'onAccent' : 'text'}
-          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+          style={isLargeText && styles.condensed}
         >
           {parseIsoDate(date).date()}
         </Typography>
@@ -63,4 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
+  largeDisc: { width: '100%', borderRadius: RADIUS.sm },
+  // Keeps a gap between the two-digit days of adjacent columns.
+  condensed: { letterSpacing: -1 },
 });

@@ -14,15 +14,19 @@ import { formatDate, getDayjsLocale } from '@/core/i18n/format-date';
 import type { Language } from '@/core/i18n/languages';
 import { useLanguage } from '@/core/i18n/use-language';
 import { SIZE, SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
-import { CalendarDay, MAX_CALENDAR_FONT_SCALE } from './calendar-day';
+import { CalendarDay } from './calendar-day';
 import { keepDeviceTimeZone } from '../utils/keep-device-time-zone';
 import type { RangeSelection } from '../utils/range-selection';
 
 extend(keepDeviceTimeZone);
 
 const MAX_WEEK_COUNT = 6;
-const WEEKDAY_ROW_HEIGHT = SPACING.xxl;
+const ROW_HEIGHTS = {
+  regularText: { weekday: SPACING.xxl, week: SIZE.touchTarget },
+  largeText: { weekday: SIZE.touchTarget, week: SIZE.button },
+};
 const MONDAY_FIRST_LANGUAGES: readonly Language[] = ['zh-Hans', 'es', 'vi', 'id'];
 
 /** The picker reports days in the device's time zone. */
@@ -32,7 +36,7 @@ function getLocalDate(date: DateType): IsoDate {
 
 function renderWeekday({ name }: CalendarWeek): ReactNode {
   return (
-    <Typography variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}>
+    <Typography variant="micro" color="secondaryText">
       {name.min}
     </Typography>
   );
@@ -52,6 +56,7 @@ type RangeCalendarProps = Readonly<{
 export function RangeCalendar({ today, selection, onPressDate }: RangeCalendarProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const rowHeights = ROW_HEIGHTS[useIsLargeText() ? 'largeText' : 'regularText'];
   const [monthStart, setMonthStart] = useState(() =>
     parseIsoDate(selection?.startDate ?? today).format('YYYY-MM-01'),
   );
@@ -86,8 +91,8 @@ export function RangeCalendar({ today, selection, onPressDate }: RangeCalendarPr
         locale={getDayjsLocale(language)}
         firstDayOfWeek={WEEKDAYS.indexOf(MONDAY_FIRST_LANGUAGES.includes(language) ? 'monday' : 'sunday')}
         hideHeader
-        weekdaysHeight={WEEKDAY_ROW_HEIGHT}
-        containerHeight={WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * SIZE.touchTarget}
+        weekdaysHeight={rowHeights.weekday}
+        containerHeight={rowHeights.weekday + MAX_WEEK_COUNT * rowHeights.week}
         components={{
           Day: (day) => <CalendarDay date={getLocalDate(day.date)} today={today} selection={selection} />,
           Weekday: renderWeekday,

@@ -10,14 +10,12 @@ import { createMonthDay, getLeapYearDate, parseMonthDay, type MonthDay } from '@
 import { formatDate } from '@/core/i18n/format-date';
 import { useLanguage } from '@/core/i18n/use-language';
 import { RADIUS, SIZE, SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { formatMonthDay } from '../utils/format-history-date';
 
 const MONTH_COUNT = 12;
-
-/** Six options share one row, so their labels cannot follow the system text size to 200%. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 function listOrdinals(length: number): number[] {
   return Array.from({ length }, (_, index) => index + 1);
@@ -29,22 +27,17 @@ function getMonthStart(month: number): IsoDate {
 
 type GridOptionProps = TouchableProps & Readonly<{ label: string; isSelected: boolean }>;
 
-function GridOption({ label, isSelected, ...touchableProps }: GridOptionProps): ReactNode {
+function GridOption({ label, isSelected, style, ...touchableProps }: GridOptionProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       hasHaptics
-      style={[styles.option, isSelected && { backgroundColor: colors.accent }]}
+      style={[styles.option, isSelected && { backgroundColor: colors.accent }, style]}
       {...touchableProps}
     >
-      <Typography
-        variant="label"
-        color={isSelected ? 'onAccent' : 'text'}
-        isCentered
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-      >
+      <Typography variant="label" color={isSelected ? 'onAccent' : 'text'} isCentered>
         {label}
       </Typography>
     </Touchable>
@@ -62,6 +55,7 @@ export function DaySheet({ monthDay, onSelect, onClose }: DaySheetProps): ReactN
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [selectedMonth, setSelectedMonth] = useState(parseMonthDay(monthDay).month);
   const dayCount = parseIsoDate(getMonthStart(selectedMonth)).daysInMonth();
 
@@ -83,6 +77,7 @@ export function DaySheet({ monthDay, onSelect, onClose }: DaySheetProps): ReactN
             label={formatDate(getMonthStart(month), language, 'month')}
             isSelected={month === selectedMonth}
             onPress={() => setSelectedMonth(month)}
+            style={isLargeText && styles.wideOption}
           />
         ))}
       </View>
@@ -112,4 +107,5 @@ const styles = StyleSheet.create({
   // The height of 31 days, so that the sheet does not move when the month changes.
   days: { minHeight: 6 * SIZE.touchTarget },
   option: { width: '16.66%', justifyContent: 'center', borderRadius: RADIUS.md },
+  wideOption: { width: '33.33%' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
+import { StatusScreen } from '@/components/navigation/status-screen';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { Button } from '@/components/primitives/button';
 import { IconButton } from '@/components/primitives/icon-button';
@@ -30,7 +31,12 @@ function DayEvents({ day: { monthDay, selectDay } }: Readonly<{ day: HistoryDay 
     { keepsPreviousData: true },
   );
 
-  if (isError) return <ErrorState onRetry={() => void refetch()} />;
+  if (isError)
+    return (
+      <StatusScreen>
+        <ErrorState onRetry={() => void refetch()} />
+      </StatusScreen>
+    );
   if (!events) return <LoadingState />;
   return (
     // The key resets the scroll position when the events of another day arrive.

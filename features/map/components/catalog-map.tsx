@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
+import { StatusScreen } from '@/components/navigation/status-screen';
 import { ErrorState } from '@/components/primitives/status-views';
 import type { PlaceFilter } from '@/core/catalog/place-filter';
 import type { Bounds } from '@/core/geo/coordinates';
@@ -40,7 +41,11 @@ export function CatalogMap({ filter, initialArea }: CatalogMapProps): ReactNode 
 
   return (
     <View testID="catalog-map" onLayout={handleLayout} style={styles.map}>
-      {isError && <ErrorState onRetry={() => void refetch()} />}
+      {isError && (
+        <StatusScreen>
+          <ErrorState onRetry={() => void refetch()} />
+        </StatusScreen>
+      )}
       {size && bounds && <AreaMap filter={filter} bounds={bounds} size={size} />}
     </View>
   );

@@ -67,8 +67,8 @@ export function SelectionCard({ selection: { place, pinnedPlace }, onClose }: Se
 const styles = StyleSheet.create({
   card: { flexShrink: 1, gap: SPACING.sm, padding: SPACING.sm },
   content: { gap: SPACING.xs },
-  summary: { flexDirection: 'row', alignItems: 'flex-start' },
-  text: { flex: 1, alignSelf: 'center', gap: SPACING.xxs, marginLeft: SPACING.sm },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  text: { flex: 1, alignSelf: 'center', gap: SPACING.xxs, marginRight: -SPACING.sm },
   schedule: {
     flexDirection: 'row',
     flexWrap: 'wrap',

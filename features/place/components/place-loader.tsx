@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset } from '@/components/navigation/bottom-dock';
+import { StatusScreen } from '@/components/navigation/status-screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/primitives/status-views';
 import { findPlaceDetail, type PlaceDetail } from '@/core/catalog/place-detail';
 import { useStackNavigation } from '@/core/navigation/use-stack-navigation';
@@ -32,7 +32,6 @@ type PlaceLoaderProps = Readonly<{ placeId: string; children: (place: PlaceDetai
 /** Renders `children` with the place, or else its loading, error or not-available state. */
 export function PlaceLoader({ placeId, children }: PlaceLoaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   const query = useCatalogQuery(
     ['place-detail', placeId],
     (database, language) => findPlaceDetail(database, placeId, language),
@@ -41,17 +40,17 @@ export function PlaceLoader({ placeId, children }: PlaceLoaderProps): ReactNode 
 
   if (query.data) return children(query.data);
   return (
-    <>
+    <View style={[styles.screen, { paddingTop: top }]}>
       <FloatingToolbar />
-      <ScrollView contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottomInset }]}>
+      <StatusScreen>
         {query.isPending && <LoadingState />}
         {query.isError && <ErrorState onRetry={() => void query.refetch()} />}
         {query.isSuccess && <NotAvailableState />}
-      </ScrollView>
-    </>
+      </StatusScreen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  screen: { flex: 1 },
 });

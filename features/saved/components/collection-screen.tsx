@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
 import { StackHeader } from '@/components/navigation/stack-screen';
+import { StatusScreen } from '@/components/navigation/status-screen';
 import { Card } from '@/components/primitives/card';
 import { ErrorState, LoadingState } from '@/components/primitives/status-views';
 import { Typography } from '@/components/primitives/typography';
@@ -29,7 +30,12 @@ function CollectionContent({ collectionId }: Readonly<{ collectionId: Collection
   const bottomInset = useBottomInset();
   const { progress, isError, reload } = useCollectionProgress(collectionId);
 
-  if (isError) return <ErrorState onRetry={reload} />;
+  if (isError)
+    return (
+      <StatusScreen>
+        <ErrorState onRetry={reload} />
+      </StatusScreen>
+    );
   if (!progress) return <LoadingState />;
 
   return (

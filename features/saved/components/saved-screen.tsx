@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StatusScreen } from '@/components/navigation/status-screen';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { SegmentedControl } from '@/components/primitives/segmented-control';
 import { ErrorState, LoadingState } from '@/components/primitives/status-views';
@@ -27,7 +28,12 @@ function SegmentContent({ segment }: Readonly<{ segment: Segment }>): ReactNode 
     void visitsQuery.refetch();
   }
 
-  if (favoritesQuery.isError || visitsQuery.isError) return <ErrorState onRetry={reloadEntries} />;
+  if (favoritesQuery.isError || visitsQuery.isError)
+    return (
+      <StatusScreen>
+        <ErrorState onRetry={reloadEntries} />
+      </StatusScreen>
+    );
   if (favoritesQuery.isPending || visitsQuery.isPending) return <LoadingState />;
   if (segment === 'collections') return <CollectionList />;
 

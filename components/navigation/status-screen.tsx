@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useBottomInset } from './bottom-dock';
+
+/** Centres a loading, empty or error state above the dock, and scrolls when the state is taller. */
+export function StatusScreen({ children }: Readonly<PropsWithChildren>): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() }]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
