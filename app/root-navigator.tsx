@@ -1,7 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { BottomDock, BottomDockProvider } from '@/components/navigation/bottom-dock';
@@ -13,7 +19,6 @@ import { DriverCardScreen } from '@/features/place/components/driver-card-screen
 import { PlaceDetailScreen } from '@/features/place/components/place-detail-screen';
 import { CollectionScreen } from '@/features/saved/components/collection-screen';
 import { AboutScreen } from '@/features/settings/components/about-screen';
-import { LicensesScreen } from '@/features/settings/components/licenses-screen';
 import { PrivacyScreen } from '@/features/settings/components/privacy-screen';
 import { SettingsScreen } from '@/features/settings/components/settings-screen';
 
@@ -30,6 +35,12 @@ function renderWithMiniPlayer({ children }: PropsWithChildren): ReactElement {
       </BottomDock>
     </BottomDockProvider>
   );
+}
+
+/** Keeps the licence texts out of startup. */
+function loadLicensesScreen(): ComponentType {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `getComponent` is synchronous.
+  return require('@/features/settings/components/licenses-screen').LicensesScreen;
 }
 
 export function RootNavigator(): ReactNode {
@@ -59,7 +70,7 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="About" component={AboutScreen} />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />
-              <Stack.Screen name="Licenses" component={LicensesScreen} />
+              <Stack.Screen name="Licenses" getComponent={loadLicensesScreen} />
             </Stack.Group>
           </Stack.Navigator>
         </PortalProvider>

@@ -1,65 +1,44 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { groupBy, isEqual, sortBy, uniq, uniqWith } from 'es-toolkit';
 
-import type { LicenseNotice } from '@/features/settings/utils/license-notice';
-import packageJson from '@/package.json';
+import type { LicenseNotice, LicenseNotices } from '@/features/settings/utils/license-notice';
 
-const PACKAGES_DIRECTORY = path.join(__dirname, '../../node_modules');
-const HORIZONTAL_RULE_PATTERN = /^-{5,}$/gm;
-const LEXEND_PACKAGE = '@expo-google-fonts/lexend';
+import {
+  createMitParagraphs,
+  readPackageLicense,
+  readParagraphs,
+  type PackageLicense,
+} from './read-package-license';
 
-/** Production dependencies that only the server uses. Any other one counts as part of the app. */
-const SERVER_PACKAGES = new Set([
-  'escape-html',
-  'express',
-  'express-rate-limit',
-  'fflate',
-  'helmet',
-  'node-pg-migrate',
-  'node-sqlite3-wasm',
-  'pg',
-  'pino',
-  'tsx',
-]);
+const LEXEND_LICENSE_PATH = 'node_modules/@expo-google-fonts/lexend/LICENSE_FONT';
+const IONICONS_COPYRIGHT = 'Copyright (c) 2015-present Ionic (http://ionic.io/)';
 
-function readPackageFile(packageName: string, fileName: string): string {
-  return readFileSync(path.join(PACKAGES_DIRECTORY, packageName, fileName), 'utf8');
-}
-
-/** Joins the hard-wrapped lines of each paragraph, so that the text wraps at the width of a phone. */
-function unwrapParagraphs(text: string): string {
-  return text
-    .replace(HORIZONTAL_RULE_PATTERN, '')
-    .trim()
-    .split(/\s*\n\s*\n\s*/)
-    .map((paragraph) => paragraph.replace(/\s+/g, ' '))
-    .join('\n\n');
-}
-
-function readLicenseNotice(name: string): LicenseNotice {
-  const fileName = readdirSync(path.join(PACKAGES_DIRECTORY, name)).find((entry) =>
-    /^licen[cs]e(\.\w+)?$/i.test(entry),
+/** Installed versions of one package share an entry, which holds each of their distinct texts. */
+function mergeVersions(packageLicenses: readonly PackageLicense[]): PackageLicense[] {
+  const groups = groupBy(uniqWith(packageLicenses, isEqual), ({ name, license }) => `${name} ${license}`);
+  return Object.values(groups).map((versions) =>
+    versions.reduce((merged, { paragraphs }) => ({
+      ...merged,
+      paragraphs: [...merged.paragraphs, ...paragraphs],
+    })),
   );
-  return {
-    name,
-    license: JSON.parse(readPackageFile(name, 'package.json')).license,
-    text: fileName ? unwrapParagraphs(readPackageFile(name, fileName)) : null,
-  };
 }
 
-/** Reads the licences of the app's fonts and direct dependencies from the installed packages. */
-export function collectLicenseNotices(): Record<'fonts' | 'libraries', LicenseNotice[]> {
+/** Reads the licences of the app's fonts and of `packageDirectories`. */
+export function collectLicenseNotices(packageDirectories: readonly string[]): LicenseNotices {
+  const fonts = [
+    { name: 'Lexend', license: 'OFL-1.1', paragraphs: readParagraphs(LEXEND_LICENSE_PATH) },
+    { name: 'Ionicons', license: 'MIT', paragraphs: createMitParagraphs(IONICONS_COPYRIGHT) },
+  ];
+  const libraries = sortBy(mergeVersions(packageDirectories.map(readPackageLicense)), ['name']);
+  const distinctParagraphs = uniq([...fonts, ...libraries].flatMap(({ paragraphs }) => paragraphs));
+
+  function createNotice({ name, license, paragraphs }: PackageLicense): LicenseNotice {
+    return { name, license, paragraphIndexes: paragraphs.map((text) => distinctParagraphs.indexOf(text)) };
+  }
+
   return {
-    fonts: [
-      {
-        name: 'Lexend',
-        license: 'OFL-1.1',
-        text: unwrapParagraphs(readPackageFile(LEXEND_PACKAGE, 'LICENSE_FONT')),
-      },
-      { ...readLicenseNotice('@expo/vector-icons'), name: 'Ionicons' },
-    ],
-    libraries: Object.keys(packageJson.dependencies)
-      .filter((name) => !SERVER_PACKAGES.has(name))
-      .map(readLicenseNotice),
+    fonts: fonts.map(createNotice),
+    libraries: libraries.map(createNotice),
+    paragraphs: distinctParagraphs,
   };
 }

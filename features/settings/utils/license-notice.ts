@@ -1,7 +1,14 @@
 export type LicenseNotice = Readonly<{
   name: string;
-  /** An SPDX expression. */
+  /** The identifier that the package declares, usually an SPDX expression. */
   license: string;
-  /** Null when the package is published without a licence file. */
-  text: string | null;
+  /** The licence text, as indexes into `LicenseNotices.paragraphs`. */
+  paragraphIndexes: readonly number[];
+}>;
+
+export type LicenseNotices = Readonly<{
+  fonts: readonly LicenseNotice[];
+  libraries: readonly LicenseNotice[];
+  /** Most texts differ only in their copyright line, so each distinct paragraph is stored once. */
+  paragraphs: readonly string[];
 }>;
