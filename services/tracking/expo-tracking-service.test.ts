@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { fireTask } from '@/dev/testing/expo-task-manager-mock';
 
@@ -9,8 +9,13 @@ jest.mock('expo-location', () => jest.requireActual('@/dev/testing/expo-location
 jest.mock('expo-task-manager', () => jest.requireActual('@/dev/testing/expo-task-manager-mock'));
 
 const NOTICE = { title: 'Title', body: 'Body' };
+const ANDROID_OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 120_000, distanceInterval: 0 };
 
-const service = createExpoTrackingService();
+let service;
+
+beforeEach(() => {
+  service = createExpoTrackingService();
+});
 
 function defineTask() {
   const task = jest.fn();
@@ -62,11 +67,14 @@ it('requests updates that continue while the device is stationary', async () => 
   await service.startTracking(NOTICE);
 
   expect(Location.startLocationUpdatesAsync).toHaveBeenLastCalledWith(LOCATION_TASK_NAME, {
-    accuracy: Platform.select({ android: Location.Accuracy.High, ios: Location.Accuracy.Balanced }),
-    timeInterval: 120_000,
-    distanceInterval: 0,
-    deferredUpdatesInterval: 60_000,
-    pausesUpdatesAutomatically: false,
+    ...Platform.select({
+      android: ANDROID_OPTIONS,
+      ios: {
+        accuracy: Location.Accuracy.Balanced,
+        deferredUpdatesInterval: 60_000,
+        pausesUpdatesAutomatically: false,
+      },
+    }),
     foregroundService: { notificationTitle: 'Title', notificationBody: 'Body' },
   });
 });
@@ -78,4 +86,43 @@ it('stops tracking, and accepts a second stop', async () => {
   await service.stopTracking();
 
   expect(await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)).toBe(false);
+});
+
+describe('a task that is restored in a new process', () => {
+  beforeEach(async () => {
+    await createExpoTrackingService().startTracking(NOTICE);
+    Location.startLocationUpdatesAsync.mockClear();
+    AppState.currentState = 'background';
+    defineTask();
+  });
+
+  it('gets its time interval back once on Android, when fixes arrive every 2 s', async () => {
+    for (const timestamp of [0, 2000, 4000]) await fireLocations(timestamp);
+
+    expect(Location.startLocationUpdatesAsync.mock.calls).toEqual(
+      Platform.select({ android: [[LOCATION_TASK_NAME, ANDROID_OPTIONS]], ios: [] }),
+    );
+  });
+
+  it('is not restarted when fixes arrive at the time interval', async () => {
+    await fireLocations(0, 120_000);
+
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  it('is not restarted after it was stopped', async () => {
+    await service.stopTracking();
+
+    await fireLocations(0, 2000);
+
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  it('keeps its foreground service while the app is active', async () => {
+    AppState.currentState = 'active';
+
+    await fireLocations(0, 2000);
+
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
 });

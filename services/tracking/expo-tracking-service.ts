@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { MINUTE_MS } from '@/core/calendar/korea-date';
 import { createFixThrottle } from '@/core/geo/fix-throttle';
@@ -10,22 +10,42 @@ import type { TrackingService } from './tracking-service';
 
 export const LOCATION_TASK_NAME = 'dapsa-location';
 
-/** docs/alerts-and-visits.md gives the reason for each value. */
-const TRACKING_OPTIONS: Location.LocationTaskOptions = {
-  // Android's Balanced accuracy does not use GPS, the only source of a position without a network.
-  accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
-  // Android only.
+// docs/alerts-and-visits.md gives the reason for each option.
+const ANDROID_OPTIONS: Location.LocationTaskOptions = {
+  // Balanced accuracy does not use GPS, the only source of a position without a network.
+  accuracy: Location.Accuracy.High,
   timeInterval: 2 * MINUTE_MS,
   // With a distance filter, a stationary device would report nothing.
   distanceInterval: 0,
+};
+
+// `distanceInterval` is omitted, because iOS may suspend an app whose filter is not `kCLDistanceFilterNone`.
+const IOS_OPTIONS: Location.LocationTaskOptions = {
+  accuracy: Location.Accuracy.Balanced,
   deferredUpdatesInterval: MINUTE_MS,
-  // iOS does not resume paused updates until the app is opened.
+  // Paused updates do not resume until the app is opened.
   pausesUpdatesAutomatically: false,
 };
 
 type TaskData = Readonly<{ locations?: Location.LocationObject[] }> | null;
 
 export function createExpoTrackingService(): TrackingService {
+  const options = Platform.OS === 'android' ? ANDROID_OPTIONS : IOS_OPTIONS;
+  let hasAppliedOptions = false;
+
+  /**
+   * A task that Android restores in a new process loses `timeInterval` and reports a fix every 2 s
+   * (expo/expo#46788). Applying the options produces a fix, so doing it at every headless start would loop.
+   */
+  async function restoreTimeInterval(): Promise<void> {
+    const isStarted = await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
+    // In the foreground, `startTracking` follows.
+    if (!isStarted || hasAppliedOptions || AppState.currentState === 'active') return;
+    hasAppliedOptions = true;
+    // `foregroundService` is rejected in the background. A running service continues without it.
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, options);
+  }
+
   return {
     defineTask(task) {
       // iOS can report a fix a second, and defers them only while the app is in the background.
@@ -33,16 +53,22 @@ export function createExpoTrackingService(): TrackingService {
 
       TaskManager.defineTask<TaskData>(LOCATION_TASK_NAME, async ({ data }) => {
         // An error event, such as a lost signal, has no data.
-        const fixes = (data?.locations ?? []).map(convertToFix).filter(acceptFix);
+        const locations = data?.locations ?? [];
+        const fixes = locations.map(convertToFix).filter(acceptFix);
         if (fixes.length > 0) await task(fixes);
+
+        const isThrottled = fixes.length < locations.length;
+        if (Platform.OS === 'android' && isThrottled) await restoreTimeInterval();
       });
     },
 
-    startTracking: ({ title, body }) =>
-      Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
-        ...TRACKING_OPTIONS,
+    startTracking({ title, body }) {
+      hasAppliedOptions = true;
+      return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+        ...options,
         foregroundService: { notificationTitle: title, notificationBody: body },
-      }),
+      });
+    },
 
     async stopTracking() {
       if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
