@@ -8,6 +8,7 @@ import { COLOR_SCHEMES, LARGE_VIEWPORT, SMALL_VIEWPORT, waitForIdleDocument } fr
 import { FLOWS } from './flows/flows';
 import { runFlow } from './run-flow';
 import { expectTextToFit } from './text-defects';
+import { expectReachableControls } from './unreachable-controls';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 
@@ -28,6 +29,7 @@ async function captureState(page: Page, stateName: string, textSize: (typeof TEX
       });
     }
     await expectTextToFit(page, `${stateName} at ${viewport.width} wide`);
+    await expectReachableControls(page, `${stateName} at ${viewport.width} wide`);
   }
   await page.setViewportSize(SMALL_VIEWPORT);
   await waitForIdleDocument(page);

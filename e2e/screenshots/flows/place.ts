@@ -33,7 +33,7 @@ export const PLACE_FLOWS: Flow[] = [
   },
   {
     name: 'player',
-    async visitStates({ page, t, pressButtons, pressControl, openPlace, openTab, reportState }) {
+    async visitStates({ page, t, pressButtons, pressControl, openPlace, openTab, enterQuery, reportState }) {
       await page.evaluate(() => window.simulatedDevice.speech.store.setState({ voiceLanguages: [] }));
       await openPlace(SEOUL_PALACE_IDS.gyeongbokgung);
       await pressButtons(t('audio.guide.play'));
@@ -58,6 +58,15 @@ export const PLACE_FLOWS: Flow[] = [
       await pressButtons(t('audio.control.pause'), t('common.back'));
       await openTab('Explore');
       await reportState('above-tab-bar', page.getByTestId('explore-count'));
+
+      await openTab('Map');
+      await enterQuery('Seoul Lantern');
+      await page.getByTestId('catalog-map').getByTestId('place-row').first().click();
+      await reportState('below-map-card', t('map.viewDetails'));
+      await openTab('Festivals');
+      await pressButtons(t('festivals.mapView'));
+      await pressControl('checkbox', t('festivals.weekend'));
+      await reportState('below-festival-map', t('festivals.mapNotice'));
     },
   },
 ];
