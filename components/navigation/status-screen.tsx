@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ErrorState } from '@/components/primitives/status-views';
+
 import { useBottomInset } from './bottom-dock';
 
 /** Centres a loading, empty or error state above the dock, and scrolls when the state is taller. */
@@ -9,6 +11,14 @@ export function StatusScreen({ children }: Readonly<PropsWithChildren>): ReactNo
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() }]}>
       {children}
     </ScrollView>
+  );
+}
+
+export function ErrorScreen({ onRetry }: Readonly<{ onRetry: () => void }>): ReactNode {
+  return (
+    <StatusScreen>
+      <ErrorState onRetry={onRetry} />
+    </StatusScreen>
   );
 }
 

@@ -12,7 +12,7 @@ import { PlacePhoto } from './place-photo';
 import { PlaceFacts } from './place-row';
 
 const PHOTO_HEIGHT = 124;
-const CAROUSEL_CARD_WIDTHS = { regularText: 220, largeText: 288 };
+const CAROUSEL_CARD_WIDTHS = { regularText: 220, largeText: 276 };
 
 export function useCarouselCardWidth(): number {
   return CAROUSEL_CARD_WIDTHS[useIsLargeText() ? 'largeText' : 'regularText'];

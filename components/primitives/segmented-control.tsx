@@ -23,7 +23,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const flexWrap = useFontScale() > 1 ? 'wrap' : 'nowrap';
+  const fontScale = useFontScale();
+  const flexWrap = fontScale > 1 ? 'wrap' : 'nowrap';
   return (
     <View
       {...TAB_LIST_ROLE}
@@ -40,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
-              { borderColor: colors.surface },
+              { borderColor: colors.surface, paddingHorizontal: SPACING.xxs * fontScale },
               isSelected && { backgroundColor: colors.accent },
             ]}
           >
@@ -60,7 +61,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xxs,
     borderWidth: 2,
     borderRadius: RADIUS.pill,
   },

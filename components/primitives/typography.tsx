@@ -29,7 +29,8 @@ export function Typography({
 }: TypographyProps): ReactNode {
   const { colors } = useTheme();
   const interfaceLanguage = useLanguage();
-  const isLargeText = useIsLargeText() && textProps.allowFontScaling !== false;
+  const scalesFully = textProps.allowFontScaling !== false && textProps.maxFontSizeMultiplier === undefined;
+  const isLargeText = useIsLargeText() && scalesFully;
   const textLanguage = language ?? interfaceLanguage;
 
   return (

@@ -50,7 +50,7 @@ function PlayerBar({ track }: Readonly<{ track: AudioTrack }>): ReactNode {
         <TrackLink track={track} />
         {!isLargeText && buttons}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.progressRow]}>
         <PlaybackProgress />
         {isLargeText && buttons}
       </View>
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
   player: { paddingVertical: SPACING.xs, gap: SPACING.xxs },
   stacked: { paddingTop: SPACING.xxs, paddingRight: SPACING.xxs, gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
+  progressRow: { gap: SPACING.xxs },
   progress: { flex: 1, paddingLeft: SPACING.xxs, paddingRight: SPACING.sm },
 });

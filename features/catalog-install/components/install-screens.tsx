@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SetupScreen } from '@/components/navigation/setup-screen';
+import { SetupScreen, SetupTitle } from '@/components/navigation/setup-screen';
 import { BrandMark } from '@/components/primitives/brand-mark';
 import { ProgressBar } from '@/components/primitives/progress-bar';
 import { ErrorState } from '@/components/primitives/status-views';
@@ -17,9 +17,7 @@ export function InstallProgress({ progress }: Readonly<{ progress: SetupProgress
   return (
     <SetupScreen>
       <BrandMark />
-      <Typography role="heading" variant="title">
-        {t('onboarding.install.title')}
-      </Typography>
+      <SetupTitle>{t('onboarding.install.title')}</SetupTitle>
       <Typography color="secondaryText">
         {t(progress.wasInterrupted ? 'onboarding.install.interrupted' : 'onboarding.install.message')}
       </Typography>

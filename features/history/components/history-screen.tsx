@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
-import { StatusScreen } from '@/components/navigation/status-screen';
+import { ErrorScreen } from '@/components/navigation/status-screen';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { Button } from '@/components/primitives/button';
 import { IconButton } from '@/components/primitives/icon-button';
-import { EmptyState, ErrorState, LoadingState } from '@/components/primitives/status-views';
+import { EmptyState, LoadingState } from '@/components/primitives/status-views';
 import { listDayEvents } from '@/core/catalog/history-events';
 import { SPACING } from '@/core/theme/tokens';
 import { useIsLargeText } from '@/core/theme/use-font-scale';
@@ -31,12 +31,7 @@ function DayEvents({ day: { monthDay, selectDay } }: Readonly<{ day: HistoryDay 
     { keepsPreviousData: true },
   );
 
-  if (isError)
-    return (
-      <StatusScreen>
-        <ErrorState onRetry={() => void refetch()} />
-      </StatusScreen>
-    );
+  if (isError) return <ErrorScreen onRetry={() => void refetch()} />;
   if (!events) return <LoadingState />;
   return (
     // The key resets the scroll position when the events of another day arrive.

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
-import { StatusScreen } from '@/components/navigation/status-screen';
-import { ErrorState } from '@/components/primitives/status-views';
+import { ErrorScreen } from '@/components/navigation/status-screen';
 import type { PlaceFilter } from '@/core/catalog/place-filter';
 import type { Bounds } from '@/core/geo/coordinates';
 import type { Size } from '@/core/map/projection';
@@ -41,11 +40,7 @@ export function CatalogMap({ filter, initialArea }: CatalogMapProps): ReactNode 
 
   return (
     <View testID="catalog-map" onLayout={handleLayout} style={styles.map}>
-      {isError && (
-        <StatusScreen>
-          <ErrorState onRetry={() => void refetch()} />
-        </StatusScreen>
-      )}
+      {isError && <ErrorScreen onRetry={() => void refetch()} />}
       {size && bounds && <AreaMap filter={filter} bounds={bounds} size={size} />}
     </View>
   );

@@ -5,6 +5,7 @@ import { useBottomInset } from '@/components/navigation/bottom-dock';
 import type { Camera } from '@/core/map/camera';
 import type { Size } from '@/core/map/projection';
 import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
 import { MapCanvas } from './map-canvas';
 import { MapControls } from './map-controls';
@@ -35,6 +36,7 @@ export function MapFrame({
 }: MapFrameProps): ReactNode {
   const rendererChoice = useRendererChoice();
   const bottomInset = useBottomInset();
+  const hasTallCard = useIsLargeText() && map.selection !== null;
 
   return (
     <>
@@ -51,7 +53,7 @@ export function MapFrame({
       >
         {header}
         <View style={styles.footer}>
-          <MapControls map={map} rendererChoice={rendererChoice} />
+          {!hasTallCard && <MapControls map={map} rendererChoice={rendererChoice} />}
           {map.selection && <SelectionCard selection={map.selection} onClose={map.clearSelection} />}
         </View>
       </View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SetupScreen } from '@/components/navigation/setup-screen';
+import { SetupScreen, SetupTitle } from '@/components/navigation/setup-screen';
 import { PlacePhoto } from '@/components/places/place-photo';
 import { Button } from '@/components/primitives/button';
 import { IconButton } from '@/components/primitives/icon-button';
@@ -57,9 +57,7 @@ export function LocationStep({ onBack }: Readonly<{ onBack: () => void }>): Reac
           style={styles.back}
         />
       </View>
-      <Typography role="heading" variant="title">
-        {t('onboarding.location.title')}
-      </Typography>
+      <SetupTitle>{t('onboarding.location.title')}</SetupTitle>
       {EXPLANATIONS.map(({ icon, messageKey }) => (
         <View key={messageKey} style={styles.explanation}>
           <IconDisc icon={icon} />

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
 import { StackHeader } from '@/components/navigation/stack-screen';
-import { StatusScreen } from '@/components/navigation/status-screen';
+import { ErrorScreen } from '@/components/navigation/status-screen';
 import { Card } from '@/components/primitives/card';
-import { ErrorState, LoadingState } from '@/components/primitives/status-views';
+import { LoadingState } from '@/components/primitives/status-views';
 import { Typography } from '@/components/primitives/typography';
 import type { CollectionId, CollectionItem } from '@/core/catalog/collections';
 import type { StackParamList } from '@/core/navigation/routes';
@@ -30,12 +30,7 @@ function CollectionContent({ collectionId }: Readonly<{ collectionId: Collection
   const bottomInset = useBottomInset();
   const { progress, isError, reload } = useCollectionProgress(collectionId);
 
-  if (isError)
-    return (
-      <StatusScreen>
-        <ErrorState onRetry={reload} />
-      </StatusScreen>
-    );
+  if (isError) return <ErrorScreen onRetry={reload} />;
   if (!progress) return <LoadingState />;
 
   return (

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StatusScreen } from '@/components/navigation/status-screen';
+import { ErrorScreen } from '@/components/navigation/status-screen';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { SegmentedControl } from '@/components/primitives/segmented-control';
-import { ErrorState, LoadingState } from '@/components/primitives/status-views';
+import { LoadingState } from '@/components/primitives/status-views';
 import { SPACING } from '@/core/theme/tokens';
 import { useFavoriteEntries, useVisitEntries } from '@/features/saved/hooks/use-saved-entries';
 
@@ -28,12 +28,7 @@ function SegmentContent({ segment }: Readonly<{ segment: Segment }>): ReactNode 
     void visitsQuery.refetch();
   }
 
-  if (favoritesQuery.isError || visitsQuery.isError)
-    return (
-      <StatusScreen>
-        <ErrorState onRetry={reloadEntries} />
-      </StatusScreen>
-    );
+  if (favoritesQuery.isError || visitsQuery.isError) return <ErrorScreen onRetry={reloadEntries} />;
   if (favoritesQuery.isPending || visitsQuery.isPending) return <LoadingState />;
   if (segment === 'collections') return <CollectionList />;
 
