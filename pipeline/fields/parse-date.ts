@@ -1,7 +1,14 @@
 import { getKoreaDayStart, parseIsoDate, type IsoDate } from '@/core/calendar/korea-date';
+import type { CellFormat } from '@/pipeline/input/read-csv-table';
 
 const SEPARATED_DATE_PATTERN = /^(\d{4})\s*[-./년]\s*(\d{1,2})\s*[-./월]\s*(\d{1,2})(?!\d)/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})(?:\d{6})?$/;
+
+/** Text such as 미정 (undecided) passes and is read as no date. */
+export const DATE_FORMAT: CellFormat = {
+  pattern: /^(?:\d{4}\D|\d{8}|\D+$)/,
+  description: 'a year-first date such as 2027-01-09',
+};
 
 export type DateRange = Readonly<{ startDate: IsoDate; endDate: IsoDate }>;
 

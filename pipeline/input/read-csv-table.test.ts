@@ -29,6 +29,12 @@ it.each([
   expect(readTable(content)).toEqual(EXPECTED_ROWS);
 });
 
+it('ignores the case of the header', () => {
+  expect(readCsvTable(writeTemporaryFile('table.csv', 'Name,TYPE\n솔밭시장,시장'), ['name', 'type'])).toEqual(
+    [{ name: '솔밭시장', type: '시장' }],
+  );
+});
+
 it('names the file, the header line and a missing column', () => {
   expect(() => readTable('제목\n축제명,비고\n솔밭 축제,무료')).toThrow(/table\.csv:2: missing column 내용$/);
 });

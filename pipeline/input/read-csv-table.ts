@@ -37,12 +37,16 @@ function parseLines(filePath: string): CsvLine[] {
   return lines;
 }
 
+function findColumnIndex(headerCells: readonly string[], column: string): number {
+  return headerCells.findIndex((cell) => cell.toLowerCase() === column.toLowerCase());
+}
+
 function findHeader(lines: readonly CsvLine[], columns: readonly string[], filePath: string): CsvLine {
   const header = maxBy(
     lines.slice(0, MAX_TITLE_ROW_COUNT + 1),
-    ({ cells }) => columns.filter((column) => cells.includes(column)).length,
+    ({ cells }) => columns.filter((column) => findColumnIndex(cells, column) >= 0).length,
   ) ?? { cells: [], lineNumber: 1 };
-  const missingColumns = columns.filter((column) => !header.cells.includes(column));
+  const missingColumns = columns.filter((column) => findColumnIndex(header.cells, column) < 0);
   if (missingColumns.length > 0) {
     throw new InputError(`${filePath}:${header.lineNumber}`, `missing column ${missingColumns.join(', ')}`);
   }
@@ -57,14 +61,18 @@ export function readCsvTable<const Columns extends readonly string[]>(
 ): CsvRow<Columns>[] {
   const lines = parseLines(filePath);
   const header = findHeader(lines, columns, filePath);
+  const indexedColumns = columns.map((column: Columns[number]) => ({
+    column,
+    index: findColumnIndex(header.cells, column),
+  }));
 
   return lines.slice(lines.indexOf(header) + 1).map(({ cells, lineNumber }) => {
     if (cells.length !== header.cells.length) {
       const cause = `expected ${header.cells.length} cells, found ${cells.length}`;
       throw new InputError(`${filePath}:${lineNumber}`, cause);
     }
-    const entries = columns.map((column: Columns[number]) => {
-      const cell = cells[header.cells.indexOf(column)];
+    const entries = indexedColumns.map(({ column, index }) => {
+      const cell = cells[index];
       const format = formats[column];
       if (cell && format && !format.pattern.test(cell)) {
         throw new InputError(

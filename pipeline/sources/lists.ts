@@ -16,6 +16,10 @@ export type VisitorRank = Readonly<{
 }>;
 
 const INTEGER_FORMAT: CellFormat = { pattern: /^\d+$/, description: 'digits only' };
+const RANK_FORMAT: CellFormat = { pattern: /^\d+(?:\.0+)?$/, description: 'a whole number' };
+
+/** The edition that sorts last is the current one, so any other text would replace it. */
+const EDITION_FORMAT: CellFormat = { pattern: /^\d{4}(?!\d)/, description: 'years such as 2025-2026' };
 
 const MAX_MARKET_RANK = 20;
 const MAX_TEMPLE_RANK = 10;
@@ -30,11 +34,13 @@ export function readWorldHeritageIds(filePath: string): [string, number][] {
 }
 
 export function readTop100Entries(filePath: string): Top100Entry[] {
-  return readCsvTable(filePath, ['edition', 'region', 'name']);
+  return readCsvTable(filePath, ['edition', 'region', 'name'], { edition: EDITION_FORMAT });
 }
 
 export function readVisitorRanks(filePath: string): VisitorRank[] {
-  return readCsvTable(filePath, ['name', 'type', 'rank_in_district', 'latitude', 'longitude'])
+  return readCsvTable(filePath, ['name', 'type', 'rank_in_district', 'latitude', 'longitude'], {
+    rank_in_district: RANK_FORMAT,
+  })
     .map((row) => ({
       name: parseTitle(row.name).name,
       kind: row.type,

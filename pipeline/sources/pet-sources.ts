@@ -3,7 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { PetPolicy, PlaceType } from '@/core/catalog/place-attributes';
 import { cleanLine, cleanText } from '@/pipeline/fields/clean-text';
 import { parseCoordinates } from '@/pipeline/fields/parse-coordinates';
-import { parseTimestamp } from '@/pipeline/fields/parse-date';
+import { DATE_FORMAT, parseTimestamp } from '@/pipeline/fields/parse-date';
 import { parseTitle } from '@/pipeline/fields/parse-title';
 import { parseWebsite } from '@/pipeline/fields/parse-url';
 import { readCsvTable, type CsvRow } from '@/pipeline/input/read-csv-table';
@@ -88,7 +88,7 @@ function getFacilityPetRules(row: CsvRow<typeof FACILITY_COLUMNS>): PetRules | u
 }
 
 export function readPetFacilities(filePath: string): SourceRecord[] {
-  return readCsvTable(filePath, FACILITY_COLUMNS).map((row) => ({
+  return readCsvTable(filePath, FACILITY_COLUMNS, { 최종작성일: DATE_FORMAT }).map((row) => ({
     ...parseTitle(row.시설명),
     source: 'pet',
     address: cleanLine(row.도로명주소 || row.지번주소),

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { cleanDescription, cleanLine, cleanText } from '@/pipeline/fields/clean-text';
 import { parseCoordinates } from '@/pipeline/fields/parse-coordinates';
-import { parseTimestamp } from '@/pipeline/fields/parse-date';
+import { DATE_FORMAT, parseTimestamp } from '@/pipeline/fields/parse-date';
 import { parseTitle } from '@/pipeline/fields/parse-title';
 import { parseWebsite } from '@/pipeline/fields/parse-url';
 import { readCsvTable, type CsvRow } from '@/pipeline/input/read-csv-table';
@@ -69,7 +69,7 @@ function formatFee(row: MuseumRow): string | undefined {
 }
 
 export function readPortalMuseums(filePath: string): SourceRecord[] {
-  return readCsvTable(filePath, COLUMNS).map((row) => ({
+  return readCsvTable(filePath, COLUMNS, { 데이터기준일자: DATE_FORMAT }).map((row) => ({
     ...parseTitle(row.시설명),
     source: 'museum',
     address: cleanLine(row.소재지도로명주소 || row.소재지지번주소),
