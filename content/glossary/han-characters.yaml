@@ -1,3 +1,18 @@
+# Words that the heritage register leaves in Hangul inside a Hanja name.
+hanjaByWord:
+  및: 及
+  과: 及
+  와: 及
+  의: 之
+  서울: 首爾
+  마을: 村
+  터: 址
+  옛: 舊
+  앞: 前
+  안: 內
+  밖: 外
+  고인돌: 支石墓
+
 # Korean forms of characters, which OpenCC does not know, and their standard Traditional forms.
 hanjaVariants:
   靑: 青
@@ -229,4 +244,5 @@ traditionalCorrections:
 # Applied after Hanja is converted to Japanese forms, which names do not always use.
 japaneseCorrections:
   竜: 龍
+  首爾: ソウル
   ·: ・

@@ -39,6 +39,7 @@ artifact:
   복장물: Enshrined Relics
   복장유물: Enshrined Relics
   불감: Portable Shrine
+  불단: Buddhist Altar
   불화: Buddhist Painting
   불회도: Buddha Assembly Painting
   사리장엄구: Reliquaries
@@ -48,6 +49,7 @@ artifact:
   서첩: Album
   설법도: Preaching Painting
   수능엄경: Surangama Sutra
+  수미단: Buddhist Altar
   시왕도: Ten Kings Painting
   신중도: Guardian Deities Painting
   신중탱: Guardian Deities Painting
@@ -282,7 +284,9 @@ historic-site:
   건물지: Building Site
   격전지: Battlefield
   관아: Government Office
+  관아문: Government Office Gate
   관아지: Government Office Site
+  관천대: Observatory
   교사: School Building
   군사시설: Military Facility
   궁지: ~ Palace Site
@@ -326,6 +330,7 @@ historic-site:
   유적지: Historic Site
   유허: Historic Site
   유허지: Historic Site
+  윤장대: Revolving Sutra Case
   일주문: Iljumun Gate
   전승지: Battlefield
   전적지: Battlefield
@@ -399,6 +404,7 @@ monument:
   금표: Stone Marker
   기념비: Monument
   기념탑: Monument
+  기실비: Commemorative Stele
   기적비: Monument
   남근석: Phallic Stone
   노래비: Song Monument
@@ -458,6 +464,8 @@ monument:
   정려비: Commemorative Stele
   정문: Commemorative Gate
   정효각: Filial Piety Monument
+  중수비: Reconstruction Stele
+  중창비: Reconstruction Stele
   지려: Commemorative Pavilion
   참전비: War Memorial
   척경비: Boundary Stele
@@ -468,6 +476,7 @@ monument:
   충신문: Loyal Subject Gate
   충혼비: Memorial
   충혼탑: Memorial
+  충효각: Commemorative Pavilion
   충효문: Commemorative Gate
   탑비: Stele
   태실비: Placenta Chamber Stele
@@ -509,11 +518,13 @@ museum:
   전시실: Exhibition Hall
   전시장: Exhibition Hall
   천문대: Astronomical Observatory
+  통일관: Unification Hall
   홍보관: Information Hall
 pagoda:
   국사탑: Monk's Stupa
   대사탑: Monk's Stupa
   돌탑: Stone Cairn
+  동부도: East Stupa
   모전석탑: Stone Brick Pagoda
   부도: Stupa
   부도군: Stupas
@@ -551,6 +562,7 @@ river:
   나루터: Ferry Landing
 shrine:
   관왕묘: Gwanwangmyo Shrine
+  국사당: Guksadang Shrine
   단군성전: Dangun Shrine
   단군전: Dangun Shrine
   당산: Guardian Shrine
@@ -608,6 +620,7 @@ sight:
   화석: Fossil
   화석산지: Fossil Site
 statue:
+  관음보살상: Avalokitesvara Statue
   돌장승: Stone Guardian Post
   돌하르방: Dol Hareubang
   동상: Statue
@@ -624,7 +637,10 @@ statue:
   불상군: Buddha Statues
   불입상: Standing Buddha
   불좌상: Seated Buddha
+  사면석불: Four-sided Stone Buddha
   사천왕상: Four Guardian Kings
+  삼세불상: Buddhas of Three Ages
+  삼세불좌상: Seated Buddhas of Three Ages
   삼존불: Buddha Triad
   삼존불상: Buddha Triad
   삼존상: Triad
@@ -644,6 +660,7 @@ statue:
   입상: Standing Statue
   장승: Guardian Post
   좌상: Seated Statue
+  지장삼존상: Ksitigarbha Triad
 street:
   가로수길: Tree-lined Road
   거리: Street
@@ -676,6 +693,7 @@ temple:
   극락보전: Geungnakbojeon Hall
   극락전: Geungnakjeon Hall
   나한전: Nahanjeon Hall
+  내원궁: Naewongung Hall
   대광전: Daegwangjeon Hall
   대웅보전: Daeungbojeon Hall
   대웅전: Daeungjeon Hall
@@ -684,15 +702,20 @@ temple:
   문수전: Munsujeon Hall
   미륵전: Mireukjeon Hall
   보광전: Bogwangjeon Hall
+  비로전: Birojeon Hall
   사찰: Temple
   삼성각: Samseonggak Hall
   선원: Seon Center
+  설선당: Seolseondang Hall
+  심검당: Simgeomdang Hall
   약사전: Yaksajeon Hall
   영산전: Yeongsanjeon Hall
   원통전: Wontongjeon Hall
+  응진당: Eungjindang Hall
   응진전: Eungjinjeon Hall
   적광전: Jeokgwangjeon Hall
   조사당: Josadang Hall
+  천불전: Cheonbuljeon Hall
   칠성각: Chilseonggak Hall
   팔상전: Palsangjeon Hall
   포교당: Mission Temple

@@ -21,9 +21,7 @@ function normalizeBrackets(title: string): string {
     .replace(/[］】]/g, ']');
 }
 
-/** Separates a name from its bracketed parts, which may be nested, full-width or left open. */
-export function parseTitle(title: string): ParsedTitle {
-  const normalizedTitle = normalizeBrackets(title).replace(APPENDED_HANJA_PATTERN, '($1)');
+function splitBrackets(normalizedTitle: string): ParsedTitle {
   const bracketContents: string[] = [];
   let remainder = normalizedTitle;
   let match: RegExpExecArray | null;
@@ -38,6 +36,15 @@ export function parseTitle(title: string): ParsedTitle {
     qualifiers: bracketContents.filter((content) => content.length > 1 && !HANJA_PATTERN.test(content)),
     hanja: bracketContents.find((content) => HANJA_PATTERN.test(content)),
   };
+}
+
+/** Separates a name from its Hanja and its bracketed parts, which may be nested, full-width or left open. */
+export function parseTitle(title: string): ParsedTitle {
+  return splitBrackets(normalizeBrackets(title).replace(APPENDED_HANJA_PATTERN, '($1)'));
+}
+
+export function removeBrackets(title: string): string {
+  return splitBrackets(normalizeBrackets(title)).name;
 }
 
 /** Splits a title such as `Oeosa Temple (오어사(포항))` where its Korean part begins. */

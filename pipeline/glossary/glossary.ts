@@ -51,7 +51,7 @@ export type Glossary = Readonly<{
   suffixSenses: readonly SuffixSense[];
   surnames: Replacements;
   hanCharacters: Readonly<
-    Record<'hanjaVariants' | 'traditionalCorrections' | 'japaneseCorrections', Replacements>
+    Record<'hanjaByWord' | 'hanjaVariants' | 'traditionalCorrections' | 'japaneseCorrections', Replacements>
   >;
   taiwanVocabulary: Replacements;
   /** Place ids, by the id of a duplicate row, the id of a nested item, and the name of a Top 100 entry. */

@@ -44,6 +44,7 @@ const properNamesSchema = z.strictObject({
 });
 
 const hanCharactersSchema = z.strictObject({
+  hanjaByWord: replacementsSchema,
   hanjaVariants: replacementsSchema,
   traditionalCorrections: replacementsSchema,
   japaneseCorrections: replacementsSchema,

@@ -2,9 +2,9 @@ import type { Designation, PlaceType } from '@/core/catalog/place-attributes';
 import { cleanDescription, cleanLine } from '@/pipeline/fields/clean-text';
 import { cleanTranslation } from '@/pipeline/fields/clean-translation';
 import { parseCoordinates } from '@/pipeline/fields/parse-coordinates';
-import { parseTimestamp } from '@/pipeline/fields/parse-date';
+import { DATE_FORMAT, parseTimestamp } from '@/pipeline/fields/parse-date';
 import { parseEra } from '@/pipeline/fields/parse-era';
-import { parseTitle } from '@/pipeline/fields/parse-title';
+import { parseTitle, removeBrackets } from '@/pipeline/fields/parse-title';
 import { parseImageUrl } from '@/pipeline/fields/parse-url';
 import { readCsvTable } from '@/pipeline/input/read-csv-table';
 import { readJsonLines } from '@/pipeline/input/read-json';
@@ -42,7 +42,7 @@ export function readKhsHeritage(
       ...title,
       source: 'khs',
       id: `khs-${row.ccbaCpno.trim()}`,
-      hanja: row.ccbaMnm2 ? parseTitle(row.ccbaMnm2.replaceAll('및', '及')).name : title.hanja,
+      hanja: row.ccbaMnm2 ? removeBrackets(row.ccbaMnm2) : title.hanja,
       address: cleanLine(row.ccbaLcad || `${row.ccbaCtcdNm ?? ''} ${row.ccsiName ?? ''}`),
       coordinates: parseCoordinates(row.latitude, row.longitude),
       description: cleanDescription(row.content, title.name),
@@ -86,7 +86,7 @@ function getLocalTypeHint(kind: string): PlaceType | undefined {
 }
 
 export function readLocalHeritage(filePath: string): SourceRecord[] {
-  return readCsvTable(filePath, LOCAL_COLUMNS).map((row) => {
+  return readCsvTable(filePath, LOCAL_COLUMNS, { 데이터기준일자: DATE_FORMAT }).map((row) => {
     const title = parseTitle(row.향토문화유적명);
     return {
       ...title,

@@ -102,7 +102,7 @@ it('reads a heritage item with its designation, era and World Heritage property'
       ccbaCpno: '77',
       ccbaKdcd: '11',
       ccbaMnm1: '송운탑',
-      ccbaMnm2: '松雲塔',
+      ccbaMnm2: '서울 松雲塔(1962)',
       ccceName: '고려시대',
     }),
     'lists/world-heritage.csv': 'unesco_id,ccbaCpno\n976,77',
@@ -110,7 +110,7 @@ it('reads a heritage item with its designation, era and World Heritage property'
 
   expect(record).toMatchObject({
     id: 'khs-77',
-    hanja: '松雲塔',
+    hanja: '서울 松雲塔',
     designation: 'national-treasure',
     era: 'goryeo',
     worldHeritageId: 976,
@@ -170,6 +170,14 @@ describe('portal festivals', () => {
       'festivals.csv:2: 축제시작일자 is "1/9/2027", expected a year-first date',
     );
   });
+
+  it('stops at a revision date that a spreadsheet turned into a serial number', () => {
+    const table = Papa.unparse([{ ...row, 데이터기준일자: '46023' }]);
+
+    expect(() => readFirstRecord({ 'data-portal/festivals.csv': table })).toThrow(
+      'festivals.csv:2: 데이터기준일자 is "46023", expected a year-first date',
+    );
+  });
 });
 
 it('takes much-visited retail markets from the visitor ranking', () => {
@@ -179,4 +187,20 @@ it('takes much-visited retail markets from the visitor ranking', () => {
   expect(readSources(writeFiles({ 'lists/visitor-ranks.csv': table })).records).toMatchObject([
     { name: '솔밭시장' },
   ]);
+});
+
+it('stops at a total row that would become the current Top 100 edition', () => {
+  const table = 'edition,region,name\n2025-2026,경북,송운사\n합계,,1';
+
+  expect(() => readSources(writeFiles({ 'lists/tourism-top-100.csv': table }))).toThrow(
+    'tourism-top-100.csv:3: edition is "합계", expected years such as 2025-2026',
+  );
+});
+
+it('stops at a rank that is not a number', () => {
+  const table = 'name,type,rank_in_district,latitude,longitude\n솔밭시장,시장,3위,35.8,129.2';
+
+  expect(() => readSources(writeFiles({ 'lists/visitor-ranks.csv': table }))).toThrow(
+    'visitor-ranks.csv:2: rank_in_district is "3위", expected a whole number',
+  );
 });

@@ -10,12 +10,21 @@ describe('latinName', () => {
     ['세계술박물관', 'World Liquor Museum'],
     ['송운폭포와 어린이테마파크', "Songun Falls and Children's Theme Park"],
     ['송운 고인돌 제3호', 'Songun Dolmen No. 3'],
+    ['건륭17년명 청동북', 'Qianlong Year 17 Bronze Gong'],
+    ['묘법연화경 권제1', 'Lotus Sutra Volume 1'],
+    ['김송운 필 산수도', 'Kim Song-un Landscape Painting'],
   ])('reads %s as %s', (name, expected) => {
     expect(createRecord(name, { address: '경북 경주시 외동읍 송림리 1' }).latinName).toBe(expected);
   });
 
   it('does not split a temple name at a term that it contains by chance', () => {
     expect(createRecord('송정사', { typeHint: 'temple' }).latinName).toBe('Songjeongsa Temple');
+  });
+
+  it('separates a temple from its hall where the Hanja ends the temple name', () => {
+    expect(createRecord('송운사죽림전', { ...KHS, hanja: '松雲寺竹林殿' }).latinName).toBe(
+      'Songunsa Jungnimjeon Hall',
+    );
   });
 });
 

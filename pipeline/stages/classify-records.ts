@@ -72,9 +72,16 @@ function selectPlaceType(
   return typeByName ?? record.typeHint ?? typeByEarlierWord ?? 'sight';
 }
 
+/** The register often runs a temple and its hall together, as in 대흥사용화당; the Hanja shows where to split. */
+function separateTempleName({ name, hanja = '' }: LocatedRecord): string {
+  if (name.includes(' ')) return name;
+  const endIndex = hanja.replaceAll(' ', '').search(/寺(?![址터洞里])../) + 1;
+  return name[endIndex - 1] === '사' ? `${name.slice(0, endIndex)} ${name.slice(endIndex)}` : name;
+}
+
 /** Reads the name of a record to find its place type, its Latin name and the key that merging compares. */
 export function classifyRecord(record: LocatedRecord, glossary: Glossary): ClassifiedRecord {
-  const segments = segmentName(record.name, createTermLookup(record, glossary));
+  const segments = segmentName(separateTempleName(record), createTermLookup(record, glossary));
   const placeType = selectPlaceType(record, segments, glossary);
   const isSite = placeType !== 'artifact' && placeType !== 'festival';
   const genericName = isSite ? readLastWord(segments, record, glossary)?.genericName : undefined;

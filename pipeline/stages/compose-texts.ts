@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import { LANGUAGES, type Language } from '@/core/i18n/languages';
 import type { Glossary } from '@/pipeline/glossary/glossary';
+import { findHanjaName } from '@/pipeline/languages/find-hanja-name';
 import type { HanConverter } from '@/pipeline/languages/han-converter';
 import { romanizeAddress } from '@/pipeline/languages/romanize';
 import { normalizeName } from '@/pipeline/matching/name-key';
@@ -45,21 +46,13 @@ function completeChinese(texts: PlaceTexts, converter: HanConverter): PlaceTexts
   };
 }
 
-/** One Hanja stands for one syllable; a field of another length, or with Hangul, is not the whole current name. */
-function hasCompleteHanja({ hanja = '', name, nameKey }: ClassifiedRecord): boolean {
-  const characters = normalizeName(hanja);
-  return (
-    /^\p{Script=Han}+$/u.test(characters) &&
-    [normalizeName(name).length, nameKey.length].includes(characters.length)
-  );
-}
-
 function deriveHanjaNames(
   place: MergedPlace,
   officialTexts: PlaceTexts,
-  converter: HanConverter,
+  { glossary, converter }: LanguageTools,
 ): PlaceTexts {
-  const hanja = place.records.find(hasCompleteHanja)?.hanja;
+  const { hanjaByWord } = glossary.hanCharacters;
+  const [hanja] = compact(place.records.map((record) => findHanjaName(record, hanjaByWord)));
   if (!hanja) return {};
   const names = converter.convertHanja(hanja);
   const hasChineseName = officialTexts['zh-Hans']?.name ?? officialTexts['zh-Hant']?.name;
@@ -81,7 +74,7 @@ export function composeTexts(place: MergedPlace, { glossary, converter }: Langua
   const sourceTexts = place.records.filter(({ editorial }) => !editorial).map(listRecordTexts);
   const officialTexts = combineTexts([place.tourTranslations, ...sourceTexts]);
   const publisherTexts = completeChinese(
-    combineTexts([officialTexts, deriveHanjaNames(place, officialTexts, converter)]),
+    combineTexts([officialTexts, deriveHanjaNames(place, officialTexts, { glossary, converter })]),
     converter,
   );
   const texts = combineTexts([

@@ -52,6 +52,26 @@ it('derives Japanese and Chinese names from Hanja', () => {
   });
 });
 
+it.each([
+  ['송운집 권23', '松雲集 卷二十三', '松雲集巻二十三'],
+  ['서울 송운당', '서울 松雲堂', 'ソウル松雲堂'],
+  ['송운리 고인돌', '松雲里 고인돌', '松雲里支石墓'],
+])('derives the Japanese name of %s from %s', (name, hanja, expected) => {
+  expect(convertRecords(createRecord(name, { hanja })).texts.ja?.name).toBe(expected);
+});
+
+it.each([
+  ['treasure', '白磁壺'],
+  ['provincial-heritage', undefined],
+] as const)(
+  'derives from the shorter Hanja of an object designated %s the name %s',
+  (designation, expected) => {
+    const record = createRecord('백자 항아리', { ...KHS, designation, hanja: '白磁 壺' });
+
+    expect(convertRecords(record).texts.ja?.name).toBe(expected);
+  },
+);
+
 it.each(['松雲서원', '松雲'])('derives no name from the partial Hanja %s', (hanja) => {
   expect(Object.keys(convertRecords(createRecord('송운서원', { hanja })).texts)).toEqual(['ko', 'en']);
 });
