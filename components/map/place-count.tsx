@@ -6,6 +6,8 @@ import { MARKER_SHADOW } from '@/core/theme/map-colors';
 import { RADIUS, TEXT_STYLES } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
+export const COUNT_TEXT_STYLE = { ...getTextStyle('label', 'en'), fontSize: TEXT_STYLES.micro.fontSize };
+
 /** `children` are drawn behind the number. */
 type PlaceCountProps = Readonly<{ count: number; style: StyleProp<ViewStyle>; children?: ReactNode }>;
 
@@ -15,7 +17,7 @@ export function PlaceCount({ count, style, children }: PlaceCountProps): ReactNo
   return (
     <View style={[styles.surface, { backgroundColor: colors.surface }, style]}>
       {children}
-      <Text allowFontScaling={false} style={[styles.count, { color: colors.text }]}>
+      <Text allowFontScaling={false} style={[COUNT_TEXT_STYLE, { color: colors.text }]}>
         {count}
       </Text>
     </View>
@@ -29,5 +31,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     boxShadow: MARKER_SHADOW,
   },
-  count: { ...getTextStyle('label', 'en'), fontSize: TEXT_STYLES.micro.fontSize },
 });

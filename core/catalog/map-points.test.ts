@@ -3,7 +3,8 @@ import { range, sumBy } from 'es-toolkit';
 import { isInBounds, KOREA_BOUNDS } from '@/core/geo/coordinates';
 import { REGION_CENTERS } from '@/core/geo/regions';
 import { getViewport } from '@/core/map/camera';
-import { getCellGrid, getGridBounds, MAX_MARKER_COUNT } from '@/core/map/cell-grid';
+import { getCellGrid, getCellZoom, getGridBounds, MAX_MARKER_COUNT } from '@/core/map/cell-grid';
+import { listVisiblePoints } from '@/core/map/map-point';
 import { createFestival, createPlace, openTestCatalog } from '@/dev/testing/catalog-fixture';
 import { scatterCoordinates } from '@/dev/testing/map-point-fixture';
 
@@ -52,7 +53,9 @@ describe('on a dense catalog', () => {
   });
 
   it('enlarges the cells of a large view rather than lose a count', async () => {
-    const points = await listMapPoints(database, { bounds: KOREA_BOUNDS, zoom: 14 }, {}, 'en');
+    const zoom = getCellZoom({ bounds: KOREA_BOUNDS, zoom: 14 });
+
+    const points = await listMapPoints(database, { bounds: KOREA_BOUNDS, zoom }, {}, 'en');
 
     expect(points.length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
     expect(countPlaces(points)).toBe(places.length);
@@ -64,7 +67,7 @@ describe('on a dense catalog', () => {
       (place) => place.importance === 3 && isInBounds(place, viewport.bounds),
     );
 
-    const points = await listMapPoints(database, viewport, {}, 'en');
+    const points = listVisiblePoints(await listMapPoints(database, viewport, {}, 'en'), viewport.bounds);
 
     expect(points).toHaveLength(400);
     expect(points.filter(({ topPlace }) => topPlace.importance === 3)).toHaveLength(mustSeePlaces.length);

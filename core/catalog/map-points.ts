@@ -4,7 +4,7 @@ import type { SqlDatabase } from '@/core/database/sql-database';
 import type { Bounds } from '@/core/geo/coordinates';
 import type { Language } from '@/core/i18n/languages';
 import { UNCLUSTERED_ZOOM, type MapViewport } from '@/core/map/camera';
-import { getCellGrid, MAX_MARKER_COUNT } from '@/core/map/cell-grid';
+import { getCellGrid } from '@/core/map/cell-grid';
 import { createPlacePoint, type MapPlace, type MapPoint } from '@/core/map/map-point';
 
 import { buildBoundsCondition } from './bounds-condition';
@@ -12,6 +12,9 @@ import { buildCellSourceQuery } from './map-cells';
 import type { Category } from './place-attributes';
 import { buildFilterCondition, type PlaceFilter } from './place-filter';
 import { buildNameExpression } from './place-summary';
+
+/** Bounds the heap. The densest preload area of the full catalog holds fewer than half as many places. */
+const MAX_PLACE_COUNT = 2000;
 
 type CellRow = MapPlace & Bounds & Record<Category | 'placeCount' | 'centroidLat' | 'centroidLng', number>;
 
@@ -24,7 +27,7 @@ function buildPlaceQuery({ bounds }: MapViewport, filter: PlaceFilter, language:
   return sql`
     SELECT ${buildPlaceColumns(language)} FROM places
     WHERE parent_id IS NULL AND ${buildBoundsCondition(bounds)} AND ${buildFilterCondition(filter)}
-    ORDER BY +place_number LIMIT ${MAX_MARKER_COUNT}`;
+    ORDER BY +place_number LIMIT ${MAX_PLACE_COUNT}`;
 }
 
 function buildCellQuery(viewport: MapViewport, filter: PlaceFilter, language: Language): Sql {
@@ -66,8 +69,8 @@ function createCellPoint(row: CellRow): MapPoint {
 }
 
 /**
- * Lists at most 400 points, best known first. Below zoom 15 each is a grid cell that touches `viewport`; a cell
- * counts all of its places, so a pan never changes a count. From zoom 15 each is one place.
+ * Lists points, best known first. Below zoom 15 each is a grid cell that touches `viewport`; a cell counts all of
+ * its places, so a pan never changes a count. From zoom 15 each is one place.
  */
 export async function listMapPoints(
   database: SqlDatabase,

@@ -18,18 +18,24 @@ export function getCellSizeDegrees(zoom: number): Readonly<{ width: number; heig
   return { width, height: width * LATITUDE_RATIO };
 }
 
-/** The cells that cover `viewport`. A large view gets larger cells, so that each can have a marker. */
+/** The cells that cover `viewport`. */
 export function getCellGrid({ bounds, zoom: fractionalZoom }: MapViewport): CellGrid {
   const zoom = Math.floor(fractionalZoom);
   const { width, height } = getCellSizeDegrees(zoom);
-  const minX = Math.floor(bounds.west / width);
-  const maxX = Math.floor(bounds.east / width);
-  const minY = Math.floor(bounds.south / height);
-  const maxY = Math.floor(bounds.north / height);
+  return {
+    zoom,
+    minX: Math.floor(bounds.west / width),
+    maxX: Math.floor(bounds.east / width),
+    minY: Math.floor(bounds.south / height),
+    maxY: Math.floor(bounds.north / height),
+  };
+}
+
+/** The zoom level of the cells to show in `viewport`. A large view gets larger cells, so that each can have a marker. */
+export function getCellZoom(viewport: MapViewport): number {
+  const { zoom, minX, maxX, minY, maxY } = getCellGrid(viewport);
   const cellCount = (maxX - minX + 1) * (maxY - minY + 1);
-  return cellCount > MAX_MARKER_COUNT
-    ? getCellGrid({ bounds, zoom: zoom - 1 })
-    : { zoom, minX, maxX, minY, maxY };
+  return cellCount > MAX_MARKER_COUNT ? getCellZoom({ ...viewport, zoom: zoom - 1 }) : zoom;
 }
 
 export function getGridBounds({ zoom, minX, maxX, minY, maxY }: CellGrid): Bounds {

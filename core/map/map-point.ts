@@ -1,6 +1,7 @@
 import type { Category, Importance } from '@/core/catalog/place-attributes';
-import type { Bounds, Coordinates } from '@/core/geo/coordinates';
+import { isInBounds, type Bounds, type Coordinates } from '@/core/geo/coordinates';
 
+import { MAX_MARKER_COUNT } from './cell-grid';
 import { getDistancePx, projectCoordinates } from './projection';
 
 export type MapPlace = Coordinates &
@@ -44,6 +45,11 @@ export function isLandmarkCluster(point: MapPoint, zoom: number): boolean {
 
 export function isRingCluster(point: MapPoint, zoom: number): boolean {
   return isCluster(point) && !isLandmarkCluster(point, zoom);
+}
+
+/** The points to mount as markers. `points` are best known first, so the least known wait for the next zoom level. */
+export function listVisiblePoints(points: readonly MapPoint[], bounds: Bounds): MapPoint[] {
+  return points.filter((point) => isInBounds(point, bounds)).slice(0, MAX_MARKER_COUNT);
 }
 
 /** The selected place has a pin of its own, which replaces the ordinary one. */

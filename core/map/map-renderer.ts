@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
 
-import type { Camera } from './camera';
+import type { Camera, MapViewport } from './camera';
 import type { MapPlace, MapPoint } from './map-point';
 import type { Size } from './projection';
 
@@ -10,14 +11,14 @@ export type MapHandle = Readonly<{ moveCamera: (camera: Camera) => void }>;
 export type MapRendererProps = Readonly<{
   ref: Ref<MapHandle>;
   /** The camera last reported. A renderer starts there, and afterwards moves only through `ref` and gestures. */
-  camera: Camera;
+  cameraStore: StoreApi<Camera>;
   size: Size;
   /** The height that the tab bar and the mini player cover. Map credits stay above it. */
   bottomInset: number;
-  /** Grid cells below zoom 15 and single places from there, best known first. */
+  /** Grid cells below zoom 15 and single places from there, best known first. Most lie outside the view. */
   points: readonly MapPoint[];
-  /** The zoom that `points` were read for. It trails the camera while a query runs. */
-  pointsZoom: number;
+  /** The area and zoom level that `points` were read for. It trails the camera while a query runs. */
+  pointsViewport: MapViewport;
   selectedPlace: MapPlace | null;
   showsUserLocation: boolean;
   /** Called during a move, when the view needs content for a new area or zoom. */

@@ -1,10 +1,12 @@
 import { renderAsync } from '@testing-library/react-native';
 import { createRef, type ComponentType } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { createStore } from 'zustand/vanilla';
 
 import { REGION_CENTERS } from '@/core/geo/regions';
 import { createI18n } from '@/core/i18n/create-i18n';
 import type { MapHandle, MapRendererProps } from '@/core/map/map-renderer';
+import { getPreloadViewport } from '@/core/map/preload-viewport';
 import { ThemeContext, THEMES } from '@/core/theme/use-theme';
 
 import { MAP_SIZE } from './map-controls';
@@ -16,13 +18,14 @@ export async function renderMapRenderer(
   Renderer: ComponentType<MapRendererProps>,
   { zoom = 12, scheme = 'light', ...overrides }: RendererOptions = {},
 ) {
+  const camera = { ...REGION_CENTERS.seoul, zoom };
   const props = {
     ref: createRef<MapHandle>(),
-    camera: { ...REGION_CENTERS.seoul, zoom },
+    cameraStore: createStore(() => camera),
     size: MAP_SIZE,
     bottomInset: 90,
     points: [],
-    pointsZoom: zoom,
+    pointsViewport: getPreloadViewport(camera, MAP_SIZE),
     selectedPlace: null,
     showsUserLocation: false,
     onCameraMove: jest.fn(),

@@ -9,11 +9,19 @@ import type { BaseMap } from '@/core/map/base-map';
 import { findMarkerAt } from '@/core/map/find-marker';
 import { listLabelCandidates } from '@/core/map/label-candidates';
 import { layOutLabels } from '@/core/map/label-layout';
-import { excludeSelectedPin, isCluster, isLandmarkCluster, type MapPoint } from '@/core/map/map-point';
+import {
+  excludeSelectedPin,
+  isCluster,
+  isLandmarkCluster,
+  listVisiblePoints,
+  type MapPoint,
+} from '@/core/map/map-point';
 import type { MapRendererProps } from '@/core/map/map-renderer';
 import { mergeOverlappingPoints } from '@/core/map/merge-points';
 
 import { useMapColors } from '../use-map-colors';
+import { useMarkerViewport } from '../use-marker-viewport';
+import { usePointDescriber } from '../use-point-describer';
 import { BaseMapDrawing } from './base-map-drawing';
 import { createMapGesture } from './create-map-gesture';
 import { LabelText } from './label-text';
@@ -31,24 +39,20 @@ const MIN_LAND_BACKGROUND_ZOOM = 8;
 type OfflineMapProps = MapRendererProps & Readonly<{ baseMap: BaseMap | undefined; children?: ReactNode }>;
 
 export function OfflineMap(props: OfflineMapProps): ReactNode {
-  const {
-    baseMap,
-    size,
-    points,
-    pointsZoom,
-    selectedPlace,
-    bottomInset,
-    onPointPress,
-    onBackgroundPress,
-    children,
-  } = props;
+  const { baseMap, size, points, selectedPlace, bottomInset, onPointPress, onBackgroundPress, children } =
+    props;
   const { t } = useTranslation();
   const language = useLanguage();
+  const describePoint = usePointDescriber();
   const colors = useMapColors();
   const camera = useAnimatedCamera(props);
   useCameraReports(camera, props);
 
-  const markers = useMemo(() => mergeOverlappingPoints(points, pointsZoom), [points, pointsZoom]);
+  const { bounds, zoom } = useMarkerViewport(props);
+  const markers = useMemo(
+    () => mergeOverlappingPoints(listVisiblePoints(points, bounds), zoom),
+    [points, bounds, zoom],
+  );
   const labels = useMemo(() => {
     if (!baseMap) return [];
     const candidates = listLabelCandidates(baseMap, markers, (region) => t(`common.region.${region}`));
@@ -70,8 +74,8 @@ export function OfflineMap(props: OfflineMapProps): ReactNode {
       <PointMarker
         key={marker.topPlace.id}
         point={marker}
-        isLandmark={isLandmarkCluster(marker, pointsZoom)}
-        t={t}
+        isLandmark={isLandmarkCluster(marker, zoom)}
+        describePoint={describePoint}
         onActivate={onPointPress}
       />
     );
@@ -84,7 +88,7 @@ export function OfflineMap(props: OfflineMapProps): ReactNode {
         collapsable={false}
         style={[
           styles.map,
-          { backgroundColor: pointsZoom >= MIN_LAND_BACKGROUND_ZOOM ? colors.land : colors.water },
+          { backgroundColor: zoom >= MIN_LAND_BACKGROUND_ZOOM ? colors.land : colors.water },
         ]}
       >
         <PlaneView camera={camera}>

@@ -1,5 +1,4 @@
 import isEqual from 'fast-deep-equal';
-import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,8 +6,8 @@ import { isCluster, type MapPlace, type MapPoint } from '@/core/map/map-point';
 import { SPACING } from '@/core/theme/tokens';
 
 import { ClusterRing } from '../cluster-ring';
-import { describePoint } from '../describe-point';
 import { PlaceCount } from '../place-count';
+import type { PointDescriber } from '../use-point-describer';
 import { PlacePin } from './place-pin';
 import { PlaneAnchor } from './plane-view';
 
@@ -18,7 +17,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 type PointMarkerProps = Readonly<{
   point: MapPoint;
   isLandmark: boolean;
-  t: TFunction;
+  describePoint: PointDescriber;
   onActivate: (point: MapPoint) => void;
 }>;
 
@@ -26,7 +25,7 @@ type PointMarkerProps = Readonly<{
 export const PointMarker = memo(function PointMarker({
   point,
   isLandmark,
-  t,
+  describePoint,
   onActivate,
 }: PointMarkerProps): ReactNode {
   return (
@@ -35,7 +34,7 @@ export const PointMarker = memo(function PointMarker({
       testID="map-marker"
       accessible
       role="button"
-      aria-label={describePoint(t, point)}
+      aria-label={describePoint(point)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onActivate(point)}
       style={styles.target}

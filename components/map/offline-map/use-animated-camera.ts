@@ -38,10 +38,10 @@ export function animateCamera(camera: AnimatedCamera, target: PlaneCamera): void
 /** Holds the camera on the UI thread, and moves it when `ref` is told to. */
 export function useAnimatedCamera({
   ref,
-  camera: initialCamera,
+  cameraStore,
   size,
-}: Pick<MapRendererProps, 'ref' | 'camera' | 'size'>): AnimatedCamera {
-  const initial = convertToPlaneCamera(clampCamera(initialCamera));
+}: Pick<MapRendererProps, 'ref' | 'cameraStore' | 'size'>): AnimatedCamera {
+  const initial = convertToPlaneCamera(clampCamera(cameraStore.getState()));
   const x = useSharedValue(initial.x);
   const y = useSharedValue(initial.y);
   const resolution = useSharedValue(initial.resolution);

@@ -13,7 +13,7 @@ const REST_DELAY_MS = 80;
 const MIN_REDRAW_INTERVAL_MS = 200;
 const MAX_ZOOM_DRIFT = 0.35;
 
-type CameraReportProps = Pick<MapRendererProps, 'camera' | 'onCameraMove' | 'onCameraRest'>;
+type CameraReportProps = Pick<MapRendererProps, 'cameraStore' | 'onCameraMove' | 'onCameraRest'>;
 
 /** Whether the edge of what was drawn for `drawn` is about to come into view. */
 function needsRedraw(drawn: PlaneCamera, current: PlaneCamera): boolean {
@@ -27,9 +27,9 @@ function needsRedraw(drawn: PlaneCamera, current: PlaneCamera): boolean {
 /** Reports `camera` now and then while it moves, and once when it stops. */
 export function useCameraReports(
   camera: AnimatedCamera,
-  { camera: initialCamera, onCameraMove, onCameraRest }: CameraReportProps,
+  { cameraStore, onCameraMove, onCameraRest }: CameraReportProps,
 ): void {
-  const lastReportRef = useRef({ camera: convertToPlaneCamera(initialCamera), timestamp: 0 });
+  const lastReportRef = useRef({ camera: convertToPlaneCamera(cameraStore.getState()), timestamp: 0 });
   const restTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const handleFrame = useCallback(

@@ -3,6 +3,8 @@ import MapView, { Marker } from 'react-native-maps';
 import { create } from 'zustand';
 
 import { REGION_CENTERS } from '@/core/geo/regions';
+import { getPreloadViewport } from '@/core/map/preload-viewport';
+import { PIN_COLORS } from '@/core/theme/tokens';
 import { listMarkerLabels, MAP_SIZE } from '@/dev/testing/map-controls';
 import { createMapPoint } from '@/dev/testing/map-point-fixture';
 import { renderMapRenderer } from '@/dev/testing/render-map-renderer';
@@ -86,6 +88,71 @@ it('keeps a marker mounted when other points leave the view', async () => {
   act(() => usePoints.setState({ points: [hill] }));
 
   expect(screen.UNSAFE_getByType(Marker).instance === instance).toBe(true);
+});
+
+describe('with a point beyond the view', () => {
+  const peak = createMapPoint('Peak', { lng: 127.15 });
+  const points = [createMapPoint('Palace'), peak];
+
+  it('mounts only the marker in view', async () => {
+    await renderReadyMap({ points });
+
+    expect(listMarkerLabels()).toEqual(['Palace, History']);
+  });
+
+  it('exchanges the markers after a pan', async () => {
+    const { cameraStore } = await renderReadyMap({ points });
+
+    act(() => cameraStore.setState({ lng: peak.lng }));
+
+    expect(listMarkerLabels()).toEqual(['Peak, History']);
+  });
+
+  it('keeps its markers until the points of a new zoom level arrive', async () => {
+    const { cameraStore } = await renderReadyMap({ points });
+
+    act(() => cameraStore.setState({ zoom: 9 }));
+
+    expect(listMarkerLabels()).toEqual(['Palace, History']);
+  });
+});
+
+it('does not render the map view after a pan', async () => {
+  await renderReadyMap({ points: [createMapPoint('Palace'), createMapPoint('Gate')] });
+  const renderSpy = jest.spyOn(MapView.prototype, 'render');
+
+  fireMapEvent('regionChangeComplete', { region: convertToRegion(busanCamera, MAP_SIZE) });
+
+  expect(renderSpy).not.toHaveBeenCalled();
+});
+
+it('splits a cluster when the points of zoom 15 arrive', async () => {
+  const camera = { ...REGION_CENTERS.seoul, zoom: 15 };
+  const useOverrides = create(() => ({}));
+  await renderMapRenderer(
+    function ZoomedMap(props) {
+      return <TileMap {...props} {...useOverrides()} />;
+    },
+    { points: [createMapPoint('Palace'), createMapPoint('Gate')] },
+  );
+  fireMapEvent('mapReady');
+
+  act(() => useOverrides.setState({ pointsViewport: getPreloadViewport(camera, MAP_SIZE) }));
+
+  expect(listMarkerLabels()).toEqual(['Gate, History', 'Palace, History']);
+});
+
+it('shows a rare category in the border of a cluster', async () => {
+  const categoryCounts = { nature: 0, history: 999, culture: 0, festival: 1 };
+
+  await renderReadyMap({ points: [{ ...createMapPoint('Palace', {}, 1000), categoryCounts }] });
+
+  expect(screen.getByText('1000')).toHaveStyle({
+    borderTopColor: PIN_COLORS.history,
+    borderRightColor: PIN_COLORS.festival,
+    borderBottomColor: PIN_COLORS.history,
+    borderLeftColor: PIN_COLORS.history,
+  });
 });
 
 it('does not cluster from zoom 15', async () => {

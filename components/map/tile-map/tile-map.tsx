@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
@@ -10,18 +10,40 @@ import { useTheme } from '@/core/theme/use-theme';
 
 import { GOOGLE_MAP_STYLES } from './google-map-styles';
 import { convertFromRegion, convertToRegion } from './map-region';
+import { MarkerLayer } from './marker-layer';
 import { useGoogleCamera } from './use-google-camera';
-import { useMarkerChildren } from './use-marker-children';
-
-const CLUSTER_RADIUS_PX = 48;
+import { useMergedCells } from './use-merged-cells';
 
 export function TileMap(props: MapRendererProps): ReactNode {
-  const { camera, size, bottomInset, pointsZoom, showsUserLocation, onCameraRest, onBackgroundPress } = props;
+  const {
+    cameraStore,
+    size,
+    bottomInset,
+    selectedPlace,
+    showsUserLocation,
+    onCameraRest,
+    onPointPress,
+    onBackgroundPress,
+  } = props;
   const { scheme } = useTheme();
   const { setMap, handleMapReady } = useGoogleCamera(props);
-  const { children, clusterIndexRef } = useMarkerChildren(props);
-  // Each zoom level has its own cells, so one level of the index is enough. The library's zoom is one lower.
-  const clusterZoom = Math.floor(pointsZoom) - 1;
+  const { merged, cells, clusteringProps } = useMergedCells(props);
+
+  // After a merge the library renders once more by the indexes of the cells, so the layer takes none of them.
+  const children = useMemo(
+    () => [
+      <MarkerLayer
+        key="markers"
+        {...merged}
+        cameraStore={cameraStore}
+        size={size}
+        selectedPlace={selectedPlace}
+        onPointPress={onPointPress}
+      />,
+      cells,
+    ],
+    [cells, merged, cameraStore, size, selectedPlace, onPointPress],
+  );
 
   return (
     <ClusteredMapView
@@ -33,7 +55,10 @@ export function TileMap(props: MapRendererProps): ReactNode {
       // Equal padding lifts Google's logo and keeps the camera at the middle of the view.
       mapPadding={{ top: bottomInset, bottom: bottomInset, left: 0, right: 0 }}
       paddingAdjustmentBehavior="never"
-      initialRegion={convertToRegion(camera, { ...size, height: size.height - 2 * bottomInset })}
+      initialRegion={convertToRegion(cameraStore.getState(), {
+        ...size,
+        height: size.height - 2 * bottomInset,
+      })}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
       rotateEnabled={false}
@@ -49,10 +74,7 @@ export function TileMap(props: MapRendererProps): ReactNode {
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onBackgroundPress()}
       // The library's types call the map a ref.
       mapRef={(map) => setMap(map as unknown as MapView | null)}
-      superClusterRef={clusterIndexRef}
-      radius={CLUSTER_RADIUS_PX}
-      minZoom={clusterZoom}
-      maxZoom={clusterZoom}
+      {...clusteringProps}
       spiralEnabled={false}
       animationEnabled={false}
       renderCluster={() => null}

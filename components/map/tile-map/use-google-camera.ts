@@ -6,19 +6,19 @@ import type { Camera } from '@/core/map/camera';
 import type { MapRendererProps } from '@/core/map/map-renderer';
 import { DURATION_MS } from '@/core/theme/tokens';
 
-import { convertToLatLng } from './tile-marker';
+import { convertToLatLng } from './map-region';
 
 type GoogleCamera = Readonly<{ setMap: (map: MapView | null) => void; handleMapReady: () => void }>;
 
 /** Moves Google's camera when `ref` is told to. Google ignores a move before it is ready, so the last one waits. */
 export function useGoogleCamera({
   ref,
-  camera,
+  cameraStore,
   onCameraRest,
-}: Pick<MapRendererProps, 'ref' | 'camera' | 'onCameraRest'>): GoogleCamera {
+}: Pick<MapRendererProps, 'ref' | 'cameraStore' | 'onCameraRest'>): GoogleCamera {
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
-  const pendingCameraRef = useRef<Camera | null>(camera);
+  const pendingCameraRef = useRef<Camera | null>(cameraStore.getState());
 
   useImperativeHandle(ref, () => ({
     moveCamera(target) {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { LocationDot } from '@/components/map/offline-map/location-dot';
 import { OfflineMap } from '@/components/map/offline-map/offline-map';
@@ -17,7 +18,7 @@ function UserLocation(): ReactNode {
 
 /** The offline map, with its geometry read from the catalog. */
 export function CatalogOfflineMap(props: MapRendererProps): ReactNode {
-  const viewport = getViewport(props.camera, props.size, OVERSCAN_PX);
+  const viewport = getViewport(useStore(props.cameraStore), props.size, OVERSCAN_PX);
   const { data: baseMap } = useCatalogQuery(
     ['base-map', viewport],
     (database, language) => readBaseMap(database, viewport, language),

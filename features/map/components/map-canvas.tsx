@@ -1,25 +1,21 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { useStore } from 'zustand';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
 import { ErrorState } from '@/components/primitives/status-views';
-import { listMapPoints } from '@/core/catalog/map-points';
-import { getViewport, OVERSCAN_PX, type Camera } from '@/core/map/camera';
+import type { Camera } from '@/core/map/camera';
 import { isCluster, listStackedPlaces, type MapPoint } from '@/core/map/map-point';
 import type { MapRendererProps } from '@/core/map/map-renderer';
 import type { Size } from '@/core/map/projection';
 import { useTheme } from '@/core/theme/use-theme';
 import { isLocationGranted } from '@/services/location/location-service';
 import { useLocationState } from '@/services/location/use-location-state';
-import { useCatalogQuery } from '@/services/runtime/use-catalog-query';
 
 import { PlaceChooser } from './place-chooser';
 import type { CatalogMapState } from '../hooks/use-catalog-map';
+import { useMapPoints } from '../hooks/use-map-points';
 import { getClusterCamera } from '../utils/camera-targets';
-
-const NO_POINTS: readonly MapPoint[] = [];
 
 type MapCanvasProps = Readonly<{
   Renderer: ComponentType<MapRendererProps>;
@@ -28,33 +24,23 @@ type MapCanvasProps = Readonly<{
   onCameraRest?: (camera: Camera) => void;
 }>;
 
-/** Loads the points in view for `Renderer` and answers taps on them. Nothing above it renders on a pan. */
+/** Loads the points for `Renderer` and answers taps on them. It does not render on a pan among loaded points. */
 export function MapCanvas({ Renderer, map, size, onCameraRest }: MapCanvasProps): ReactNode {
   const { cameraStore, setRenderer, reportCamera, moveCamera } = map.controller;
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
-  const camera = useStore(cameraStore);
+  const { points, pointsViewport, isError, reloadPoints } = useMapPoints(cameraStore, size, map.filter);
   const showsUserLocation = useLocationState((state) => isLocationGranted(state.permission));
   const [stackedPlaceIds, setStackedPlaceIds] = useState<readonly string[] | null>(null);
 
-  const viewport = getViewport(camera, size, OVERSCAN_PX);
-  const { data, isError, refetch } = useCatalogQuery(
-    ['map-points', viewport, map.filter],
-    async (database, language) => ({
-      points: await listMapPoints(database, viewport, map.filter, language),
-      zoom: viewport.zoom,
-    }),
-    { keepsPreviousData: true },
-  );
-  const points = data?.points ?? NO_POINTS;
-
   const handlePointPress = useLatestCallback((point: MapPoint) => {
+    const { zoom } = cameraStore.getState();
     if (isCluster(point)) {
       map.clearSelection();
-      moveCamera(getClusterCamera(point, camera.zoom, size));
+      moveCamera(getClusterCamera(point, zoom, size));
       return;
     }
-    const stackedPlaces = listStackedPlaces(points, point, camera.zoom);
+    const stackedPlaces = listStackedPlaces(points, point, zoom);
     if (stackedPlaces.length > 1) setStackedPlaceIds(stackedPlaces.map(({ id }) => id));
     else map.selectPlace(point.topPlace.id);
   });
@@ -68,11 +54,11 @@ export function MapCanvas({ Renderer, map, size, onCameraRest }: MapCanvasProps)
     <>
       <Renderer
         ref={setRenderer}
-        camera={camera}
+        cameraStore={cameraStore}
         size={size}
         bottomInset={bottomInset}
         points={points}
-        pointsZoom={data?.zoom ?? camera.zoom}
+        pointsViewport={pointsViewport}
         selectedPlace={map.selection?.pinnedPlace ?? null}
         showsUserLocation={showsUserLocation}
         onCameraMove={reportCamera}
@@ -83,7 +69,7 @@ export function MapCanvas({ Renderer, map, size, onCameraRest }: MapCanvasProps)
       {isError && (
         // Covers the floating controls, which would overlap its button.
         <View style={[StyleSheet.absoluteFill, { zIndex: 1, backgroundColor: colors.background }]}>
-          <ErrorState onRetry={() => void refetch()} />
+          <ErrorState onRetry={reloadPoints} />
         </View>
       )}
       {stackedPlaceIds && (
