@@ -15,11 +15,14 @@ import { NATIVE_GLOBALS } from './native-globals';
 
 const BUNDLE_PATH = path.resolve('build/bench/native-libraries.cjs');
 
+// React selects its build when it loads, and an import would load it before this assignment.
+Object.assign(process.env, { NODE_ENV: 'production' });
+const { useState } = module.require('react') as typeof import('react');
+
 /** Accepts any chain of calls, as a gesture builder does. */
 const gestureBuilder: object = new Proxy({}, { get: () => () => gestureBuilder });
 
 function useSharedValue(value: number): object {
-  const { useState } = module.require('react') as typeof import('react');
   return useState(() => ({ get: () => value, set: noop }))[0];
 }
 
@@ -70,7 +73,6 @@ function loadAsset(assetModule: NodeJS.Module, filePath: string): void {
     .registerAsset({ name, type: ext.slice(1), httpServerLocation: '/assets', scales: [1, 2, 3] });
 }
 
-Object.assign(process.env, { NODE_ENV: 'production' });
 Object.assign(globalThis, NATIVE_GLOBALS);
 Object.assign(require.extensions, { '.png': loadAsset, '.ttf': loadAsset });
 

@@ -4,18 +4,17 @@ import { FABRIC_UI_MANAGER } from './shadow-tree';
 
 const DISPLAY_METRICS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-const MODULE_CONSTANTS: Record<string, object> = {
-  DeviceInfo: { Dimensions: { window: DISPLAY_METRICS, screen: DISPLAY_METRICS } },
-  SourceCode: { scriptURL: 'assets://index.android.bundle' },
+const MODULE_METHODS: Record<string, Record<string, () => unknown>> = {
+  DeviceInfo: { getConstants: () => ({ Dimensions: { window: DISPLAY_METRICS, screen: DISPLAY_METRICS } }) },
+  // React Native logs a failed render and reports it here. Without the exit, the failure would be timed.
+  ExceptionsManager: { reportException: () => process.exit(1) },
+  SourceCode: { getConstants: () => ({ scriptURL: 'assets://index.android.bundle' }) },
 };
 
-/** Every method but `getConstants` does nothing. */
+/** A method that `MODULE_METHODS` lacks does nothing. */
 function createNativeModule(name: string): object {
-  const getConstants = (): object => MODULE_CONSTANTS[name] ?? {};
-  return new Proxy(
-    {},
-    { get: (_module, methodName) => (methodName === 'getConstants' ? getConstants : noop) },
-  );
+  const methods = { getConstants: () => ({}), ...MODULE_METHODS[name] };
+  return new Proxy(methods, { get: (target, methodName) => Reflect.get(target, methodName) ?? noop });
 }
 
 /** What the native side of React Native defines before it runs a bundle. */
