@@ -4,15 +4,14 @@ import path from 'node:path';
 import { readBaseMap } from '@/core/catalog/read-base-map';
 import { getViewport } from '@/core/map/camera';
 import { openTestCatalog } from '@/dev/testing/catalog-fixture';
+import { glossary } from '@/dev/testing/pipeline-fixture';
 import { createTemporaryDirectory } from '@/dev/testing/temporary-directory';
 import { createHanConverter } from '@/pipeline/languages/han-converter';
 
 import { buildBaseMap } from './build-base-map';
 import { readSubwayNetwork } from './subway-network';
 
-const converter = createHanConverter({
-  hanCharacters: { hanjaVariants: {}, traditionalCorrections: {}, japaneseCorrections: {} },
-});
+const converter = createHanConverter(glossary);
 
 function createArea(west, east) {
   const ring = [
