@@ -1,6 +1,5 @@
 import { groupBy, keyBy, maxBy, uniq } from 'es-toolkit';
 
-import type { PlaceType } from '@/core/catalog/place-attributes';
 import type { Replacements } from '@/pipeline/glossary/glossary';
 import { normalizeName } from '@/pipeline/matching/name-key';
 import {
@@ -16,14 +15,6 @@ import { findParent } from './find-parent';
 
 const MAX_PART_DISTANCE_M = 1_000;
 const MIN_VENUE_KEY_LENGTH = 4;
-
-/** The types that the names of halls and gates suggest. */
-const BUILDING_TYPES: readonly PlaceType[] = ['historic-site', 'historic-house', 'shrine'];
-
-/** A hall or gate of a palace takes the type of the palace, as a temple's hall does by its name. */
-function selectNestedType({ placeType }: MergedPlace, root: MergedPlace): PlaceType {
-  return root.placeType === 'palace' && BUILDING_TYPES.includes(placeType) ? 'palace' : placeType;
-}
 
 /** Follows parents to the top, so that a statue in a hall of a temple is listed under the temple. */
 function findRoot(place: MergedPlace, parents: ReadonlyMap<MergedPlace, MergedPlace>): MergedPlace {
@@ -101,14 +92,7 @@ export function nestPlaces(
     if (!parentId && place.placeType === 'artifact') {
       result.rejections.push(...listRejections(place, 'object-without-public-holder'));
     } else if (coordinates) {
-      result.accepted.push({
-        ...place,
-        coordinates,
-        parentId,
-        placeType: selectNestedType(place, root),
-        region: root.region,
-        district: root.district,
-      });
+      result.accepted.push({ ...place, coordinates, parentId, region: root.region, district: root.district });
     } else {
       result.rejections.push(...listRejections(place, 'no-usable-coordinates'));
     }
