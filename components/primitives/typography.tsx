@@ -5,7 +5,7 @@ import type { Language } from '@/core/i18n/languages';
 import { useLanguage } from '@/core/i18n/use-language';
 import { getLargeTextStyle, getTextStyle } from '@/core/theme/fonts';
 import type { ColorName, TextVariant } from '@/core/theme/tokens';
-import { MAX_FONT_SCALE, useIsLargeText } from '@/core/theme/use-font-scale';
+import { MAX_FONT_SCALE, MAX_REGULAR_FONT_SCALE, useFontScale } from '@/core/theme/use-font-scale';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { getHyphenationProps } from './hyphenation-props';
@@ -30,7 +30,9 @@ export function Typography({
   const { colors } = useTheme();
   const interfaceLanguage = useLanguage();
   const scalesFully = textProps.allowFontScaling !== false && textProps.maxFontSizeMultiplier === undefined;
-  const isLargeText = useIsLargeText() && scalesFully;
+  const fontScale = useFontScale();
+  const isLargeText = scalesFully && fontScale > MAX_REGULAR_FONT_SCALE;
+  const isLargeHeading = isLargeText && (variant === 'title' || variant === 'heading');
   const textLanguage = language ?? interfaceLanguage;
 
   return (
@@ -45,7 +47,7 @@ export function Typography({
         style,
       ]}
       {...textProps}
-      {...(isLargeText && getHyphenationProps(variant, textProps))}
+      {...(scalesFully && fontScale > 1 && getHyphenationProps(textProps, isLargeHeading))}
     />
   );
 }

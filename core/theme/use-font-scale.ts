@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
-const MAX_REGULAR_FONT_SCALE = 1.3;
+export const MAX_REGULAR_FONT_SCALE = 1.3;
 
 /** The system text size as a multiple of the default. It is clamped to the range from 1 to `MAX_FONT_SCALE`. */
 export function useFontScale(): number {

@@ -10,7 +10,19 @@ const ADDRESS = '1 Bukcheonggung-ro, Seoul';
 const DESCRIPTION = 'Bukcheonggung has two gates.';
 const texts = { en: { name: NAME, address: ADDRESS, description: DESCRIPTION } };
 
-beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setFontScale(2));
+
+it('keeps the name selectable and without soft hyphens at 130% text', async () => {
+  setFontScale(1.3);
+
+  await renderPlaceDetail({ texts });
+
+  expect(screen.getByText(NAME)).toHaveProp('selectable', true);
+});
 
 it('scales the name to 200%', async () => {
   await renderPlaceDetail({ texts });
@@ -42,4 +54,12 @@ it('speaks the description without soft hyphens', async () => {
   await pressControl('button', 'Play audio guide');
 
   await waitFor(() => expect(speech.store.getState().utterance).toMatchObject({ text: DESCRIPTION }));
+});
+
+it('shares the name without soft hyphens', async () => {
+  const { sharing } = (await renderPlaceDetail({ texts })).services;
+
+  await pressControl('button', 'Share');
+
+  await waitFor(() => expect(sharing.store.getState().lastSharedLink).toMatchObject({ title: NAME }));
 });
