@@ -16,12 +16,14 @@ import { DaySheet } from './day-sheet';
 import type { HistoryDay } from '../hooks/use-history-day';
 import { formatMonthDay } from '../utils/format-history-date';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function DateStepper({ day }: Readonly<{ day: HistoryDay }>): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { monthDay, isToday, selectDay } = day;
-  const date = formatMonthDay(monthDay, useLanguage());
+  const date = formatMonthDay(monthDay, useLanguage()).replaceAll(' ', NO_BREAK_SPACE);
   const label = isToday ? `${t('history.today')} · ${date}` : date;
 
   return (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FloatingSurface } from '@/components/primitives/floating-surface';
 import { IconButton } from '@/components/primitives/icon-button';
 import { SPACING } from '@/core/theme/tokens';
+import { useIsLargeText } from '@/core/theme/use-font-scale';
 
 import type { CatalogMapState } from '../hooks/use-catalog-map';
 import type { RendererChoice } from '../hooks/use-renderer-choice';
@@ -16,8 +17,8 @@ export function MapControls({
   rendererChoice: { usesTiles, switchRenderer },
 }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
-  // Above a card, a column would reach the chips on a small phone.
-  const direction = map.selection && styles.row;
+  // Above a card or below large text, a column would reach the chips on a small phone.
+  const direction = (useIsLargeText() || map.selection) && styles.row;
 
   return (
     <View style={[styles.controls, direction]}>

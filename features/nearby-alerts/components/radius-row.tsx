@@ -48,10 +48,16 @@ export function RadiusRow(): ReactNode {
 
   return (
     <View>
-      <IconRow icon="radio-outline" title={t('alerts.radius')}>
-        <Typography variant="strong" color="accent">
-          {radiusText}
-        </Typography>
+      <IconRow
+        icon="radio-outline"
+        title={t('alerts.radius')}
+        subtitle={isLargeText ? radiusText : undefined}
+      >
+        {!isLargeText && (
+          <Typography variant="strong" color="accent">
+            {radiusText}
+          </Typography>
+        )}
       </IconRow>
       {/* The native slider would announce a percentage, so this view is the control for screen readers. */}
       <View

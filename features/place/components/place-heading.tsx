@@ -28,7 +28,7 @@ function AreaLine({ place }: PlaceHeadingProps): ReactNode {
   const { t } = useTranslation();
   const distance = useDistanceLabel(place);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.area]}>
       {distance !== null && <Typography variant="label">{distance}</Typography>}
       <Typography variant="caption" color="secondaryText">
         {formatArea(t, place)}
@@ -70,5 +70,6 @@ export function PlaceHeading({ place }: PlaceHeadingProps): ReactNode {
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xxs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  area: { alignItems: 'baseline', rowGap: 0 },
   badges: { marginTop: SPACING.xs },
 });
