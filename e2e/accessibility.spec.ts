@@ -7,6 +7,7 @@ import { COLOR_SCHEMES, waitForIdleDocument } from './screenshots/display';
 import { FLOWS } from './screenshots/flows/flows';
 import { runFlow } from './screenshots/run-flow';
 import { expectTextToFit } from './screenshots/text-defects';
+import { expectReachableControls } from './screenshots/unreachable-controls';
 import { openApp } from './support/open-app';
 
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'searchbox', 'slider', 'switch', 'tab'];
@@ -54,10 +55,15 @@ function listSmallTargets(page: Page) {
     );
 }
 
+async function expectValidLayout(page: Page, stateName: string) {
+  await expectTextToFit(page, stateName);
+  await expectReachableControls(page, stateName);
+}
+
 async function expectAccessibleState(page: Page, stateName: string) {
   expect.soft(await listUnnamedControls(page), `unnamed controls in ${stateName}`).toEqual([]);
   expect.soft(await listSmallTargets(page), `small targets in ${stateName}`).toEqual([]);
-  await expectTextToFit(page, stateName);
+  await expectValidLayout(page, stateName);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await waitForIdleDocument(page);
@@ -107,5 +113,5 @@ for (const flow of FLOWS) {
 
   // Spanish has the longest labels. `npm run screenshots` makes the same check in every language.
   test(`${flow.name} fits its text in Spanish at 200%`, ({ page }) =>
-    runFlow(page, flow, { language: 'es', fontScale: 2, onState: (name) => expectTextToFit(page, name) }));
+    runFlow(page, flow, { language: 'es', fontScale: 2, onState: (name) => expectValidLayout(page, name) }));
 }
