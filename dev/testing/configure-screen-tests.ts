@@ -1,6 +1,8 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+
+import { wrapInAct } from './wrap-in-act';
 
 // React Native's preset reports the largest text size.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
@@ -8,8 +10,20 @@ Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 // Screens install a catalog and run real SQL, which is slow on a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
 
-// Query results arrive on a timer, which can fire between two awaits of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// React Query, React Navigation and FlashList set state from timers, which fire between two awaits of a test.
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply: (startTimer, _thisValue, [callback, ...rest]) => startTimer(wrapInAct(callback), ...rest),
+});
+
+// A worklet calls back in a microtask after its animation frame.
+jest.mock('react-native-worklets', () => {
+  const worklets = jest.requireActual('react-native-worklets');
+  return {
+    ...worklets,
+    scheduleOnRN: (callback: () => void, ...rest: unknown[]) =>
+      worklets.scheduleOnRN(jest.requireActual('./wrap-in-act').wrapInAct(callback), ...rest),
+  };
+});
 
 // The timers that drop unused query results must not keep a Jest worker alive.
 timeoutManager.setTimeoutProvider({
@@ -18,13 +32,3 @@ timeoutManager.setTimeoutProvider({
   setInterval,
   clearInterval,
 });
-
-/** Library components that set state from their own timers, which a test cannot wrap in `act`. */
-const SELF_UPDATING_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
-
-const logError = console.error;
-console.error = (message, ...details) => {
-  const isLibraryActWarning =
-    String(message).includes('not wrapped in act') && SELF_UPDATING_COMPONENTS.includes(details[0]);
-  if (!isLibraryActWarning) logError(message, ...details);
-};

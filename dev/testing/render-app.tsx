@@ -6,14 +6,22 @@ import { registerBackgroundTasks } from '@/app/register-background-tasks';
 import { createRuntime, type Runtime } from '@/services/runtime/runtime';
 
 import { createTestServices, type TestDeviceOptions, type TestServices } from './test-runtime';
+import { wrapInAct } from './wrap-in-act';
 
 type RenderedApp = { services: TestServices; runtime: Runtime };
+
+/** Mounts the React tree. A second call on the same `runtime` simulates an activity that Android recreates. */
+export function mountApp(runtime: Runtime): void {
+  render(<DapsaApp runtime={runtime} />, { wrapper: SafeAreaProvider });
+}
 
 /** Starts the app as the entry point does. A second call on the same `services` simulates a restart. */
 export function launchApp(services: TestServices): RenderedApp {
   const runtime = createRuntime(services);
+  // The location watcher writes from promises that a test cannot await.
+  runtime.locationStore.setState = wrapInAct(runtime.locationStore.setState);
   registerBackgroundTasks(runtime);
-  render(<DapsaApp runtime={runtime} />, { wrapper: SafeAreaProvider });
+  mountApp(runtime);
   return { services, runtime };
 }
 
