@@ -55,7 +55,8 @@ function createPhoneProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run compiles React Native.
   testTimeout: 90_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest reports a worker that takes over 500 ms to exit, which freeing a heap of 1 GB does.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...sharedConfig,
