@@ -19,7 +19,12 @@ function createLocale(language: Language): NonNullable<ExpoConfig['locales']>[st
 
 /** Translates the text that the system shows: permission prompts and the name in Android's widget picker. */
 export const withNativeLocales: ConfigPlugin = (config) => {
-  const locales = Object.fromEntries(LANGUAGES.map((language) => [language, createLocale(language)]));
+  const locales = {
+    ...Object.fromEntries(LANGUAGES.map((language) => [language, createLocale(language)])),
+    // Android 14 and earlier look up Indonesian under its legacy code. This entry is last, because Expo
+    // writes no iOS locale after one without iOS strings.
+    in: { android: { [WIDGET_NAME_RESOURCE]: nativeStrings.id.widgetName } },
+  };
 
   // Android needs a default value for every translated resource.
   return withStringsXml({ ...config, locales }, (mod) => {
