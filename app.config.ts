@@ -5,6 +5,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import type { ConfigPlugin } from 'expo/config-plugins';
 
 import { CATALOG_MANIFEST_FILE, catalogManifestSchema } from './core/catalog/catalog-release';
 import { APP_ID, URL_SCHEME } from './core/links/place-links';
@@ -18,6 +19,7 @@ import { PRIVACY_MANIFEST } from './plugins/privacy-manifest';
 import { withBackgroundLaunch } from './plugins/with-background-launch';
 import { withQueriedSchemes } from './plugins/with-queried-schemes';
 import { withoutPushEntitlement } from './plugins/without-push-entitlement';
+import { withoutReplayedLink } from './plugins/without-replayed-link';
 
 /** Naver Map and KakaoMap. */
 const MAP_APP_SCHEMES = ['nmap', 'kakaomap'];
@@ -60,6 +62,14 @@ const ANDROID_WIDGET = {
   // Android's minimum. The widget shows a new day at most this long after Korean midnight.
   updatePeriodMillis: 1_800_000,
 };
+
+const LOCAL_PLUGINS: ConfigPlugin[] = [
+  withBackgroundLaunch,
+  withoutPushEntitlement,
+  withoutReplayedLink,
+  (config) => withQueriedSchemes(config, MAP_APP_SCHEMES),
+  withNativeLocales,
+];
 
 function countBundledPlaces(projectRoot: string): number {
   const manifestPath = path.join(projectRoot, 'build/catalog', CATALOG_MANIFEST_FILE);
@@ -135,7 +145,5 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     },
   };
 
-  return withNativeLocales(
-    withQueriedSchemes(withoutPushEntitlement(withBackgroundLaunch(config)), MAP_APP_SCHEMES),
-  );
+  return LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);
 }

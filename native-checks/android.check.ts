@@ -3,12 +3,16 @@ import path from 'node:path';
 
 import { XMLParser } from 'fast-xml-parser';
 
+import { APP_ID } from '@/core/links/place-links';
 import { ANDROID_WIDGET_NAME } from '@/core/widget/widget-identifiers';
 import { dependencies } from '@/package.json';
+import nativeStrings from '@/plugins/native-strings.json';
 
 import { CHECK_VARIABLES, PREBUILD_DIRECTORY } from './check-config';
 
 const MAIN_DIRECTORY = path.join(PREBUILD_DIRECTORY, 'android/app/src/main');
+const NOTIFICATION_LISTENER_PATH =
+  'node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/service/delegates/ExpoNotificationLifecycleListener.kt';
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -89,4 +93,38 @@ it.each([
   'drawable-night-xxxhdpi/splashscreen_logo.png',
 ])('generates %s', (resourcePath) => {
   expect(existsSync(path.join(MAIN_DIRECTORY, 'res', resourcePath))).toBe(true);
+});
+
+it.each(['id', 'in'])('names the widget in Indonesian under the language code %s', (languageCode) => {
+  const strings = readFileSync(path.join(MAIN_DIRECTORY, `res/values-b+${languageCode}/strings.xml`), 'utf8');
+
+  expect(strings).toContain(nativeStrings.id.widgetName);
+});
+
+describe('the main activity', () => {
+  const source = readFileSync(
+    path.join(MAIN_DIRECTORY, 'java', ...APP_ID.split('.'), 'MainActivity.kt'),
+    'utf8',
+  );
+
+  it('removes a replayed link before expo-linking reads it', () => {
+    const statements = source.slice(source.indexOf('fun onCreate('), source.indexOf('super.onCreate('));
+
+    expect(statements).toContain('if (savedInstanceState != null || isFromRecents) intent.data = null');
+  });
+
+  it('receives a new link through onNewIntent when it is restored', () => {
+    expect(application.activity[0].launchMode).toBe('singleTask');
+  });
+
+  // plugins/without-replayed-link.ts leaves the extras of a replayed intent in place.
+  it('reports no tap on a local notification from its launch intent', () => {
+    const listenerSource = readFileSync(NOTIFICATION_LISTENER_PATH, 'utf8');
+    const statements = listenerSource.slice(
+      listenerSource.indexOf('fun onCreate('),
+      listenerSource.indexOf('.onNotificationResponseFromExtras('),
+    );
+
+    expect(statements).toMatch(/if \(!isFCMIntent\(extras\)\) \{\s+return/);
+  });
 });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createPlace } from '@/dev/testing/catalog-fixture';
-import { launchApp, pressControl, renderApp } from '@/dev/testing/render-app';
+import { launchApp, mountApp, pressControl, renderApp } from '@/dev/testing/render-app';
 import { createTestServices } from '@/dev/testing/test-runtime';
 
 const DEVELOPMENT_CLIENT_URL = 'dapsa://expo-development-client/?url=http%3A%2F%2F127.0.0.1%3A8081';
@@ -91,6 +91,28 @@ it('clears a link that it has opened', async () => {
   await findHeading('North Palace');
 
   expect(runtime.pendingLinkStore.getState().url).toBeNull();
+});
+
+it.each([
+  ['link', ({ links }) => links.receiveUrl('dapsa://place/tour-1'), 'place-detail'],
+  ['widget tap', ({ links }) => links.receiveUrl('dapsa://history'), 'history-date'],
+  [
+    'notification tap',
+    ({ notifications }) => notifications.tapNotification({ placeId: 'tour-1' }),
+    'place-detail',
+  ],
+])('does not open a %s again when the activity is recreated', async (_source, deliverLink, testId) => {
+  const { services, runtime } = await renderApp({ catalog });
+  await act(async () => deliverLink(services));
+  await screen.findByTestId(testId);
+  await screen.unmountAsync();
+  const pendingLinkListener = jest.fn();
+  runtime.pendingLinkStore.subscribe(pendingLinkListener);
+
+  mountApp(runtime);
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(pendingLinkListener).not.toHaveBeenCalled();
 });
 
 it('opens the same link when it arrives again', async () => {
