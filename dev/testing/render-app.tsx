@@ -28,7 +28,8 @@ export function launchApp(services: TestServices): RenderedApp {
 /** Starts the app on a new test device and waits for the tabs. */
 export async function renderApp(options?: TestDeviceOptions): Promise<RenderedApp> {
   const app = launchApp(createTestServices(options));
-  await screen.findByTestId('tab-bar');
+  // A launch link can cover the tabs before the first poll.
+  await screen.findByTestId('tab-bar', { includeHiddenElements: true });
   await waitFor(() => expect(app.runtime.locationStore.getState().permission).not.toBeNull());
   return app;
 }
