@@ -137,13 +137,13 @@
   placeType: mountain
   english: Mountain
   hanja: 山
-  keywords: [해발, 정상, 등산, 산행, 능선, 산이다]
+  keywords: [해발, 정상, 등산, 산행, 능선, 산이다, 산으로, 산세, 명산]
   defaultFor: [other]
 - suffixes: [봉]
   placeType: mountain
   english: Peak
   hanja: 峰峯
-  keywords: [봉우리, 정상, 오름, 해발]
+  keywords: [봉우리, 정상, 오름, 해발, 산행, 암봉]
   defaultFor: [other]
 - suffixes: [도]
   placeType: island
@@ -161,7 +161,7 @@
   placeType: lake
   english: Pond
   hanja: 池堤
-  keywords: [연못, 저수지]
+  keywords: [연못, 저수지, 수변, 낚시]
 - suffixes: [지]
   placeType: historic-site
   english: Site
@@ -188,7 +188,7 @@
   placeType: coast
   english: Port
   hanja: 港
-  keywords: [항구, 어항, 포구, 어선, 방파제]
+  keywords: [항구, 어항, 포구, 어선, 방파제, 항은, 어촌]
   defaultFor: [other]
 - suffixes: [곶]
   placeType: coast

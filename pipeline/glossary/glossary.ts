@@ -24,6 +24,10 @@ export type Term = Readonly<{
   isRomanized?: boolean;
   /** The word is also a common proper name. */
   isHomonym?: boolean;
+  /** The word is only a proper name, listed so that it is not split. */
+  isProperName?: boolean;
+  /** English puts the word before the name that it follows in Korean. */
+  isTitle?: boolean;
   followsPerson?: boolean;
   /** The type of a place whose name ends with this term. */
   placeType?: PlaceType;
@@ -44,11 +48,20 @@ export type SuffixSense = Readonly<{
 
 export type Replacements = Readonly<Record<string, string>>;
 
+/** English words for what a thing is, by a noun of its description, the last syllable of its name, or its type. */
+export type Kinds = Readonly<{
+  objectNouns: Replacements;
+  siteNouns: Replacements;
+  endings: Readonly<Partial<Record<PlaceType, Replacements>>>;
+  placeTypes: Readonly<Partial<Record<PlaceType, string>>>;
+}>;
+
 export type Glossary = Readonly<{
   regions: readonly RegionEntry[];
   districts: readonly District[];
   terms: ReadonlyMap<string, Term>;
   suffixSenses: readonly SuffixSense[];
+  kinds: Kinds;
   surnames: Replacements;
   hanCharacters: Readonly<
     Record<'hanjaByWord' | 'hanjaVariants' | 'traditionalCorrections' | 'japaneseCorrections', Replacements>

@@ -35,10 +35,19 @@ const suffixSensesSchema = z.array(
   }),
 );
 
+const kindsSchema = z.strictObject({
+  objectNouns: replacementsSchema,
+  siteNouns: replacementsSchema,
+  endings: z.partialRecord(z.enum(PLACE_TYPES), replacementsSchema),
+  placeTypes: z.partialRecord(z.enum(PLACE_TYPES), textSchema),
+});
+
 const wordListSchema = z.string().transform((words) => words.split(' '));
 
 const properNamesSchema = z.strictObject({
   homonyms: wordListSchema,
+  unsplitNames: wordListSchema,
+  titles: wordListSchema,
   personTerms: wordListSchema,
   surnames: replacementsSchema,
 });
@@ -85,23 +94,33 @@ export function readGlossary(contentDirectory: string): Glossary {
 
   const regions = readFile('regions.yaml', regionsSchema);
   const termsByType = readFile('place-terms.yaml', z.partialRecord(z.enum(PLACE_TYPES), termsSchema));
+  const { homonyms, unsplitNames, titles, personTerms, surnames } = readFile(
+    'proper-names.yaml',
+    properNamesSchema,
+  );
   const terms = [
+    ...unsplitNames.map((name): [string, Term] => [name, { english: '', isProperName: true }]),
     ...listTerms(readFile('words.yaml', termsSchema)),
     ...listTerms(readFile('loanwords.yaml', termsSchema)),
     ...PLACE_TYPES.flatMap((placeType) => listTerms(termsByType[placeType], placeType)),
   ];
-  const { homonyms, personTerms, surnames } = readFile('proper-names.yaml', properNamesSchema);
   return {
     regions: REGIONS.map((id) => ({ id, ...regions[id] })),
     districts: listDistricts(regions),
     terms: new Map(
       terms.map(([korean, term]) => [
         korean,
-        { ...term, isHomonym: homonyms.includes(korean), followsPerson: personTerms.includes(korean) },
+        {
+          ...term,
+          isHomonym: homonyms.includes(korean),
+          isTitle: titles.includes(korean),
+          followsPerson: personTerms.includes(korean),
+        },
       ]),
     ),
     surnames,
     suffixSenses: readFile('suffixes.yaml', suffixSensesSchema),
+    kinds: readFile('kinds.yaml', kindsSchema),
     hanCharacters: readFile('han-characters.yaml', hanCharactersSchema),
     taiwanVocabulary: readFile('taiwan-vocabulary.yaml', replacementsSchema),
     placeLinks: readFile('place-links.yaml', placeLinksSchema),

@@ -20,6 +20,8 @@ const STRAY_SYLLABLE_COST = 3.5;
 /** A one-syllable term occurs by chance in many names, so it wins only between other terms. */
 const ONE_SYLLABLE_TERM_COST = 2.5;
 
+const PERSON_NAME_LENGTH = 3;
+
 function getSegmentCost({ text, term }: NameSegment, nextSegment: NameSegment | undefined): number {
   if (!term)
     return text.length === 1 && !nextSegment?.term?.isRomanized ? STRAY_SYLLABLE_COST : text.length + 1;
@@ -44,7 +46,23 @@ function segmentWord(word: string, findTerm: TermLookup): NameSegment[] {
     }
     bestByStartIndex.set(startIndex, best);
   }
-  return bestByStartIndex.get(0)?.segments ?? [];
+  const segments = bestByStartIndex.get(0)?.segments ?? [];
+  return segments.map((segment) => (segment.term?.isProperName ? { ...segment, term: undefined } : segment));
+}
+
+/** A homonym that starts a name is a proper name, and so is 김종길 in 김종길 가옥, although 길 is a walk. */
+function isWholeProperName(
+  word: string,
+  wordIndex: number,
+  nextWord: string | undefined,
+  findTerm: TermLookup,
+): boolean {
+  if (!nextWord) return false;
+  const term = findTerm(word);
+  if (term) return wordIndex === 0 && term.isHomonym === true;
+  return (
+    word.length === PERSON_NAME_LENGTH && segmentWord(nextWord, findTerm)[0]?.term?.followsPerson === true
+  );
 }
 
 /** 과 follows a final consonant and 와 a vowel; otherwise the syllable is part of the word. */
@@ -60,7 +78,9 @@ export function segmentName(name: string, findTerm: TermLookup): NameSegment[] {
     .replace(/및/g, ' 및 ')
     .replace(/(?<=[가-힣]{3})의 /g, ' ')
     .replace(/(\d+)층/g, ' $1-story ')
-    .replace(/(\d+)년 ?명/g, ' Year $1 ')
+    .replace(/(\d+)년 ?명|(?<=[가-힣])(\d\d?)년/g, ' Year $1$2 ')
+    .replace(/(?<=[가-힣])(\d+)리/g, ' $1-ri ')
+    .replace(/(?<=[가-힣])(\d)동 /g, ' $1-dong ')
     .replace(/제?(\d+)호분/g, ' Tomb No. $1 ')
     .replace(/권 ?제(?=\d)/g, '권')
     .replace(/5일시?장/, '오일장')
@@ -68,10 +88,9 @@ export function segmentName(name: string, findTerm: TermLookup): NameSegment[] {
     .replace(/(?<=\d)[·ㆍ](?=\d)/g, '.')
     .replace(/(?:제 ?)?(\d+)호(?![가-힣])|(?<![가-힣])제(\d+)/g, ' No. $1$2 ')
     .match(/[가-힣]+|[^가-힣\s]+/g);
-  return (words ?? []).flatMap((word, wordIndex, { length: wordCount }) => {
-    const isLeadingHomonym = wordIndex === 0 && wordCount > 1 && findTerm(word)?.isHomonym;
-    return HANGUL_PATTERN.test(word) && !isLeadingHomonym
+  return (words ?? []).flatMap((word, wordIndex, allWords) =>
+    HANGUL_PATTERN.test(word) && !isWholeProperName(word, wordIndex, allWords[wordIndex + 1], findTerm)
       ? segmentWord(word, findTerm)
-      : { text: word, startsWord: true };
-  });
+      : { text: word, startsWord: true },
+  );
 }

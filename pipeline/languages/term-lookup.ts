@@ -33,6 +33,7 @@ export function createTermLookup(
   return (text) => {
     if (localities.includes(text)) return { english: romanizeLocality(text) };
     if (text === district?.koreanName) return { english: district.latinName };
+    if (text === districtName) return { english: romanizeWord(text) };
     // 의 is the possessive particle.
     const term = glossary.terms.get(text) ?? glossary.terms.get(text.replace(/(?<=..)의$/, ''));
     return term ?? (areaNames.includes(text) ? { english: romanizeWord(text) } : undefined);

@@ -1,4 +1,4 @@
-import { compact, takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit';
 
 import type { PlaceType } from '@/core/catalog/place-attributes';
 import type { Glossary } from '@/pipeline/glossary/glossary';
@@ -8,6 +8,7 @@ import { createTermLookup } from '@/pipeline/languages/term-lookup';
 import { createNameKey } from '@/pipeline/matching/name-key';
 import type { ClassifiedRecord, LocatedRecord } from '@/pipeline/place-record';
 
+import { findKind } from './find-kind';
 import { findSuffixSense } from './find-suffix-sense';
 
 /** Words after the one that tells the type: "area", "tourist complex", "group of", a number, a branch name. */
@@ -79,19 +80,35 @@ function separateTempleName({ name, hanja = '' }: LocatedRecord): string {
   return name[endIndex - 1] === '사' ? `${name.slice(0, endIndex)} ${name.slice(endIndex)}` : name;
 }
 
+function deriveLatinName(
+  record: LocatedRecord,
+  segments: readonly NameSegment[],
+  placeType: PlaceType,
+  glossary: Glossary,
+): string {
+  const isSite = placeType !== 'artifact' && placeType !== 'festival';
+  const genericName = isSite ? readLastWord(segments, record, glossary)?.genericName : undefined;
+  if (genericName) {
+    // A suffix on its own is not a proper name: 레인보우교 is "Rainbow Bridge".
+    const nameSegments = segments.at(-1)?.text.length === 1 ? segments.slice(0, -1) : segments;
+    return `${composeLatinName(nameSegments, glossary.surnames)} ${genericName}`.trim();
+  }
+  const latinName = composeLatinName(segments, glossary.surnames);
+  const kind = findKind({ segments, placeType, description: record.description }, glossary.kinds);
+  return latinName && kind && !latinName.includes(kind) ? `${latinName} ${kind}` : latinName;
+}
+
 /** Reads the name of a record to find its place type, its Latin name and the key that merging compares. */
 export function classifyRecord(record: LocatedRecord, glossary: Glossary): ClassifiedRecord {
   const segments = segmentName(separateTempleName(record), createTermLookup(record, glossary));
   const placeType = selectPlaceType(record, segments, glossary);
-  const isSite = placeType !== 'artifact' && placeType !== 'festival';
-  const genericName = isSite ? readLastWord(segments, record, glossary)?.genericName : undefined;
   // The glossary's terms of the type `sight` are rocks, springs and habitats.
   const isNaturalFeature = placeType === 'sight' && segments.some(({ term }) => term?.placeType === 'sight');
   return {
     ...record,
     placeType,
     categoryHint: isNaturalFeature ? 'nature' : record.categoryHint,
-    latinName: compact([composeLatinName(segments, glossary.surnames), genericName]).join(' '),
+    latinName: deriveLatinName(record, segments, placeType, glossary),
     nameKey: createNameKey(record.name, record, glossary),
   };
 }
