@@ -535,6 +535,7 @@
 놀이: Play
 놀이마당: Open-air Stage
 놀이마루: Play Center
+놀이터점: Playground Branch
 농가월령도: Farming Calendar Painting
 농경: Agriculture
 농기: Farmers' Flag
@@ -695,6 +696,7 @@
 도보: Walking
 도서: Book
 도서관: Library
+도서관점: Library Branch
 도서전: Book Fair
 도시: City
 도심: Downtown
@@ -955,6 +957,9 @@
 미나리: Water Parsley
 미래: Future
 미로: Maze
+미로센터: Miro Center
+미로예술: Miro Arts
+미로정원: Miro Garden
 미륵보살: Maitreya
 미수복: Unrecovered
 미술: Art
@@ -971,6 +976,7 @@
 민속: Folk
 민속극: Folk Drama
 민속놀이: Folk Games
+민속촌점: Folk Village Branch
 민씨: Min Clan
 민족: National
 민주: Democracy
@@ -1149,7 +1155,8 @@
 봄의: Spring
 봉씨: Bong Clan
 봉투: Envelope
-봉황문: Phoenix Design
+봉황문: Bonghwangmun Gate
+연지봉황문: Lotus Pond and Phoenix Design
 부경대학교: Pukyong National University
 부대: Unit
 부령: Lieutenant Colonel
@@ -1882,6 +1889,7 @@
 연필: Pencil
 연합: United
 연화대좌: Lotus Pedestal
+연화봉황문: Lotus and Phoenix Design
 연화좌대: Lotus Pedestal
 연화형: Lotus-shaped
 연회도: Banquet Painting
@@ -2727,6 +2735,7 @@
 태평성대: Taepyeong Seongdae
 택견원: Taekkyeon Center
 텃밭: Kitchen Garden
+테라스점: Terrace Branch
 토기: Earthenware
 토끼: Rabbit
 토담집: Mud-walled House
