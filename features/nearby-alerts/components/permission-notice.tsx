@@ -22,7 +22,7 @@ export function PermissionNotice({
   dismissAction,
 }: PermissionNoticeProps): ReactNode {
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(isBlocking ? colors.danger : colors.secondaryText, 0.1);
+  const backgroundColor = isBlocking ? applyOpacity(colors.danger, 0.1) : colors.background;
 
   return (
     <View style={[styles.notice, { backgroundColor }]}>
