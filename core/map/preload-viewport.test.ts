@@ -49,6 +49,22 @@ it.each([13.9, 15])('does not cover zoom %d', (zoom) => {
   expect(isPreloaded(preloadViewport, { ...camera, zoom }, size)).toBe(false);
 });
 
+it('covers a long drag at street zoom', () => {
+  const streetCamera = { ...camera, zoom: 18 };
+
+  expect(
+    isPreloaded(getPreloadViewport(streetCamera, size), { ...streetCamera, lng: camera.lng + 0.02 }, size),
+  ).toBe(true);
+});
+
+it('covers any view of Korea at country zoom', () => {
+  const countryCamera = { ...camera, zoom: 6.9 };
+
+  expect(isPreloaded(getPreloadViewport(countryCamera, size), { ...countryCamera, lat: 31 }, size)).toBe(
+    true,
+  );
+});
+
 it('reads single places at zoom 15 in a view of any size', () => {
   expect(getPreloadViewport({ ...camera, zoom: 15 }, { width: 1366, height: 1024 }).zoom).toBe(15);
 });

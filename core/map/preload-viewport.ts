@@ -1,4 +1,4 @@
-import type { Bounds } from '@/core/geo/coordinates';
+import { KOREA_BOUNDS, type Bounds } from '@/core/geo/coordinates';
 
 import { getViewport, OVERSCAN_PX, UNCLUSTERED_ZOOM, type Camera, type MapViewport } from './camera';
 import { getCellZoom } from './cell-grid';
@@ -20,10 +20,22 @@ function containsBounds(outer: Bounds, inner: Bounds): boolean {
   );
 }
 
+/** No place lies outside `KOREA_BOUNDS`, so the rest of a view needs no points. */
+function clipToKorea({ south, west, north, east }: Bounds): Bounds {
+  return {
+    south: Math.max(south, KOREA_BOUNDS.south),
+    west: Math.max(west, KOREA_BOUNDS.west),
+    north: Math.min(north, KOREA_BOUNDS.north),
+    east: Math.min(east, KOREA_BOUNDS.east),
+  };
+}
+
 /** The area and the whole zoom level for which to read the points around `camera`. */
 export function getPreloadViewport(camera: Camera, size: Size): MapViewport {
+  // Closer views hold so few places that they read the same area as zoom 15.
+  const areaCamera = { ...camera, zoom: Math.min(camera.zoom, UNCLUSTERED_ZOOM) };
   return {
-    bounds: getViewport(camera, size, PRELOAD_PX).bounds,
+    bounds: getViewport(areaCamera, size, PRELOAD_PX).bounds,
     zoom: getPointsZoom(getViewport(camera, size, OVERSCAN_PX)),
   };
 }
@@ -33,6 +45,6 @@ export function isPreloaded(preloadViewport: MapViewport, camera: Camera, size: 
   const viewport = getViewport(camera, size, OVERSCAN_PX);
   return (
     getPointsZoom(viewport) === preloadViewport.zoom &&
-    containsBounds(preloadViewport.bounds, viewport.bounds)
+    containsBounds(preloadViewport.bounds, clipToKorea(viewport.bounds))
   );
 }
