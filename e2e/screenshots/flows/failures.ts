@@ -58,8 +58,8 @@ export const FAILURE_FLOW: Flow = {
 
     await setReadOutcome('error', /\bplaces\b/);
     await pressButtons(t('place.notAvailable.action'));
-    // Forced, because a resize may already have failed a read, and the error covers the button.
-    await page.getByRole('button', { name: t('map.zoomOut') }).click({ force: true });
+    // A resize may already have failed a read, and the error replaces the zoom buttons.
+    await page.getByTestId('offline-map').dblclick({ force: true });
     await reportState('map-error', errorHeading);
     await openTab('Festivals');
     await reportState('festivals-error', errorHeading);

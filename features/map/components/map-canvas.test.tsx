@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { REGION_CENTERS } from '@/core/geo/regions';
@@ -42,4 +42,23 @@ it('reads the points of a distant area', async () => {
   await act(async () => props.onCameraRest({ ...props.cameraStore.getState(), ...REGION_CENTERS.busan }));
 
   expect(await screen.findByText('Point count: 0')).toBeOnTheScreen();
+});
+
+describe('after a failed read', () => {
+  beforeEach(async () => {
+    const { runtime, props } = await launchWithMockRenderer();
+    jest.spyOn(runtime.catalog, 'read').mockRejectedValueOnce(new Error('Simulated read failure'));
+    await act(async () => props.onCameraRest({ ...props.cameraStore.getState(), zoom: 10 }));
+    await screen.findByRole('button', { name: 'Try again' });
+  });
+
+  it('hides the controls from screen readers too', () => {
+    expect(screen.queryByRole('button', { name: 'Zoom in' })).not.toBeOnTheScreen();
+  });
+
+  it('shows the points after a retry', async () => {
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('Point count: 1')).toBeOnTheScreen();
+  });
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useBottomInset } from '@/components/navigation/bottom-dock';
-import { ErrorState } from '@/components/primitives/status-views';
+import { ErrorScreen } from '@/components/navigation/status-screen';
 import type { Camera } from '@/core/map/camera';
 import { isCluster, listStackedPlaces, type MapPoint } from '@/core/map/map-point';
 import type { MapRendererProps } from '@/core/map/map-renderer';
@@ -22,10 +22,12 @@ type MapCanvasProps = Readonly<{
   map: CatalogMapState;
   size: Size;
   onCameraRest?: (camera: Camera) => void;
+  /** Floats over the map. An error replaces it. */
+  children?: ReactNode;
 }>;
 
 /** Loads the points for `Renderer` and answers taps on them. It does not render on a pan among loaded points. */
-export function MapCanvas({ Renderer, map, size, onCameraRest }: MapCanvasProps): ReactNode {
+export function MapCanvas({ Renderer, map, size, onCameraRest, children }: MapCanvasProps): ReactNode {
   const { cameraStore, setRenderer, reportCamera, moveCamera } = map.controller;
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
@@ -66,11 +68,12 @@ export function MapCanvas({ Renderer, map, size, onCameraRest }: MapCanvasProps)
         onPointPress={handlePointPress}
         onBackgroundPress={map.clearSelection}
       />
-      {isError && (
-        // Covers the floating controls, which would overlap its button.
-        <View style={[StyleSheet.absoluteFill, { zIndex: 1, backgroundColor: colors.background }]}>
-          <ErrorState onRetry={reloadPoints} />
+      {isError ? (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+          <ErrorScreen onRetry={reloadPoints} />
         </View>
+      ) : (
+        children
       )}
       {stackedPlaceIds && (
         <PlaceChooser

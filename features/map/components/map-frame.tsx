@@ -38,26 +38,28 @@ export function MapFrame({
   const bottomInset = useBottomInset();
   const hasTallCard = useIsLargeText() && map.selection !== null;
 
-  return (
-    <>
-      {size && (
-        <MapCanvas Renderer={rendererChoice.Renderer} map={map} size={size} onCameraRest={onCameraRest} />
-      )}
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.overlay,
-          !showsControls && styles.hidden,
-          { paddingBottom: bottomInset + CREDIT_STRIP_HEIGHT },
-        ]}
-      >
-        {header}
-        <View style={styles.footer}>
-          {!hasTallCard && <MapControls map={map} rendererChoice={rendererChoice} />}
-          {map.selection && <SelectionCard selection={map.selection} onClose={map.clearSelection} />}
-        </View>
+  const overlay = (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        !showsControls && styles.hidden,
+        { paddingBottom: bottomInset + CREDIT_STRIP_HEIGHT },
+      ]}
+    >
+      {header}
+      <View style={styles.footer}>
+        {!hasTallCard && <MapControls map={map} rendererChoice={rendererChoice} />}
+        {map.selection && <SelectionCard selection={map.selection} onClose={map.clearSelection} />}
       </View>
-    </>
+    </View>
+  );
+
+  if (!size) return overlay;
+  return (
+    <MapCanvas Renderer={rendererChoice.Renderer} map={map} size={size} onCameraRest={onCameraRest}>
+      {overlay}
+    </MapCanvas>
   );
 }
 
