@@ -2,7 +2,7 @@ import { measureScaleBar } from './scale-bar';
 
 it.each([
   [7, 50_000],
-  [12, 2000],
+  [12, 1000],
   [15, 200],
   [18, 20],
 ])('at zoom %d spans %d m', (zoom, expectedDistanceM) => {

@@ -2,7 +2,8 @@ import { getDistanceM } from '@/core/geo/coordinates';
 
 import { projectCoordinates, unprojectPoint } from './projection';
 
-const MAX_WIDTH_PX = 90;
+/** Leaves one line for the data credit on a screen that is 320 wide. */
+const MAX_WIDTH_PX = 56;
 
 /** The longest round distance, 1, 2 or 5 times a power of ten, that fits the scale bar at `lat` and `zoom`. */
 export function measureScaleBar(lat: number, zoom: number): Readonly<{ distanceM: number; widthPx: number }> {
