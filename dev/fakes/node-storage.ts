@@ -4,10 +4,11 @@ import * as fs from 'node:fs/promises';
 import path from 'node:path';
 
 import AdmZip from 'adm-zip';
+import { openPromise as openZipFile } from 'yauzl';
 
 import type { CatalogManifest } from '@/core/catalog/catalog-release';
 import { openNodeDatabase } from '@/core/database/node-sql-database';
-import type { FileService } from '@/services/files/file-service';
+import type { ArchiveEntry, FileService } from '@/services/files/file-service';
 
 import { downloadChunks } from './download-chunks';
 import type { StorageServices } from './fake-services';
@@ -31,9 +32,13 @@ function createNodeFileService(resolvePath: (relativePath: string) => string): F
       createHash('sha256')
         .update(await fs.readFile(resolvePath(filePath)))
         .digest('hex'),
+    // Reads only the archive's directory, as a phone does. adm-zip would read the whole file.
     async listArchiveEntries(archivePath) {
-      const entries = new AdmZip(resolvePath(archivePath)).getEntries();
-      return entries.map((entry) => ({ path: entry.entryName, size: entry.header.size }));
+      const zipFile = await openZipFile(resolvePath(archivePath));
+      const entries: ArchiveEntry[] = [];
+      for await (const entry of zipFile.eachEntry())
+        entries.push({ path: entry.fileName, size: entry.uncompressedSize });
+      return entries;
     },
     async unzipArchive(archivePath, targetDirectory, onProgress) {
       new AdmZip(resolvePath(archivePath)).extractAllTo(resolvePath(targetDirectory));
