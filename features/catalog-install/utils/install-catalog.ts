@@ -12,7 +12,7 @@ import type { Services } from '@/services/services';
 import { deleteInactiveFiles, getCatalogDirectory, getCatalogPath, STAGING_DIRECTORY } from './catalog-files';
 import { CatalogInstallError } from './catalog-install-error';
 import { enlargePageCache } from './page-cache';
-import { verifyArchive } from './verify-archive';
+import { getDatabaseEntry, verifyChecksum } from './verify-archive';
 import { verifyDatabase } from './verify-database';
 
 const STAGED_ARCHIVE_PATH = `${STAGING_DIRECTORY}/${CATALOG_ARCHIVE_FILE}`;
@@ -23,6 +23,8 @@ export const RESERVED_BYTES = 10_000_000;
 
 type InstallRequest = Readonly<{
   metadata: ArchiveMetadata;
+  /** The bundled archive is hashed while it is unzipped. Any other is not opened until its checksum matches. */
+  isBundled?: boolean;
   /** Copies or downloads the archive to `targetPath`. */
   writeArchive: (targetPath: string) => Promise<void>;
   /** Receives a fraction from 0 to 1. */
@@ -39,9 +41,10 @@ async function checkFreeSpace(files: FileService, fileBytes: number): Promise<vo
 
 async function unzipDatabase(
   files: FileService,
-  expectedSize: number,
   onProgress: InstallRequest['onUnzipProgress'],
 ): Promise<void> {
+  const { size: expectedSize } = await getDatabaseEntry(files, STAGED_ARCHIVE_PATH);
+  await checkFreeSpace(files, expectedSize);
   await files.unzipArchive(STAGED_ARCHIVE_PATH, STAGING_DIRECTORY, onProgress).catch((error: unknown) => {
     throw new CatalogInstallError('invalid_archive', `cannot unzip the archive: ${error}`);
   });
@@ -50,6 +53,15 @@ async function unzipDatabase(
   if (size !== expectedSize) {
     throw new CatalogInstallError('invalid_archive', `expected unzipped size ${expectedSize}, found ${size}`);
   }
+}
+
+async function verifyAndUnzip(files: FileService, request: InstallRequest): Promise<void> {
+  const verification = verifyChecksum(files, STAGED_ARCHIVE_PATH, request.metadata);
+  if (!request.isBundled) await verification;
+  // Both must end before a failure deletes the staging directory.
+  const results = await Promise.allSettled([verification, unzipDatabase(files, request.onUnzipProgress)]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
 }
 
 async function stageCatalog({ files, sqlite }: Services, request: InstallRequest): Promise<void> {
@@ -62,9 +74,7 @@ async function stageCatalog({ files, sqlite }: Services, request: InstallRequest
   await files.createDirectory(STAGING_DIRECTORY);
   try {
     await request.writeArchive(STAGED_ARCHIVE_PATH);
-    const entry = await verifyArchive(files, STAGED_ARCHIVE_PATH, metadata);
-    await checkFreeSpace(files, entry.size);
-    await unzipDatabase(files, entry.size, request.onUnzipProgress);
+    await verifyAndUnzip(files, request);
   } catch (error) {
     // The native modules report a disk that fills during a write as a generic failure.
     await checkFreeSpace(files, 0);

@@ -44,6 +44,7 @@ export async function prepareCatalog(
   onProgress?.({ fraction: 0, wasInterrupted });
   await installCatalog(runtime, {
     metadata: bundledCatalog.manifest,
+    isBundled: true,
     writeArchive: (targetPath) => bundledCatalog.copyArchive(targetPath),
     onUnzipProgress: (fraction) => onProgress?.({ fraction, wasInterrupted }),
   });

@@ -7,12 +7,12 @@ import type { ArchiveEntry, FileService } from '@/services/files/file-service';
 
 import { CatalogInstallError } from './catalog-install-error';
 
-/** Checks the archive at `archivePath` against `metadata` and returns its only entry. */
-export async function verifyArchive(
+/** Checks the size and the SHA-256 of the archive at `archivePath` against `metadata`. */
+export async function verifyChecksum(
   files: FileService,
   archivePath: string,
   metadata: ArchiveMetadata,
-): Promise<ArchiveEntry> {
+): Promise<void> {
   const size = await files.getFileSize(archivePath);
   if (size !== metadata.size) {
     throw new CatalogInstallError('size_mismatch', `expected size ${metadata.size}, received ${size}`);
@@ -25,7 +25,10 @@ export async function verifyArchive(
       `expected sha256 ${metadata.sha256}, received ${sha256}`,
     );
   }
+}
 
+/** Returns the entry of the database, which must be the only one. */
+export async function getDatabaseEntry(files: FileService, archivePath: string): Promise<ArchiveEntry> {
   const entries = await files.listArchiveEntries(archivePath).catch((error: unknown) => {
     throw new CatalogInstallError('invalid_archive', `cannot read the archive: ${error}`);
   });
