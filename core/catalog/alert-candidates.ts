@@ -3,10 +3,12 @@ import sql from 'sql-template-tag';
 import type { IsoDate } from '@/core/calendar/korea-date';
 import type { SqlDatabase } from '@/core/database/sql-database';
 import { getBoundsAround, type Coordinates } from '@/core/geo/coordinates';
+import type { Language } from '@/core/i18n/languages';
 
 import { buildBoundsCondition } from './bounds-condition';
-import type { Importance } from './place-attributes';
+import type { Importance, PlaceType } from './place-attributes';
 import { buildFestivalStatusCondition, buildFilterCondition, excludeEndedFestivals } from './place-filter';
+import { buildNameExpression } from './place-summary';
 
 export type AlertCandidate = Coordinates &
   Readonly<{
@@ -40,4 +42,18 @@ export async function listAlertCandidates(
     isUpcomingFestival: upcoming === 1,
     storedIds: storedIdList.split(','),
   }));
+}
+
+type AlertSubject = Readonly<{ name: string; placeType: PlaceType }>;
+
+/** Reads only what a notification shows, since a background run prepares every statement anew. */
+export async function getAlertSubject(
+  database: SqlDatabase,
+  placeId: string,
+  language: Language,
+): Promise<AlertSubject> {
+  const [subject] = await database.listRows<AlertSubject>(sql`
+    SELECT ${buildNameExpression(language)} AS name, place_type AS placeType FROM places WHERE id = ${placeId}`);
+  if (!subject) throw new Error(`Alert candidate ${placeId} is not in the catalog`);
+  return subject;
 }

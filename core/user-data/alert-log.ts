@@ -19,9 +19,11 @@ export function listAlertLog(database: SqlDatabase): Promise<AlertLogEntry[]> {
 export async function pruneAlertLog(database: SqlDatabase, now: number): Promise<AlertLogEntry[]> {
   const expiryTime = now - RETENTION_MS;
   const entries = await listAlertLog(database);
-  if (entries.every(({ sentAt }) => sentAt > expiryTime && sentAt <= now)) return entries;
+  const currentEntries = entries.filter(({ sentAt }) => sentAt > expiryTime);
+  if (currentEntries.length < entries.length)
+    await database.runStatement(sql`DELETE FROM alert_log WHERE sent_at <= ${expiryTime}`);
+  if (currentEntries.every(({ sentAt }) => sentAt <= now)) return currentEntries;
 
-  await database.runStatement(sql`DELETE FROM alert_log WHERE sent_at <= ${expiryTime}`);
   await database.runStatement(sql`UPDATE alert_log SET sent_at = ${now} WHERE sent_at > ${now}`);
   return listAlertLog(database);
 }

@@ -1,6 +1,5 @@
 import { getKoreaDate } from '@/core/calendar/korea-date';
-import { listAlertCandidates } from '@/core/catalog/alert-candidates';
-import { listPlacesByIds } from '@/core/catalog/place-summary';
+import { getAlertSubject, listAlertCandidates } from '@/core/catalog/alert-candidates';
 import type { SqlDatabase } from '@/core/database/sql-database';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { createI18n } from '@/core/i18n/create-i18n';
@@ -19,15 +18,13 @@ async function createNotification(
   place: AlertPlace,
   language: Language,
 ): Promise<PlaceNotification> {
-  const [summary] = await listPlacesByIds(catalogDatabase, [place.id], language);
-  if (!summary) throw new Error(`Alert candidate ${place.id} is not in the catalog`);
-
+  const { name, placeType } = await getAlertSubject(catalogDatabase, place.id, language);
   const { t } = createI18n(language);
   const type = place.isUpcomingFestival
     ? t('alerts.notification.upcomingFestival')
-    : t(`common.placeType.${summary.placeType}`);
+    : t(`common.placeType.${placeType}`);
   const body = t('alerts.notification.body', { type, distance: formatDistance(t, place.distanceM) });
-  return { placeId: place.id, title: summary.name, body };
+  return { placeId: place.id, title: name, body };
 }
 
 /** Posts at most one alert for a device at `origin`. */
