@@ -77,11 +77,13 @@ test('a drag moves the map', async ({ page }) => {
 
 test('a double tap zooms in, and markers keep their size', async ({ page }) => {
   await openApp(page);
-  await expect(page.getByTestId('scale-bar')).toHaveText('500 m');
+  const scaleBar = page.getByTestId('scale-bar').filter({ hasText: '200 m' }).locator('div').first();
+  const getScaleBarWidth = async () => (await scaleBar.boundingBox())!.width;
+  const initialWidth = await getScaleBarWidth();
 
   await page.mouse.dblclick(230, 520);
 
-  await expect(page.getByTestId('scale-bar')).toHaveText('200 m');
+  await expect.poll(getScaleBarWidth).toBeCloseTo(2 * initialWidth, 0);
   await expect
     .poll(async () => (await page.getByTestId('map-marker').last().boundingBox())?.width)
     .toBeCloseTo(44, 0);
